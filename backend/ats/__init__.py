@@ -1,0 +1,1 @@
+"""CV parsing, scoring and keyword matching. Local, deterministic and independent of Django."""
