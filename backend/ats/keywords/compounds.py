@@ -1,0 +1,48 @@
+"""Skills inside German compound words."""
+
+import re
+from collections.abc import Iterator
+from functools import lru_cache
+
+from ats.keywords.labels import Label, Mention, load_label_table
+from ats.keywords.phrases import Span
+from ats.keywords.stemming import stem_word
+from ats.keywords.tokenizer import WORD_CACHE_SIZE, Tokens
+from ats.keywords.types import SkillKind
+
+COMPOUND_LENGTHS = range(11, 50)
+MIN_MODIFIER_LENGTH = 4
+MIN_HEAD_LENGTH = 9
+
+_GENERIC_HEAD = re.compile(
+    r"(?:grund|fach|sprach)?"
+    r"(?:kenntnis|erfahrung|kompetenz|fahigkeit|wissen|bereich|umfeld|aufgabe|tatigkeit|prozess"
+    r"|methode|geschick|starke|talent|entwickler|entwicklung|programmierung)(?:s?en?|n|in)?$"
+)
+
+
+def find_compound_spans(tokens: Tokens) -> Iterator[Mention]:
+    for index, word in enumerate(tokens.normalized_words):
+        if len(word) in COMPOUND_LENGTHS and (label := _find_compound_label(word)):
+            yield Span(index, index + 1, label)
+
+
+@lru_cache(maxsize=WORD_CACHE_SIZE)
+def _find_compound_label(word: str) -> Label | None:
+    """Return the skill in the modifier (Vertriebserfahrung) or head (Konzernbuchhaltung)."""
+    modifier = _GENERIC_HEAD.sub("", word)
+    if modifier != word:
+        return _get_label(modifier) or _get_label(modifier.removesuffix("s"))
+    for start in range(MIN_MODIFIER_LENGTH, len(word) - MIN_HEAD_LENGTH + 1):
+        label = _get_label(word[start:])
+        if label and label.skill.kind is SkillKind.HARD:
+            return label
+    return None
+
+
+def _get_label(word: str) -> Label | None:
+    for language in ("de", "en"):
+        for label in load_label_table(language).get_values(stem_word(word, language)):
+            if label.first_word == word:
+                return label
+    return None
