@@ -1,0 +1,1 @@
+"""Measurement of how an answer was spoken. Imports nothing from Django."""
