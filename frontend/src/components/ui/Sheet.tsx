@@ -1,0 +1,20 @@
+import { Portal } from "@gorhom/portal";
+
+import { SheetOverlay, type SheetOverlayProps } from "./SheetOverlay";
+
+export interface SheetProps extends SheetOverlayProps {
+  isOpen: boolean;
+}
+
+/**
+ * A modal bottom sheet. `children` render in a portal under `UiProvider`, so they do not receive
+ * the screen's React contexts, and they are mounted only while the sheet is open.
+ */
+export function Sheet({ isOpen, ...overlayProps }: SheetProps) {
+  if (!isOpen) return null;
+  return (
+    <Portal>
+      <SheetOverlay {...overlayProps} />
+    </Portal>
+  );
+}

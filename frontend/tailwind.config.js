@@ -1,0 +1,15 @@
+const { colors, radii, spacing } = require("./src/constants/theme");
+
+function convertToPixels(tokens) {
+  return Object.fromEntries(Object.entries(tokens).map(([name, value]) => [name, `${value}px`]));
+}
+
+/** @type {import("tailwindcss").Config} */
+module.exports = {
+  content: { relative: true, files: ["./src/**/*.{ts,tsx}"] },
+  presets: [require("nativewind/preset")],
+  darkMode: "class",
+  theme: {
+    extend: { colors, spacing: convertToPixels(spacing), borderRadius: convertToPixels(radii) },
+  },
+};
