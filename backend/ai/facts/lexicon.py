@@ -1,0 +1,63 @@
+"""The per-language words and patterns in lexicons/LANGUAGE.toml."""
+
+import tomllib
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from functools import cache
+from pathlib import Path
+
+import regex
+
+from ats.language import SUPPORTED_LANGUAGES
+
+LEXICON_DIRECTORY = Path(__file__).parent / "lexicons"
+NO_MATCH = "(?!)"
+
+
+@dataclass(frozen=True)
+class Lexicon:
+    """Tables map a value to its space-separated words. The other strings are regexes."""
+
+    numbers: dict[str, str] = field(default_factory=dict)  # Added: "twenty-five".
+    scales: dict[str, str] = field(default_factory=dict)  # Multiplied: "2 million".
+    factors: dict[str, str] = field(default_factory=dict)  # "doubled".
+    percentages: dict[str, str] = field(default_factory=dict)  # "half".
+    has_word_spaces: bool = True
+    has_units_before_tens: bool = False  # "fünfundzwanzig".
+    has_capitalized_nouns: bool = False
+    connector: str = NO_MATCH  # Joins number words: "two hundred and five".
+    prefix: str = NO_MATCH  # May be attached before a number word.
+    suffix: str = NO_MATCH  # May be attached after a number word: "tenfold".
+    ambiguous_word: str = NO_MATCH  # Has another meaning, so it is a figure only before a unit.
+    unit: str = NO_MATCH
+    percent_before: str = NO_MATCH
+    percent_after: str = NO_MATCH
+    idiom: str = NO_MATCH  # Contains a number but states no quantity: "two-factor".
+    technical_label: str = NO_MATCH  # Precedes an identifier: "port 443".
+    personal_marker: str = NO_MATCH  # First person or past tense.
+    hypothetical_marker: str = NO_MATCH
+    employer_cue: str = NO_MATCH  # Precedes an employer: "at".
+    organization: str = NO_MATCH  # Matches a name that capitalization does not reveal.
+    common_word: str = NO_MATCH  # Capitalized, but not a name.
+
+
+@cache
+def load_lexicon(language: str) -> Lexicon:
+    """Return the lexicon of language. An unsupported language has an empty one."""
+    if language not in SUPPORTED_LANGUAGES:
+        return Lexicon()
+    return Lexicon(**tomllib.loads((LEXICON_DIRECTORY / f"{language}.toml").read_text("utf-8")))
+
+
+def invert_word_table(table: dict[str, str]) -> dict[str, int]:
+    return {word: int(value) for value, words in table.items() for word in words.split()}
+
+
+def build_alternation(words: Iterable[str]) -> str:
+    """Return a regex that matches any of words, longest first."""
+    return "|".join(regex.escape(word) for word in sorted(words, key=len, reverse=True)) or NO_MATCH
+
+
+@cache
+def compile_pattern(pattern: str) -> regex.Pattern[str]:
+    return regex.compile(pattern, regex.IGNORECASE)

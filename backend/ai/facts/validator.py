@@ -1,0 +1,108 @@
+"""Compares generated text with its sources, and removes or reports what they do not support."""
+
+import re
+from dataclasses import dataclass
+from enum import StrEnum
+from functools import cached_property
+from typing import TypedDict
+
+from ai.facts.figures import Figure, find_figures, find_quantities, is_inside_any_span
+from ai.facts.general_facts import is_general_fact
+from ai.facts.names import find_names, is_name_supported
+from ats.keywords import Keyword, SkillKind, TextIndex, find_catalog_skills, index_text
+
+PLACEHOLDER = "[?]"
+FACTOR_PLACEHOLDER = f"{PLACEHOLDER}×"  # Replaces a word such as "doubled".
+
+
+class WarningKey(StrEnum):
+    NUMBER_REMOVED = "number_removed"
+    UNSUPPORTED_SKILL = "unsupported_skill"
+    UNSUPPORTED_NAME = "unsupported_name"
+
+
+class FactWarning(TypedDict):
+    key: WarningKey
+    value: str  # The figure, skill or name, as generated.
+
+
+@dataclass(frozen=True)
+class ValidatedText:
+    text: str
+    warnings: tuple[FactWarning, ...]
+
+
+class FactValidator:
+    """skill_source and name_source contain the skills and the names that a text may mention."""
+
+    def __init__(self, *, language: str, skill_source: str, name_source: str) -> None:
+        self._language = language
+        self._skill_source = skill_source
+        self._name_source = name_source.casefold()
+
+    def validate_text(
+        self, text: str, *, figure_source: str, keep_general_facts: bool = False
+    ) -> ValidatedText:
+        """Replace each figure that figure_source lacks, and warn of unsupported facts."""
+        skills = find_catalog_skills(text, self._language)
+        figures = self._find_unsupported_figures(text, figure_source, skills)
+        if keep_general_facts:
+            figures = [item for item in figures if not is_general_fact(text, item, self._language)]
+        values_by_key = {
+            WarningKey.NUMBER_REMOVED: [_format_figure(text, figure) for figure in figures],
+            WarningKey.UNSUPPORTED_SKILL: self._find_unsupported_skills(skills),
+            WarningKey.UNSUPPORTED_NAME: self._find_unsupported_names(text, skills),
+        }
+        warnings = tuple(
+            FactWarning(key=key, value=value)
+            for key, values in values_by_key.items()
+            for value in dict.fromkeys(values)
+        )
+        return ValidatedText(_replace_figures(text, figures), warnings)
+
+    @cached_property
+    def _skill_index(self) -> TextIndex:
+        return index_text(self._skill_source, self._language)
+
+    def _find_unsupported_figures(
+        self, text: str, figure_source: str, skills: list[Keyword]
+    ) -> list[Figure]:
+        # The number in "ISO 9001" belongs to a skill, and is validated with it.
+        skill_spans = [
+            match.span() for skill in skills for match in re.finditer(re.escape(skill.term), text)
+        ]
+        source_quantities = find_quantities(figure_source, self._language)
+        return [
+            figure
+            for figure in find_figures(text, self._language)
+            if figure.quantities.isdisjoint(source_quantities)
+            and not is_inside_any_span(figure, skill_spans)
+        ]
+
+    def _find_unsupported_skills(self, skills: list[Keyword]) -> list[str]:
+        return [
+            skill.term
+            for skill in skills
+            if skill.kind == SkillKind.HARD and not self._skill_index.contains(skill)
+        ]
+
+    def _find_unsupported_names(self, text: str, skills: list[Keyword]) -> list[str]:
+        # Skills have their own warning.
+        source = "\n".join([self._name_source, *(skill.term.casefold() for skill in skills)])
+        return [
+            name
+            for name in find_names(text, self._language)
+            if not is_name_supported(name, source, self._language)
+        ]
+
+
+def _format_figure(text: str, figure: Figure) -> str:
+    number = text[figure.start : figure.end]
+    return f"{number}%" if figure.is_percentage and number[-1].isdecimal() else number
+
+
+def _replace_figures(text: str, figures: list[Figure]) -> str:
+    for figure in reversed(figures):
+        placeholder = FACTOR_PLACEHOLDER if figure.is_factor else PLACEHOLDER
+        text = text[: figure.start] + placeholder + text[figure.end :]
+    return text

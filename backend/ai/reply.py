@@ -1,0 +1,49 @@
+"""Validation of provider replies."""
+
+from typing import Annotated, TypeVar
+
+from pydantic import AfterValidator, BaseModel, ConfigDict, ValidationError
+
+from ai.errors import AiUnavailableError
+
+ModelT = TypeVar("ModelT", bound=BaseModel)
+
+
+def _reject_nul(text: str) -> str:
+    if "\x00" in text:
+        raise ValueError("text contains U+0000, which PostgreSQL cannot store")
+    return text
+
+
+def _reject_empty(text: str) -> str:
+    if not text:
+        raise ValueError("text is empty")
+    return text
+
+
+# Validators, not Field constraints: some servers reject minLength and pattern in a strict schema.
+StorableText = Annotated[str, AfterValidator(_reject_nul)]
+ReplyText = Annotated[StorableText, AfterValidator(_reject_empty)]
+
+
+class Reply(BaseModel):
+    """Base class of generated replies.
+
+    Subclasses are flat and have no defaults: a strict JSON schema requires every field, and
+    llama.cpp mishandles nested $ref.
+    """
+
+    model_config = ConfigDict(extra="forbid", str_strip_whitespace=True, frozen=True)
+
+
+ReplyT = TypeVar("ReplyT", bound=Reply)
+
+
+def parse_reply(content: str | bytes, model_type: type[ModelT]) -> ModelT:
+    try:
+        return model_type.model_validate_json(content)
+    except ValidationError as error:
+        # The ValidationError is not chained, because it quotes content.
+        error_types = sorted({detail["type"] for detail in error.errors()})
+        message = f"Reply is not a valid {model_type.__name__}: error_types={error_types}"
+        raise AiUnavailableError(message) from None

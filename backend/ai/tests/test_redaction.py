@@ -1,0 +1,32 @@
+from ai.redaction import ContactMask, redact_cv
+from ats.document import Cv, CvLine, CvSection, LineKind, SectionKind
+
+SUMMARY = "Dana Reyes is a nurse: dana@example.com, +44 20 7946 0958"
+
+
+def build_section(kind, text, line_kind=LineKind.TEXT):
+    return CvSection(kind, kind.title(), kind, (CvLine(f"{kind}-1", text, line_kind),))
+
+
+CV = Cv(
+    "en",
+    (
+        build_section(SectionKind.CONTACT, "DANA REYES", LineKind.NAME),
+        build_section(SectionKind.SUMMARY, SUMMARY),
+        build_section(SectionKind.REFERENCES, "Sam Okafor, 4 Mill Lane"),
+    ),
+)
+
+
+def test_redacted_cv_holds_no_contact_data():
+    assert redact_cv(CV) == "Summary\n[contact-c] is a nurse: [contact-a], [contact-b]"
+
+
+def test_restores_masked_text():
+    mask = ContactMask(CV)
+
+    assert mask.restore_text(mask.mask_text(SUMMARY)) == SUMMARY
+
+
+def test_deletes_unassigned_token():
+    assert ContactMask(CV).restore_text("Call me [contact-z]") == "Call me"
