@@ -11,6 +11,7 @@ from ats.scoring.report import (
     ScoreSection,
     get_grade,
 )
+from ats.scoring.scorer import load_dictionaries, score_cv
 
 __all__ = [
     "Fix",
@@ -23,4 +24,6 @@ __all__ = [
     "Report",
     "ScoreSection",
     "get_grade",
+    "load_dictionaries",
+    "score_cv",
 ]

@@ -1,0 +1,60 @@
+"""The spelling score."""
+
+from collections.abc import Sequence
+
+from ats.document import Cv, LineKind
+from ats.keywords import Keyword, get_catalog_words
+from ats.language import SUPPORTED_LANGUAGES
+from ats.scoring.findings import Finding, SectionResult
+from ats.scoring.messages import Message, MessageKey
+from ats.scoring.report import Replacement
+from ats.scoring.spelling.checker import SCRIPT_BY_LANGUAGE, Misspelling, SpellChecker
+from ats.scoring.spelling.dictionary import load_dictionary
+from ats.scoring.spelling.korean import load_korean_spell_checker
+from ats.scoring.spelling.words import Passage, collect_words, list_passages
+
+MISSPELLING_POINTS = 10
+LATIN_ONLY_LANGUAGES = ("zh", "ja")
+
+
+def load_spell_checkers() -> None:
+    for language in SCRIPT_BY_LANGUAGE:
+        load_dictionary(language)
+    load_korean_spell_checker()
+    get_catalog_words()
+
+
+def check_spelling(cv: Cv, keywords: Sequence[Keyword]) -> SectionResult:
+    if cv.language not in SUPPORTED_LANGUAGES:
+        return SectionResult(notices=[Message(MessageKey.UNSUPPORTED_LANGUAGE)])
+    names = [line.text for _, line in cv.iterate_lines() if line.kind == LineKind.NAME]
+    terms = [keyword.term for keyword in keywords]
+    checker = SpellChecker(cv.language, accepted_words=collect_words(" ".join(names + terms)))
+    findings = [
+        _create_finding(passage, misspelling)
+        for passage in list_passages(cv)
+        for misspelling in checker.find_misspellings(passage)
+    ]
+    result = SectionResult()
+    result.add_check(MessageKey.PASSED_SPELLING, findings)
+    if cv.language in LATIN_ONLY_LANGUAGES:
+        result.notices.append(Message(MessageKey.LATIN_SPELLING_ONLY))
+    return result
+
+
+def _create_finding(passage: Passage, misspelling: Misspelling) -> Finding:
+    message = Message(
+        MessageKey.MISSPELLED_WORD,
+        {"word": misspelling.word.text, "correction": misspelling.correction},
+    )
+    replacement = _create_replacement(passage.text, misspelling)
+    return Finding(MISSPELLING_POINTS, message, passage.id, replacement)
+
+
+def _create_replacement(text: str, misspelling: Misspelling) -> Replacement:
+    """Include preceding text until the first occurrence in text is the misspelled one."""
+    word = misspelling.word
+    start, end = word.start, word.start + len(word.text)
+    while text.index(text[start:end]) != start:
+        start -= 1
+    return Replacement(text[start:end], text[start : word.start] + misspelling.correction)

@@ -1,0 +1,22 @@
+"""The overall score, in exact arithmetic: floats would round some halves down."""
+
+import math
+from collections.abc import Mapping
+from fractions import Fraction
+
+from ats.scoring.report import ScoreSection
+
+WEIGHT_BY_SECTION = {
+    ScoreSection.FORMATTING: Fraction("0.25"),
+    ScoreSection.KEYWORDS: Fraction("0.35"),
+    ScoreSection.SPELLING: Fraction("0.15"),
+    ScoreSection.IMPACT: Fraction("0.25"),
+}
+
+
+def round_half_up(value: Fraction | int) -> int:
+    return math.floor(value + Fraction(1, 2))
+
+
+def calculate_overall(scores: Mapping[ScoreSection, int]) -> int:
+    return round_half_up(sum(WEIGHT_BY_SECTION[section] * scores[section] for section in scores))
