@@ -1,0 +1,17 @@
+from functools import cache
+
+from django.conf import settings
+from django.db import connection
+from redis import BlockingConnectionPool, Redis
+
+
+@cache
+def get_redis_client() -> Redis:
+    """Return the process's Redis client, which is safe to share between threads."""
+    return Redis(connection_pool=BlockingConnectionPool.from_url(settings.REDIS_URL))
+
+
+def release_database_connection() -> None:
+    """Return this thread's connection to the pool before a slow call; the next query takes one."""
+    if not connection.in_atomic_block:
+        connection.close()
