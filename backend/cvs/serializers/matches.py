@@ -1,0 +1,52 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from ats.document import ParserRisk
+from ats.keywords import SkillKind
+from ats.scoring import Grade
+from core.serializers import EnumField
+from cvs.models import JobDescription, MatchResult
+
+MIN_JOB_TEXT_LENGTH = 80
+MAX_JOB_TEXT_LENGTH = 20_000
+
+
+class JobDescriptionSerializer(serializers.Serializer[JobDescription]):
+    id = serializers.UUIDField()
+    title = serializers.CharField()
+    company = serializers.CharField()
+    text = serializers.CharField()
+    created_at = serializers.DateTimeField()
+
+
+class CreateJobDescriptionSerializer(serializers.Serializer[Any]):
+    text = serializers.CharField(min_length=MIN_JOB_TEXT_LENGTH, max_length=MAX_JOB_TEXT_LENGTH)
+    title = serializers.CharField(max_length=200, required=False, allow_blank=True)
+    company = serializers.CharField(max_length=200, required=False, allow_blank=True)
+
+
+class CreateMatchSerializer(CreateJobDescriptionSerializer):
+    id = serializers.UUIDField(source="match_id")
+    cv_id = serializers.UUIDField()
+
+
+class MatchKeywordSerializer(serializers.Serializer[Any]):
+    term = serializers.CharField()
+    kind = EnumField(SkillKind)
+    weight = serializers.IntegerField()
+    is_matched = serializers.BooleanField()
+
+
+class MatchResultSerializer(serializers.Serializer[MatchResult]):
+    id = serializers.UUIDField()
+    cv_id = serializers.UUIDField()
+    job_description_id = serializers.UUIDField()
+    title = serializers.CharField(source="job_description.title")
+    company = serializers.CharField(source="job_description.company")
+    match_percent = serializers.IntegerField()
+    grade = EnumField(Grade)
+    missing_keywords = serializers.ListField(child=serializers.CharField())
+    keywords = MatchKeywordSerializer(many=True)
+    parser_risks = serializers.ListField(child=EnumField(ParserRisk))
+    created_at = serializers.DateTimeField()
