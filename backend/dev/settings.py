@@ -1,0 +1,22 @@
+"""Development settings: the production settings, with local defaults and fakes."""
+
+import os
+
+from dev.environment import get_dev_environment
+
+os.environ.update(get_dev_environment())
+
+from config.settings import *
+
+INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
+ROOT_URLCONF = "dev.urls"
+SECURE_SSL_REDIRECT = False
+LOGGING["formatters"]["default"]["class"] = "logging.Formatter"
+
+RECEIPT_VERIFIERS = {"fake": "dev.fake_receipts.verify_fake_receipt"}
+if os.environ["EMAIL_URL"] == "consolemail://":
+    EMAIL_BACKEND = "dev.outbox.OutboxEmailBackend"
+if not AI_BASE_URL:
+    TEXT_PROVIDER = "dev.fake_ai.text_provider.FakeTextProvider"
+if not TRANSCRIPTION_BASE_URL:
+    TRANSCRIPTION_PROVIDER = "dev.fake_ai.transcription.FakeTranscriptionProvider"
