@@ -5,6 +5,13 @@ from ats.headings.vocabulary import (
     get_standard_heading,
     is_known_heading,
     is_standard_heading,
+    normalize_words,
 )
 
-__all__ = ["classify_heading", "get_standard_heading", "is_known_heading", "is_standard_heading"]
+__all__ = [
+    "classify_heading",
+    "get_standard_heading",
+    "is_known_heading",
+    "is_standard_heading",
+    "normalize_words",
+]

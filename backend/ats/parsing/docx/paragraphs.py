@@ -1,0 +1,96 @@
+"""Converts one w:p element into paragraphs: one for each line break and tab stop."""
+
+import re
+from collections import Counter
+
+from ats.parsing.docx.elements import Element, W, iterate_content, parse_integer
+from ats.parsing.docx.styles import (
+    Properties,
+    StyleSheet,
+    build_text_style,
+    is_colored_fill,
+    is_enabled,
+)
+from ats.parsing.limits import MAX_CHARACTER_COUNT, check_content_size
+from ats.parsing.model import MIN_VISIBLE_FONT_SIZE, Paragraph, TextStyle, is_white
+from ats.parsing.text import clean_text, split_bullet
+
+TEXT_BY_TAG = {
+    f"{W}tab": "\t",
+    f"{W}ptab": "\t",
+    f"{W}br": "\n",
+    f"{W}cr": "\n",
+    f"{W}noBreakHyphen": "-",
+    f"{W}sym": "•",
+}
+BODY_TEXT_OUTLINE_LEVEL = 9
+LINE = re.compile(r"[^\n]+")
+CELL = re.compile(r"\S+(?:[^\S\t]{1,3}\S+)*")  # Tabs and runs of spaces separate cells.
+SYMBOL_FONT_BULLET = re.compile(r"\s*(?:[\uf000-\uf0ff]|o\t)")
+
+
+def read_run_text(run: Element) -> str:
+    parts = []
+    for child in run:
+        if child.tag == f"{W}t":
+            parts.append((child.text or "").replace("\n", " "))
+        elif child.tag == f"{W}ruby":
+            parts.extend(read_run_text(base) for base in iterate_content(child, [f"{W}r"]))
+        else:
+            parts.append(TEXT_BY_TAG.get(str(child.tag), ""))
+    return "".join(parts)
+
+
+def is_hidden(properties: Properties, style: TextStyle, *, has_background: bool) -> bool:
+    if is_enabled(properties, "vanish") or style.size < MIN_VISIBLE_FONT_SIZE:
+        return True
+    is_shaded = is_colored_fill(properties.get("shd")) or is_enabled(properties, "highlight")
+    return is_white(style.color) and not has_background and not is_shaded
+
+
+def split_line(line: str, styles: list[TextStyle], properties: Properties) -> list[Paragraph]:
+    """Return the cells of a line. styles has one element per character."""
+    symbol = SYMBOL_FONT_BULLET.match(line)
+    has_marker, content = (True, line[symbol.end() :]) if symbol else split_bullet(line.lstrip())
+    outline_level = parse_integer(properties.get("outlineLvl"), BODY_TEXT_OUTLINE_LEVEL)
+    cells: list[Paragraph] = []
+    for match in CELL.finditer(line, len(line) - len(content)):
+        if text := clean_text(match[0]):
+            cell = Paragraph(
+                text=text,
+                style=Counter(styles[match.start() : match.end()]).most_common(1)[0][0],
+                is_bullet=has_marker and not cells,
+                has_rule=is_enabled(properties, "pBdr"),
+                outline_level=outline_level if outline_level < BODY_TEXT_OUTLINE_LEVEL else None,
+                continues_row=bool(cells),
+            )
+            cells.append(cell)
+    return cells
+
+
+def read_paragraph(
+    element: Element, style_sheet: StyleSheet, *, has_background: bool
+) -> tuple[list[Paragraph], str]:
+    """Return the visible paragraphs of a w:p element and its hidden text."""
+    properties = style_sheet.resolve_paragraph(element)
+    has_background = has_background or is_colored_fill(properties.get("shd"))
+    text = hidden_text = ""
+    styles: list[TextStyle] = []
+    for run in iterate_content(element, [f"{W}r"]):
+        run_text = read_run_text(run)
+        check_content_size(len(text) + len(hidden_text) + len(run_text), MAX_CHARACTER_COUNT)
+        run_properties = style_sheet.resolve_run(run, properties)
+        style = build_text_style(run_properties)
+        if run_text.strip() and is_hidden(run_properties, style, has_background=has_background):
+            hidden_text += run_text
+        else:
+            text += run_text
+            styles += [style] * len(run_text)
+    paragraphs = [
+        cell
+        for line in LINE.finditer(text)
+        for cell in split_line(line[0], styles[line.start() : line.end()], properties)
+    ]
+    if paragraphs and is_enabled(properties, "numPr") and paragraphs[0].outline_level is None:
+        paragraphs[0].is_bullet = True
+    return paragraphs, clean_text(hidden_text)

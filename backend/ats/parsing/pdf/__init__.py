@@ -1,0 +1,1 @@
+"""PDF to paragraphs: words, then fragments, then columns, then wrapped lines."""

@@ -1,0 +1,145 @@
+"""Finds the gutter between two independent columns of text.
+
+An empty vertical strip is not enough: right-aligned dates, margin labels and grids also leave
+one. Their rows must be read across, whereas columns must be read one after the other.
+"""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from operator import attrgetter
+
+from ats.dates import find_date_ranges
+from ats.parsing.pdf.model import Fragment
+from ats.parsing.pdf.rows import is_same_row
+
+MIN_GUTTER_WIDTH = 4.0
+MIN_UNHEADED_COLUMN_LINE_COUNT = 5
+MAX_ALIGNED_BLOCK_SHARE = 0.6
+MAX_DATE_SHARE = 0.25
+MAX_LINE_PITCH_EM = 1.7
+
+
+@dataclass(frozen=True)
+class Gutter:
+    x: float
+    left: list[Fragment]  # Both sides are sorted from top to bottom.
+    right: list[Fragment]
+
+
+def list_candidate_positions(fragments: list[Fragment]) -> list[float]:
+    """Return an x just before each fragment that has text beside it on its left."""
+    positions = set()
+    for index, fragment in enumerate(fragments):
+        x = fragment.left - MIN_GUTTER_WIDTH
+        if any(other.right < x for other in fragments[max(0, index - 3) : index + 4]):
+            positions.add((fragment.left - 1) // MIN_GUTTER_WIDTH * MIN_GUTTER_WIDTH)
+    return sorted(positions)
+
+
+def iterate_strips(fragments: list[Fragment], x: float) -> Iterator[Gutter]:
+    """Yield each vertical range in which no text crosses x and both sides have text."""
+    left: list[Fragment] = []
+    right: list[Fragment] = []
+    for fragment in fragments:
+        if fragment.right <= x:
+            left.append(fragment)
+        elif fragment.left >= x:
+            right.append(fragment)
+        elif left or right:
+            if len(left) > 1 and len(right) > 1:
+                yield Gutter(x, left, right)
+            left, right = [], []
+    if len(left) > 1 and len(right) > 1:
+        yield Gutter(x, left, right)
+
+
+def list_headings(fragments: list[Fragment]) -> list[Fragment]:
+    return [fragment for fragment in fragments if fragment.is_heading]
+
+
+def count_characters(fragments: list[Fragment]) -> int:
+    return sum(len(fragment.text) for fragment in fragments)
+
+
+def list_block_starts(fragments: list[Fragment]) -> list[Fragment]:
+    """Return the fragments that have more than a line of space above them."""
+    return [
+        fragment
+        for index, fragment in enumerate(fragments)
+        if index == 0
+        or fragment.baseline - fragments[index - 1].baseline
+        > MAX_LINE_PITCH_EM * fragment.style.size
+    ]
+
+
+def is_sidebar(side: list[Fragment], main: list[Fragment]) -> bool:
+    """Return whether side is a flow of its own, rather than labels for the rows of main."""
+    lines = [fragment for fragment in side if not fragment.is_heading]
+    if min(len(lines), len(main)) < MIN_UNHEADED_COLUMN_LINE_COUNT:
+        return False
+    headings = list_headings(side + main)
+    if not headings or lines[-1].baseline < headings[0].baseline:
+        return False
+    if sum(bool(find_date_ranges(line.text)) for line in lines) > MAX_DATE_SHARE * len(lines):
+        return False
+    starts = list_block_starts(side)
+    aligned_count = sum(
+        any(abs(start.baseline - other.baseline) < 0.25 * start.style.size for other in main)
+        for start in starts
+    )
+    return aligned_count <= MAX_ALIGNED_BLOCK_SHARE * len(starts)
+
+
+def separates_columns(gutter: Gutter) -> bool:
+    if list_headings(gutter.left[:-1]) and list_headings(gutter.right[:-1]):
+        return True
+    side, main = sorted((gutter.left, gutter.right), key=count_characters)
+    return is_sidebar(side, main)
+
+
+def crop_gutter(gutter: Gutter, top: float, bottom: float) -> Gutter:
+    left, right = (
+        [fragment for fragment in side if top <= fragment.baseline < bottom]
+        for side in (gutter.left, gutter.right)
+    )
+    return Gutter(gutter.x, left, right)
+
+
+def trim_gutter(gutter: Gutter, fragments: list[Fragment]) -> Gutter:
+    """Exclude the short lines of the full-width text above and below the columns."""
+    left_headings, right_headings = list_headings(gutter.left), list_headings(gutter.right)
+    if not left_headings or not right_headings:
+        return gutter
+    top, bottom = float("-inf"), float("inf")
+    if is_same_row(left_headings[0], right_headings[0]):
+        top = min(left_headings[0].baseline, right_headings[0].baseline)
+    end = max(gutter.left[-1].baseline, gutter.right[-1].baseline)
+    following = next((fragment for fragment in fragments if fragment.baseline > end), None)
+    if following and not following.is_heading and len(left_headings) > 1:
+        heading_top = left_headings[-1].baseline - left_headings[-1].style.size
+        beside = [fragment for fragment in gutter.right if fragment.baseline > heading_top]
+        # Right-aligned dates under the last heading do not start at the column's edge.
+        if all(item.left > right_headings[-1].left + 3 * item.style.size for item in beside):
+            bottom = heading_top
+    return crop_gutter(gutter, top, bottom)
+
+
+def find_gutter(fragments: list[Fragment]) -> Gutter | None:
+    """Return the gutter that separates the most text, or None if there is one column."""
+    fragments = sorted(fragments, key=attrgetter("baseline"))
+    strips = [
+        strip for x in list_candidate_positions(fragments) for strip in iterate_strips(fragments, x)
+    ]
+
+    def rank_strip(strip: Gutter) -> tuple[bool, int, float]:
+        headings = list_headings(strip.right)
+        # Among equal strips, the gutter is the one next to the second column's headings.
+        distance = min((heading.left - strip.x for heading in headings), default=strip.x)
+        has_headings = bool(headings and list_headings(strip.left))
+        return has_headings, len(strip.left) + len(strip.right), -distance
+
+    for strip in sorted(strips, key=rank_strip, reverse=True):
+        if separates_columns(strip):
+            gutter = trim_gutter(strip, fragments)
+            return gutter if gutter.left and gutter.right else strip
+    return None

@@ -1,0 +1,89 @@
+"""Opens a PDF with PDFium and reads each page into fragments and graphics."""
+
+from dataclasses import dataclass
+
+import pypdfium2 as pdfium
+import pypdfium2.raw as pdfium_c
+
+from ats.parsing.errors import DocumentError, DocumentErrorCode
+from ats.parsing.limits import (
+    MAX_CHARACTER_COUNT,
+    MAX_LINE_COUNT,
+    check_content_size,
+    check_page_count,
+)
+from ats.parsing.pdf.bidi import is_rtl_text
+from ats.parsing.pdf.characters import CharacterReader, read_page_text
+from ats.parsing.pdf.clusters import COMPLEX_SCRIPT, read_clusters
+from ats.parsing.pdf.decorations import mark_decorations
+from ats.parsing.pdf.fragments import build_fragments
+from ats.parsing.pdf.graphics import GraphicsReader
+from ats.parsing.pdf.model import Fragment, Graphics, PageFrame
+from ats.parsing.pdf.visibility import partition_tokens
+from ats.parsing.pdf.words import read_words
+
+ENCRYPTION_ERROR_CODES = (pdfium_c.FPDF_ERR_PASSWORD, pdfium_c.FPDF_ERR_SECURITY)
+
+
+@dataclass(frozen=True)
+class Page:
+    frame: PageFrame
+    fragments: list[Fragment]
+    hidden_fragments: list[Fragment]
+    graphics: Graphics
+
+
+def remove_rotation(page: pdfium.PdfPage) -> None:
+    """Apply the page's display rotation to its objects, in memory."""
+    if rotation := page.get_rotation():
+        matrix = pdfium.PdfMatrix().rotate(rotation)
+        bounds = matrix.on_rect(*page.get_bbox())
+        for page_object in page.get_objects(max_depth=1):
+            page_object.transform(matrix)
+        page.set_mediabox(*bounds)
+        page.set_cropbox(*bounds)
+        page.set_rotation(0)
+
+
+def read_page(text_page: pdfium.PdfTextPage, text: str, page_index: int, *, is_rtl: bool) -> Page:
+    left, bottom, right, top = text_page.page.get_bbox()
+    frame = PageFrame(left, top, right - left, top - bottom, is_rtl)
+    reader = CharacterReader(text_page, text, frame)
+    is_complex = is_rtl or COMPLEX_SCRIPT.search(text) is not None
+    graphics = GraphicsReader(frame, include_spaces=is_complex).read_page(text_page.page)
+    tokens = read_clusters(reader, graphics.spaces) if is_complex else read_words(reader)
+    visible_tokens, hidden_tokens = partition_tokens(tokens, graphics, frame)
+    fragments = build_fragments(visible_tokens, page_index, is_rtl=is_rtl)
+    check_content_size(len(fragments), MAX_LINE_COUNT)
+    mark_decorations(fragments, graphics)
+    hidden_fragments = build_fragments(hidden_tokens, page_index, is_rtl=is_rtl)
+    return Page(frame, fragments, hidden_fragments, graphics)
+
+
+def read_pages(document: pdfium.PdfDocument) -> list[Page]:
+    check_page_count(len(document))
+    text_pages = []
+    for page in document:
+        remove_rotation(page)
+        text_pages.append(page.get_textpage())
+        check_content_size(sum(item.count_chars() for item in text_pages), MAX_CHARACTER_COUNT)
+    texts = [read_page_text(text_page) for text_page in text_pages]
+    is_rtl = is_rtl_text("".join(texts))
+    return [
+        read_page(text_page, texts[page_index], page_index, is_rtl=is_rtl)
+        for page_index, text_page in enumerate(text_pages)
+    ]
+
+
+def read_pdf(content: bytes) -> tuple[list[Page], str]:
+    """Return the pages of a PDF and the names of the programs that produced it."""
+    try:
+        with pdfium.PdfDocument(content) as document:
+            programs = [document.get_metadata_value(key) for key in ("Creator", "Producer")]
+            return read_pages(document), " ".join(programs)
+    except pdfium.PdfiumError as error:
+        is_encrypted = error.err_code in ENCRYPTION_ERROR_CODES
+        code = DocumentErrorCode.ENCRYPTED_FILE if is_encrypted else DocumentErrorCode.CORRUPT_FILE
+        raise DocumentError(code) from error
+    except UnicodeDecodeError as error:
+        raise DocumentError(DocumentErrorCode.CORRUPT_FILE) from error

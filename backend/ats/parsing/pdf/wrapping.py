@@ -1,0 +1,137 @@
+"""Decides which fragments of a flow are the wrapped lines of one paragraph."""
+
+import re
+from dataclasses import dataclass
+
+from ats.contacts import find_emails, find_phone_numbers, find_urls
+from ats.dates import find_date_ranges
+from ats.headings import is_known_heading
+from ats.parsing.pdf.model import Fragment
+from ats.parsing.text import LIST_NUMBER_PREFIX, SENTENCE_TERMINATORS, count_words
+
+MAX_LINE_PITCH_EM = 2.3
+MAX_PITCH_EXCESS_EM = 0.13
+MAX_ALIGNMENT_ERROR_EM = 0.35
+MAX_INDENT_EM = 3.7
+MIN_WRAPPED_WORD_COUNT = 4
+CONTINUATION_ENDINGS = (",", "،", "、", "，", "&", "/", "-", "‐", "\xad", "–", "—", "(", "~")
+LABEL_PREFIX = re.compile(r"[^:：,.，。]{2,30}(?:: |：)")
+
+
+@dataclass(slots=True)
+class Block:
+    """The lines of one paragraph."""
+
+    lines: list[Fragment]
+    right_limit: float  # The x at which its lines must wrap.
+    has_neighbor: bool  # Another fragment follows its first line in the same row.
+
+
+def is_aligned(block: Block, line: Fragment) -> bool:
+    first, last = block.lines[0], block.lines[-1]
+    size = line.style.size
+    indent = (line.left - last.left) / size
+    if abs(indent) < MAX_ALIGNMENT_ERROR_EM:
+        return True
+    right_offset = (line.right - last.right) / size
+    is_centered_or_flush_right = min(abs(indent + right_offset), abs(right_offset)) < 0.2
+    if is_centered_or_flush_right and not first.is_bullet:
+        return True
+    is_indented_under_label = indent > 0 and first.first_style != first.last_style
+    return first is last and (abs(indent) < MAX_INDENT_EM or is_indented_under_label)
+
+
+def has_matching_style(last: Fragment, line: Fragment) -> bool:
+    return last.last_style == line.first_style or last.style[:3] == line.style[:3]
+
+
+def starts_with_contact_detail(text: str) -> bool:
+    details = find_emails(text) or find_urls(text) or find_phone_numbers(text)
+    return bool(details) and text.startswith(details[0])
+
+
+def is_mid_sentence(last: Fragment, line: Fragment) -> bool:
+    if last.text.endswith(CONTINUATION_ENDINGS) or last.text.count("(") > last.text.count(")"):
+        return True
+    first_word = line.text.partition(" ")[0]
+    return first_word[0].islower() and first_word.islower() and not last.text.endswith(".")
+
+
+def is_wrapped_date(block: Block, line: Fragment) -> bool:
+    text = " ".join(fragment.text for fragment in [*block.lines, line])
+    if len(text) > 45:
+        return False
+    return any(found.span == (0, len(text)) for found in find_date_ranges(text))
+
+
+def is_wrapped_heading(last: Fragment, line: Fragment) -> bool:
+    if not (last.is_heading and line.is_heading) or last.has_rule or last.style != line.style:
+        return False
+    return is_known_heading(f"{last.text} {line.text}") or not (
+        is_known_heading(last.text) and is_known_heading(line.text)
+    )
+
+
+def has_edge_date(text: str) -> bool:
+    """Return whether text starts or ends with a date range, as an entry line does."""
+    return any(
+        (found.end or found.is_ongoing or found.span == (0, len(text)))
+        and (found.span[0] == 0 or found.span[1] >= len(text) - 1)
+        for found in find_date_ranges(text)
+    )
+
+
+def is_separate_item(block: Block, line: Fragment) -> bool:
+    """Return whether the wording marks line as a new item, although the last line is full."""
+    first, last = block.lines[0], block.lines[-1]
+    return (
+        count_words(last.text) < MIN_WRAPPED_WORD_COUNT
+        or block.has_neighbor
+        or (first.is_bullet and last.text.endswith(SENTENCE_TERMINATORS))
+        or last.last_style != line.first_style
+        or bool(LABEL_PREFIX.match(first.text) and LABEL_PREFIX.match(line.text))
+        or LIST_NUMBER_PREFIX.match(line.text) is not None
+        or has_edge_date(last.text)
+        or (has_edge_date(line.text) and not line.style.is_bold)
+        or starts_with_contact_detail(line.text)
+    )
+
+
+def continues_text(block: Block, line: Fragment, *, has_extra_space: bool) -> bool:
+    first, last = block.lines[0], block.lines[-1]
+    size = line.style.size
+    free_width = block.right_limit - last.right - line.first_word_width
+    is_full = free_width < size
+    is_half_full = free_width < 0.45 * (block.right_limit - last.left)
+    if first.is_bullet and abs(line.left - first.left) < MAX_ALIGNMENT_ERROR_EM * size:
+        is_finished = last.text.endswith(SENTENCE_TERMINATORS) or not has_matching_style(last, line)
+        if not has_extra_space and (is_full or (is_half_full and not is_finished)):
+            return True
+    if is_mid_sentence(last, line) and not starts_with_contact_detail(line.text):
+        if has_matching_style(last, line):
+            return is_full if has_extra_space else is_half_full
+        return is_full and not has_extra_space and not block.has_neighbor
+    return is_full and not has_extra_space and not is_separate_item(block, line)
+
+
+def continues_block(block: Block, line: Fragment, min_pitches: dict[float, float]) -> bool:
+    """Return whether line, which is the next text under block, is a wrapped line of it."""
+    last = block.lines[-1]
+    size = line.style.size
+    is_same_page = line.page_index == last.page_index
+    pitch = line.baseline - last.baseline
+    if is_same_page and pitch > MAX_LINE_PITCH_EM * size:
+        return False
+    if last.is_heading or line.is_heading:
+        return is_same_page and is_wrapped_heading(last, line)
+    if line.is_bullet or line.has_icon:
+        return False
+    if abs(last.style.size - size) > 0.1 * size and last.last_style != line.first_style:
+        return False
+    if is_wrapped_date(block, line):
+        return True
+    if is_same_page:
+        has_extra_space = pitch > min_pitches.get(size, pitch) + MAX_PITCH_EXCESS_EM * size
+    else:
+        has_extra_space = last.text.endswith(SENTENCE_TERMINATORS) and not block.lines[0].is_bullet
+    return is_aligned(block, line) and continues_text(block, line, has_extra_space=has_extra_space)

@@ -1,0 +1,1 @@
+"""Paragraphs to sections and items, for every file type."""

@@ -1,0 +1,108 @@
+"""Gathers the name and contact details into contact sections, which no AI provider receives."""
+
+import re
+
+from ats.contacts import find_emails, find_phone_numbers, find_urls
+from ats.dates import find_date_ranges
+from ats.document import SectionKind
+from ats.parsing.model import Paragraph
+from ats.parsing.structure.drafts import SectionDraft
+from ats.parsing.text import SENTENCE_TERMINATORS, count_words
+from ats.parsing.vocabulary import build_pattern
+
+MIN_SENTENCE_WORD_COUNT = 7
+MIN_PARAGRAPH_WORD_COUNT = 15
+FIELD_SEPARATOR = re.compile(r"[|｜•·]")
+CONTACT_LABEL = re.compile(rf"{build_pattern('contact_labels')} ?[:：|]", re.IGNORECASE)
+PROFILE_URL = re.compile(r"linkedin\.com/in/|xing\.com/profile/")
+# An address or number in these sections usually belongs to a referee or an employer.
+THIRD_PARTY_KINDS = (SectionKind.REFERENCES, SectionKind.EXPERIENCE, SectionKind.VOLUNTEERING)
+
+
+def has_email_or_phone(text: str) -> bool:
+    return bool(find_emails(text) or find_phone_numbers(text))
+
+
+def has_personal_detail(text: str) -> bool:
+    return has_email_or_phone(text) or bool(CONTACT_LABEL.match(text) or PROFILE_URL.search(text))
+
+
+def is_prose(text: str) -> bool:
+    word_count = max(map(count_words, FIELD_SEPARATOR.split(text)))
+    is_sentence = text.endswith(SENTENCE_TERMINATORS) and sum(map(str.isdecimal, text)) < 5
+    return word_count >= (MIN_SENTENCE_WORD_COUNT if is_sentence else MIN_PARAGRAPH_WORD_COUNT)
+
+
+def has_period(text: str) -> bool:
+    return any(found.end or found.is_ongoing for found in find_date_ranges(text))
+
+
+def split_unheaded_section(draft: SectionDraft) -> tuple[list[Paragraph], list[SectionDraft]]:
+    """Return the contact lines of a section with no heading, and the sections that remain."""
+    contact_lines = []
+    summary, remainder = SectionDraft("", SectionKind.SUMMARY), SectionDraft("", SectionKind.OTHER)
+    for paragraph in draft.paragraphs:
+        text = paragraph.text
+        if has_personal_detail(text):
+            contact_lines.append(paragraph)
+        elif remainder.paragraphs or (has_period(text) and not is_prose(text)):
+            remainder.paragraphs.append(paragraph)
+        elif is_prose(text) or (summary.paragraphs and paragraph.is_bullet and not find_urls(text)):
+            summary.paragraphs.append(paragraph)
+        else:
+            contact_lines.append(paragraph)
+    return contact_lines, [section for section in (summary, remainder) if section.paragraphs]
+
+
+def is_contact_block(draft: SectionDraft) -> bool:
+    """Return whether a section with another heading, such as "Profile", lists contact details."""
+    texts = [paragraph.text for paragraph in draft.paragraphs]
+    detail_count = sum(has_personal_detail(text) or bool(find_urls(text)) for text in texts)
+    return (
+        draft.kind in (SectionKind.OTHER, SectionKind.SUMMARY)
+        and any(map(has_personal_detail, texts))
+        and detail_count >= len(texts) / 3
+    )
+
+
+def select_stray_details(draft: SectionDraft, *, has_contact: bool) -> list[Paragraph]:
+    """Return the lines of a headed section that belong in the contact section."""
+    if draft.kind is SectionKind.REFERENCES or (has_contact and draft.kind in THIRD_PARTY_KINDS):
+        return []
+    fields = [paragraph for paragraph in draft.paragraphs if not is_prose(paragraph.text)]
+    if is_contact_block(draft):
+        return fields
+    if has_contact and draft.kind not in (SectionKind.OTHER, SectionKind.SUMMARY):
+        # A licence number or an ISBN can look like a phone number.
+        return [item for item in fields if PROFILE_URL.search(item.text)]
+    return [paragraph for paragraph in fields if has_personal_detail(paragraph.text)]
+
+
+def gather_contact_details(drafts: list[SectionDraft]) -> list[SectionDraft]:
+    """Return the sections, with an unheaded contact section first if there is text for it."""
+    contact = SectionDraft("", SectionKind.CONTACT)
+    has_contact = any(
+        has_email_or_phone(paragraph.text)
+        for draft in drafts
+        if not draft.heading or draft.kind is SectionKind.CONTACT
+        for paragraph in draft.paragraphs
+    )
+    sections = []
+    for draft in drafts:
+        if draft.kind is SectionKind.CONTACT and not draft.heading:
+            contact.paragraphs.extend(draft.paragraphs)
+        elif not draft.heading:
+            contact_lines, remaining_sections = split_unheaded_section(draft)
+            contact.paragraphs.extend(contact_lines)
+            sections.extend(remaining_sections)
+        elif draft.kind is SectionKind.CONTACT:
+            sections.append(draft)
+        else:
+            details = select_stray_details(draft, has_contact=has_contact)
+            others = [paragraph for paragraph in draft.paragraphs if paragraph not in details]
+            if details and not others:
+                sections.append(SectionDraft(draft.heading, SectionKind.CONTACT, details))
+            else:
+                contact.paragraphs.extend(details)
+                sections.append(SectionDraft(draft.heading, draft.kind, others))
+    return [contact, *sections] if contact.paragraphs else sections

@@ -1,0 +1,47 @@
+from itertools import count
+
+from ats.document import CvLine, CvSection, LineKind, SectionKind
+from ats.headings import classify_heading, is_known_heading
+from ats.parsing.model import ExtractedDocument, Paragraph
+from ats.parsing.structure.contact import gather_contact_details, has_email_or_phone
+from ats.parsing.structure.drafts import SectionDraft, find_headings, join_rows, split_sections
+from ats.parsing.structure.heading_styles import find_body_style
+from ats.parsing.structure.line_kinds import classify_lines
+from ats.parsing.structure.name import isolate_name
+
+
+def find_headline(following: list[Paragraph], headings: set[Paragraph]) -> set[Paragraph]:
+    """Return the job title under the name if it is styled as a heading, given the next lines."""
+    if len(following) < 2 or is_known_heading(following[0].text):
+        return set()
+    is_above_details = any(has_email_or_phone(paragraph.text) for paragraph in following[1:3])
+    is_unrecognized = classify_heading(following[0].text) is not SectionKind.CONTACT
+    is_headline = following[1] in headings or (is_above_details and is_unrecognized)
+    return {following[0]} if is_headline else set()
+
+
+def build_drafts(document: ExtractedDocument) -> tuple[list[SectionDraft], Paragraph | None]:
+    headings = find_headings(document.paragraphs)
+    body, margins, name = isolate_name(document.paragraphs, document.margin_paragraphs, headings)
+    if name in body:
+        headings -= find_headline(body[body.index(name) + 1 :], headings)
+    drafts = split_sections(body, headings, name)
+    margin_draft = SectionDraft("", SectionKind.CONTACT, join_rows(margins, name))
+    drafts.insert(0 if name in margins else len(drafts), margin_draft)
+    return gather_contact_details(drafts), name
+
+
+def build_sections(document: ExtractedDocument) -> tuple[CvSection, ...]:
+    drafts, name = build_drafts(document)
+    body_style = find_body_style(document.paragraphs + document.margin_paragraphs)
+    line_numbers = count(1)
+    sections = []
+    for section_number, draft in enumerate(drafts, start=1):
+        paragraphs = sorted(draft.paragraphs, key=lambda paragraph: paragraph is not name)
+        kinds = classify_lines(paragraphs, draft.kind, body_style)
+        items = tuple(
+            CvLine(f"l{next(line_numbers)}", item.text, LineKind.NAME if item is name else kind)
+            for item, kind in zip(paragraphs, kinds, strict=True)
+        )
+        sections.append(CvSection(f"s{section_number}", draft.heading, draft.kind, items))
+    return tuple(sections)
