@@ -4,18 +4,15 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
-from os.path import commonprefix
 
+from ats.keywords.inflections import is_inflection, is_same_noun
 from ats.keywords.phrases import PhraseTable, Span
 from ats.keywords.skills import Skill, load_skills
-from ats.keywords.stemming import LATIN_ALGORITHMS, stem_tokens
+from ats.keywords.stemming import stem_tokens
 from ats.keywords.tokenizer import HANGUL, KATAKANA, Tokens, tokenize
 
-MAX_ENDING_LENGTH = 3
 MIN_JOINED_LABEL_LENGTH = 5
 
-_VERB_ENDINGS = ("ed", "ing", "ate", "ates", "ize", "ise", "shoot")
-_ACTIVITY_ENDINGS = ("ing", "ion")
 # A label this short also occurs inside unrelated words, so it must start its word.
 _SHORT_LABEL_INSIDE_WORD = re.compile(f"[{HANGUL}]{{2,3}}|[{KATAKANA}]{{2,5}}")
 
@@ -25,9 +22,13 @@ class Label:
     skill: Skill
     text: str
     language: str
-    first_word: str  # Normalized.
+    words: tuple[str, ...]  # Normalized.
     is_ambiguous: bool
     has_punctuation: bool
+
+    @property
+    def is_case_sensitive(self) -> bool:
+        return self.skill.is_proper_name or self.text.isupper()
 
 
 Mention = Span[Label]
@@ -48,7 +49,7 @@ def find_label_spans(tokens: Tokens, stems: list[str], language: str) -> list[Me
     spans = load_label_table(language).find_spans(stems)
     return sorted(
         (span for span in spans if _is_label_form(tokens, span)),
-        key=lambda span: tokens.normalized_words[span.start] != span.value.first_word,
+        key=lambda span: tokens.normalized_words[span.start] != span.value.words[0],
     )
 
 
@@ -60,7 +61,7 @@ def _create_entries(skill: Skill, text: str, language: str) -> Iterator[tuple[li
         skill=skill,
         text=text,
         language=language,
-        first_word=tokens.normalized_words[0],
+        words=tuple(tokens.normalized_words),
         is_ambiguous=text in skill.ambiguous_labels,
         has_punctuation=not all(map(tokens.continues_phrase, range(1, word_count))),
     )
@@ -74,11 +75,11 @@ def _create_entries(skill: Skill, text: str, language: str) -> Iterator[tuple[li
 
 def _is_label_form(tokens: Tokens, span: Mention) -> bool:
     start, end, label = span
-    if _starts_inside_word(tokens, span):
+    is_phrase = label.has_punctuation or all(map(tokens.continues_phrase, range(start + 1, end)))
+    if not is_phrase or _starts_inside_word(tokens, span):
         return False
-    if end - start == 1:
-        return _is_inflection(tokens.normalized_words[start], label)
-    return label.has_punctuation or all(map(tokens.continues_phrase, range(start + 1, end)))
+    words = tuple(tokens.normalized_words[start:end])
+    return words == label.words or _is_inflected_form(words, label)
 
 
 def _starts_inside_word(tokens: Tokens, span: Mention) -> bool:
@@ -87,17 +88,13 @@ def _starts_inside_word(tokens: Tokens, span: Mention) -> bool:
     return bool(_SHORT_LABEL_INSIDE_WORD.fullmatch(tokens.get_text(span.start - 1, span.end)))
 
 
-def _is_inflection(word: str, label: Label) -> bool:
-    """Reject a word that only shares its stem with a one-word label: market is not marketing."""
-    label_word = label.first_word
-    if word == label_word or label.language not in LATIN_ALGORITHMS:
-        return True
-    if label.text.isupper():
-        return word == f"{label_word}s"
-    if label.skill.is_proper_name:
+def _is_inflected_form(words: tuple[str, ...], label: Label) -> bool:
+    if label.language == "en" and label.is_ambiguous and len(words) == 1:
         return False
-    if label.language != "en":
-        prefix_length = len(commonprefix([word, label_word]))
-        return max(len(word), len(label_word) + 1) - prefix_length <= MAX_ENDING_LENGTH
-    is_verb_form = label_word.endswith(_ACTIVITY_ENDINGS) and word.endswith(_VERB_ENDINGS)
-    return is_verb_form or word in (f"{label_word}s", f"{label_word[:-1]}ies")
+    if label.text.isupper():
+        return words[-1] == f"{label.words[-1]}s"
+    if label.language == "en" and label.skill.is_proper_name:
+        return all(map(is_same_noun, words, label.words)) and words[0] != label.words[0][:-1]
+    if len(words) == 1 or label.language == "en":
+        return is_inflection(words[0], label.words[0], label.language)
+    return True

@@ -6,45 +6,46 @@ from functools import lru_cache
 
 from ats.keywords.mentions import find_mentions, get_satisfied_skill_ids
 from ats.keywords.phrases import stem_text
-from ats.keywords.stemming import stem_tokens
-from ats.keywords.tokenizer import WORD_CACHE_SIZE, tokenize
 from ats.keywords.types import Keyword, KeywordMatch, MatchedKeyword
 
 MAX_MISSING_TERMS = 20
+TERM_CACHE_SIZE = 20_000
 
 
 @dataclass(frozen=True)
 class TextIndex:
     skill_ids: frozenset[str]
-    joined_stems: str
+    joined_stems: str  # Each stem has a space on both sides.
 
     def contains(self, keyword: Keyword) -> bool:
-        if keyword.key.startswith("phrase:"):
-            return _join_term_stems(keyword.term) in self.joined_stems
-        return keyword.key in self.skill_ids
+        if keyword.key in self.skill_ids:
+            return True
+        # A term that index_text cannot resolve to its key in a CV of any language, such as an
+        # uncatalogued skill or a German label, is compared by its stems.
+        term_index = _index_term(keyword.term)
+        is_resolvable = keyword.key in term_index.skill_ids
+        return not is_resolvable and term_index.joined_stems in self.joined_stems
 
 
 def index_text(text: str, language: str) -> TextIndex:
     """Index the text of a CV once, for any number of match_keywords calls."""
     stemmed_text = stem_text(text, language)
-    skill_ids = (get_satisfied_skill_ids(span.value) for span in find_mentions(stemmed_text))
     stems = stemmed_text.stems_by_language["en"]
+    mentions = find_mentions(stemmed_text, trusted_indexes=range(len(stems)))
+    skill_ids = (get_satisfied_skill_ids(mention.value) for mention in mentions)
     return TextIndex(frozenset().union(*skill_ids), f" {' '.join(stems)} ")
 
 
 def match_keywords(keywords: Iterable[Keyword], index: TextIndex) -> KeywordMatch:
     """Return the weighted share of keywords that index contains; 0 for no keywords."""
     results = tuple(
-        MatchedKeyword(
-            keyword.key, keyword.term, keyword.kind, keyword.weight, index.contains(keyword)
-        )
-        for keyword in keywords
+        MatchedKeyword(item.key, item.term, item.kind, item.weight, index.contains(item))
+        for item in keywords
     )
+    missing = [result for result in results if not result.is_matched]
+    missing.sort(key=lambda result: -result.weight)
     total_weight = sum(result.weight for result in results)
-    matched_weight = sum(result.weight for result in results if result.is_matched)
-    missing = sorted(
-        (result for result in results if not result.is_matched), key=lambda result: -result.weight
-    )
+    matched_weight = total_weight - sum(result.weight for result in missing)
     return KeywordMatch(
         percent=round(100 * matched_weight / total_weight) if total_weight else 0,
         keywords=results,
@@ -52,6 +53,6 @@ def match_keywords(keywords: Iterable[Keyword], index: TextIndex) -> KeywordMatc
     )
 
 
-@lru_cache(maxsize=WORD_CACHE_SIZE)
-def _join_term_stems(term: str) -> str:
-    return f" {' '.join(stem_tokens(tokenize(term), 'en'))} "
+@lru_cache(maxsize=TERM_CACHE_SIZE)
+def _index_term(term: str) -> TextIndex:
+    return index_text(term, "en")

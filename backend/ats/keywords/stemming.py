@@ -61,9 +61,14 @@ def stem_word(word: str, stemming_language: str) -> str:
         return _run_snowball(word, "russian")
     if _DEVANAGARI_LETTER.match(word):
         return _run_snowball(word, "hindi")
-    for pattern, replacement in _SPELLING_VARIANTS.get(stemming_language, ()):
+    algorithm = LATIN_ALGORITHMS[stemming_language]
+    return _run_snowball(unify_spelling(word, stemming_language), algorithm)
+
+
+def unify_spelling(word: str, language: str) -> str:
+    for pattern, replacement in _SPELLING_VARIANTS.get(language, ()):
         word = pattern.sub(replacement, word)
-    return _run_snowball(word, LATIN_ALGORITHMS[stemming_language])
+    return word
 
 
 def _run_snowball(word: str, algorithm: str) -> str:

@@ -1,6 +1,7 @@
 """The tokenizer for job posts, CVs, catalog labels and search queries."""
 
 import re
+import string
 import unicodedata
 from dataclasses import dataclass
 from functools import lru_cache
@@ -16,6 +17,8 @@ ARABIC = "\u0621-\u06d3"
 CYRILLIC = "\u0400-\u04ff"
 DEVANAGARI = "\u0900-\u0963"
 CJK = HAN + HIRAGANA + KATAKANA + HANGUL
+
+SENTENCE_END = re.compile(r"[\n\r•●▪!?。।؟]|\.[\s)]")
 
 _ACCENTS = "\u0300-\u036f\u0640\u064b-\u065f\u0670"  # With Arabic vowel marks and tatweel.
 _TOKEN = re.compile(
@@ -55,6 +58,17 @@ class Tokens:
             return False
         separator = self.separators[index]
         return separator in " " or _PHRASE_SEPARATOR.fullmatch(separator) is not None
+
+    def starts_sentence(self, index: int) -> bool:
+        """Return whether words[index] starts the text, a line, a bullet or a sentence."""
+        if index <= 0:
+            return True
+        separator = self.separators[index]
+        if separator != ". ":
+            return SENTENCE_END.search(separator) is not None
+        previous_word = self.words[index - 1]
+        is_initial = len(previous_word) == 1 and previous_word in string.ascii_letters
+        return not is_initial and not self.words[index].islower()
 
 
 def tokenize(text: str) -> Tokens:

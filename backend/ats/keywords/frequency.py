@@ -1,0 +1,21 @@
+"""Word frequency, which separates specialist terms and product names from everyday words."""
+
+from collections.abc import Mapping
+from functools import cache
+
+from wordfreq import top_n_list
+
+RANKED_LANGUAGES = ("en", "es", "fr", "de", "pt", "ru")
+RANKED_WORD_COUNT = 20_000
+
+
+def get_word_rank(word: str, language: str) -> int:
+    """Return the lower frequency rank of word in language and English; at most RANKED_WORD_COUNT."""
+    languages = ("en", language) if language in RANKED_LANGUAGES else ("en",)
+    return min(load_word_ranks(code).get(word.casefold(), RANKED_WORD_COUNT) for code in languages)
+
+
+@cache
+def load_word_ranks(language: str) -> Mapping[str, int]:
+    words = top_n_list(language, RANKED_WORD_COUNT, wordlist="small")
+    return {word: rank for rank, word in enumerate(words)}
