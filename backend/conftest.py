@@ -7,6 +7,8 @@ from billing.plans import Tier
 from config import celery_app
 from dev.logins import prepare_test_user
 
+pytest_plugins = ["ai.tests.fixtures"]
+
 
 @pytest.fixture(scope="session", autouse=True)
 def register_tasks():

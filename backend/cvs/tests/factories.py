@@ -65,3 +65,10 @@ def create_scored_cv(**attributes):
     cv = CvFactory(**attributes)
     store_report(cv=cv, result=calculate_report(cv))
     return cv
+
+
+def build_edited_sections(bullet_text):
+    """Return the default sections with bullet_text in the line `bullet-2`."""
+    sections = build_sections()
+    sections[1]["items"][2]["text"] = bullet_text
+    return sections

@@ -1,0 +1,59 @@
+import uuid
+
+import pytest
+
+from billing.plans import Tier
+from cvs.models import JobDescription
+from cvs.tests.factories import CvFactory
+from dev.logins import prepare_test_user
+
+JOB_TEXT = "You will join us next spring. Requirements: Python, Django, PostgreSQL and Kubernetes."
+
+
+def create_match(client, cv, **fields):
+    return client.post("/matches", {"id": uuid.uuid4(), "cvId": cv.id, "text": JOB_TEXT, **fields})
+
+
+def test_match_reports_percent_and_missing_keywords(api_client, cv):
+    match = create_match(api_client, cv).json()
+
+    assert (match["matchPercent"], match["missingKeywords"]) == (75, ["Kubernetes"])
+
+
+def test_match_reports_parser_risks(api_client, user):
+    cv = CvFactory(user=user, layout={"parser_risks": ["tables"]})
+
+    assert create_match(api_client, cv).json()["parserRisks"] == ["tables"]
+
+
+def test_post_without_skills_is_refused_and_not_saved(api_client, cv):
+    response = create_match(api_client, cv, text="We would love to hear from you soon. " * 3)
+
+    assert (response.status_code, response.json()["code"]) == (422, "no_keywords")
+    assert JobDescription.objects.count() == 0
+
+
+@pytest.mark.parametrize("text_length", [79, 20_001])
+def test_text_outside_the_length_limits_is_rejected(api_client, cv, text_length):
+    assert list(create_match(api_client, cv, text="x" * text_length).json()["fields"]) == ["text"]
+
+
+def test_repeated_id_returns_the_stored_match(api_client, cv):
+    first_match = create_match(api_client, cv).json()
+
+    assert create_match(api_client, cv, id=first_match["id"]).json() == first_match
+
+
+def test_matching_one_post_twice_saves_it_once(api_client, cv):
+    create_match(api_client, cv, title="Engineer")
+
+    create_match(api_client, cv, title="Engineer")
+
+    saved_posts = api_client.get("/job-descriptions").json()["results"]
+    assert [post["title"] for post in saved_posts] == ["Engineer"]
+
+
+def test_matching_needs_no_entitlement(api_client, user, cv):
+    prepare_test_user(email=user.email, tier=Tier.NONE)
+
+    assert create_match(api_client, cv).status_code == 201
