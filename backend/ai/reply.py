@@ -1,4 +1,8 @@
-"""Validation of provider replies."""
+"""Validation of provider replies.
+
+Strings have validators instead of Field constraints, because not every server supports
+minLength, maxLength and pattern in a strict schema.
+"""
 
 from typing import Annotated, TypeVar
 
@@ -21,7 +25,15 @@ def _reject_empty(text: str) -> str:
     return text
 
 
-# Validators, not Field constraints: some servers reject minLength and pattern in a strict schema.
+def limit_length(max_length: int) -> AfterValidator:
+    def reject_long_text(text: str) -> str:
+        if len(text) > max_length:
+            raise ValueError(f"length={len(text)} exceeds max_length={max_length}")
+        return text
+
+    return AfterValidator(reject_long_text)
+
+
 StorableText = Annotated[str, AfterValidator(_reject_nul)]
 ReplyText = Annotated[StorableText, AfterValidator(_reject_empty)]
 

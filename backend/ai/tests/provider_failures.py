@@ -1,12 +1,10 @@
 """Provider responses that every caller must treat as ai_unavailable."""
 
-import pytest
-
 from dev.mock_provider import MockResponse, build_chat_response
 
 
-def list_failures(valid_reply):
-    responses = {
+def build_failures(valid_reply):
+    return {
         "rate_limit": MockResponse(status=429),
         "server_error": MockResponse(status=503),
         "rejected_key": MockResponse(status=401),
@@ -19,4 +17,3 @@ def list_failures(valid_reply):
         "not_json": build_chat_response("Here you go!"),
         "wrong_fields": build_chat_response({"unexpected": "field"}),
     }
-    return [pytest.param(response, id=name) for name, response in responses.items()]

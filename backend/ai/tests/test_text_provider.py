@@ -10,10 +10,11 @@ from ai.errors import AiTimeoutError, AiUnavailableError
 from ai.factory import get_text_provider
 from ai.prompt import Prompt
 from ai.reply import Reply, ReplyText
-from ai.tests.provider_failures import list_failures
+from ai.tests.provider_failures import build_failures
 from dev.mock_provider import MockResponse, build_chat_response
 
 VALID_RESPONSE = build_chat_response({"text": "Hello"})
+FAILURES = build_failures({"text": "Hello"})
 CV_TEXT = "Led the Falcon project"
 
 
@@ -61,7 +62,7 @@ def test_user_text_cannot_close_its_delimiter(mock_provider):
     assert mock_provider.chat.requests[0].prompt_data == {"line": line}
 
 
-@pytest.mark.parametrize("response", list_failures({"text": "Hello"}))
+@pytest.mark.parametrize("response", FAILURES.values(), ids=FAILURES)
 def test_failure_raises_unavailable_without_retry(mock_provider, response):
     mock_provider.chat.enqueue(response, VALID_RESPONSE)
 

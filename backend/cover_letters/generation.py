@@ -1,0 +1,36 @@
+"""Generation of a validated letter body."""
+
+from pathlib import Path
+from typing import Annotated
+
+from ai.factory import get_text_provider, start_deadline
+from ai.facts.validator import FactValidator, ValidatedText
+from ai.prompt import build_prompt
+from ai.redaction import ContactMask
+from ai.reply import Reply, ReplyText, limit_length
+from ats.document import Cv
+from cvs.models import JobDescription
+
+PROMPT_PATH = Path(__file__).parent / "prompts" / "write_letter.md"
+MAX_GENERATED_LENGTH = 10_000
+
+
+class LetterReply(Reply):
+    body: Annotated[ReplyText, limit_length(MAX_GENERATED_LENGTH)]
+
+
+def generate_body(cv: Cv, job: JobDescription, *, tone: str, length: str) -> ValidatedText:
+    """Return the letter from greeting to closing phrase, in the language of cv."""
+    mask = ContactMask(cv)
+    masked_cv = mask.mask_cv()
+    job_data = {"title": job.title, "company": job.company, "text": job.text}
+    data = {"cv": masked_cv, "job": job_data, "tone": tone, "length": length}
+    prompt = build_prompt(PROMPT_PATH, language=cv.language, data=data)
+    reply = get_text_provider().generate_reply(prompt, LetterReply, deadline=start_deadline())
+
+    # The post supports a figure or a name, but only the CV supports a skill.
+    source = "\n".join([mask.restore_text(masked_cv), *job_data.values()])
+    validator = FactValidator(
+        language=cv.language, skill_source=cv.join_lines(), name_source=source
+    )
+    return validator.validate_text(mask.restore_text(reply.body), figure_source=source)
