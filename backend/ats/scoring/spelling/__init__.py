@@ -8,8 +8,12 @@ from ats.language import SUPPORTED_LANGUAGES
 from ats.scoring.findings import Finding, SectionResult
 from ats.scoring.messages import Message, MessageKey
 from ats.scoring.report import Replacement
-from ats.scoring.spelling.checker import SCRIPT_BY_LANGUAGE, Misspelling, SpellChecker
-from ats.scoring.spelling.dictionary import load_dictionary
+from ats.scoring.spelling.checker import (
+    SCRIPT_BY_LANGUAGE,
+    Misspelling,
+    SpellChecker,
+    load_dictionary,
+)
 from ats.scoring.spelling.korean import load_korean_spell_checker
 from ats.scoring.spelling.words import Passage, collect_words, list_passages
 

@@ -2,12 +2,14 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
+from functools import cache
 
 import regex
 
 from ats.keywords import get_catalog_words
 from ats.scoring.spelling.corrections import find_correction
-from ats.scoring.spelling.dictionary import Dictionary, load_dictionary
+from ats.scoring.spelling.dictionary import Dictionary
+from ats.scoring.spelling.english import EnglishDictionary
 from ats.scoring.spelling.korean import load_korean_spell_checker
 from ats.scoring.spelling.words import Passage, Word, iterate_words
 from ats.scoring.word_count import count_words
@@ -26,6 +28,11 @@ MIN_FOREIGN_WORD_COUNT = 5
 MIN_FOREIGN_WORD_SHARE = 0.4
 # Bounds the time for a CV of unknown words. A real CV has a few dozen.
 MAX_SEARCH_COUNT = 150
+
+
+@cache
+def load_dictionary(language: str) -> Dictionary:
+    return EnglishDictionary() if language == "en" else Dictionary(language)
 
 
 @dataclass(frozen=True)
@@ -80,8 +87,7 @@ class SpellChecker:
             checker = load_korean_spell_checker()
             return checker.find_correction(word.normalized, may_be_name=word.may_be_name)
         dictionary = self._list_dictionaries(word.normalized)[0]
-        may_be_name = word.may_be_name
-        return find_correction(word.normalized, dictionary, may_be_name=may_be_name)
+        return find_correction(word.normalized, dictionary, may_be_name=word.may_be_name)
 
     def _is_korean(self, word: str) -> bool:
         return self._language == "ko" and HANGUL.match(word) is not None

@@ -1,99 +1,85 @@
 """Decides whether a word that the dictionary lacks is a typo, and of which word.
 
 CVs are full of names and jargon, so absence from the dictionary is not enough: a similar word
-must also be much more frequent than the word itself.
+must also be more frequent than the word itself, by its edit cost and a margin in Zipf units.
 """
 
-import re
-import unicodedata
+from dataclasses import dataclass
 
 from ats.scoring.spelling.dictionary import Dictionary
+from ats.scoring.spelling.edit_cost import calculate_edit_cost
 
-MIN_LENGTH_FOR_TWO_EDITS = 6
-# Costs and margins are in Zipf units: a cost of 1 needs a word that is ten times as frequent.
-ACCENT_OR_DOUBLING_COST = 0.0
-TRANSPOSITION_COST = 0.4
-VOWEL_COST = 0.7
-OMISSION_COST = 0.7
-OTHER_EDIT_COST = 1.4
-FIRST_LETTER_COST = 0.8
-MIN_MARGIN = 0.9
-MIN_DERIVED_WORD_MARGIN = 2.6
-MIN_NAME_MARGIN = 1.6
+
+@dataclass(frozen=True)
+class Thresholds:
+    min_margin: float
+    cost_factor: float
+    max_edit_count: int
+
+
+PLAIN_WORD_THRESHOLDS = Thresholds(min_margin=0.9, cost_factor=1, max_edit_count=3)
+DERIVED_WORD_THRESHOLDS = Thresholds(min_margin=1.5, cost_factor=2.5, max_edit_count=1)
+NAME_THRESHOLDS = Thresholds(min_margin=2.2, cost_factor=1, max_edit_count=1)
+
+MIN_LENGTH_BY_EDIT_COUNT = {1: 0, 2: 6, 3: 9}
+MIN_ZIPF_DIFFERENCE = 0.9
+# A short word resembles another by chance far more often than a long one.
+REFERENCE_LENGTH = 6
+MARGIN_PER_LETTER = 0.4
 MIN_NAME_LENGTH = 7
-MIN_NAME_CORRECTION_ZIPF = 3.5
-
-ACCENTS = re.compile(r"[\u0300-\u036f\u0653-\u0655]")
-DOUBLED_LETTER = re.compile(r"(.)(?=\1)")
-VOWELS = re.compile(r"[aeiouyаеиоуыэюяьاويىةه\u0901\u0902\u093e-\u094d]")
+MIN_TRANSPOSED_NAME_LENGTH = 5
+MIN_NAME_CORRECTION_ZIPF = 3.3
 
 
 def find_correction(word: str, dictionary: Dictionary, *, may_be_name: bool) -> str | None:
     """Return the correction of a lowercase word that dictionary lacks, or None to accept it."""
-    if may_be_name and len(word) < MIN_NAME_LENGTH:
+    if (may_be_name and len(word) < MIN_TRANSPOSED_NAME_LENGTH) or dictionary.is_compound(word):
         return None
-    if dictionary.is_compound(word):
-        return None
-    min_margin = MIN_NAME_MARGIN if may_be_name else MIN_MARGIN
     if dictionary.is_derived(word):
-        min_margin = MIN_DERIVED_WORD_MARGIN
-    candidates = _rank_candidates(word.casefold(), dictionary, min_margin)
-    for candidate in candidates:
+        thresholds = DERIVED_WORD_THRESHOLDS
+    else:
+        thresholds = NAME_THRESHOLDS if may_be_name else PLAIN_WORD_THRESHOLDS
+    for candidate in _rank_candidates(word.casefold(), dictionary, thresholds):
         form = dictionary.find_listed_form(candidate)
-        if may_be_name and not _is_typo_rather_than_name(word, form, dictionary):
+        if may_be_name and (form is None or _is_plausible_name(word, form, dictionary)):
             return None
         if form or candidate in dictionary.common_words:
             return form.lower() if form else candidate
-    return None if may_be_name else _correct_compound_tail(word, dictionary)
+    return _correct_compound_tail(word, dictionary)
 
 
-def _rank_candidates(word: str, dictionary: Dictionary, min_margin: float) -> list[str]:
-    """Return the words that are likelier than word by min_margin, likeliest first."""
-    max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
-    distances = dictionary.similar_words.find_similar_words(word, max_distance)
-    min_score = dictionary.get_zipf(word) + min_margin
-    scores = {}
-    for candidate, distance in distances.items():
-        zipf = dictionary.get_zipf(candidate)
-        if dictionary.is_variant(word, candidate):
-            return []
-        if zipf >= min_score:
-            scores[candidate] = zipf - _calculate_edit_cost(word, candidate, distance)
+def _rank_candidates(word: str, dictionary: Dictionary, thresholds: Thresholds) -> list[str]:
+    """Return the words that pass thresholds, likeliest first."""
+    max_edit_count = min(
+        thresholds.max_edit_count,
+        dictionary.max_edit_count,
+        max(count for count, length in MIN_LENGTH_BY_EDIT_COUNT.items() if len(word) >= length),
+    )
+    candidates = dictionary.similar_words.find_similar_words(word, max_edit_count)
+    if dictionary.is_variant(word, candidates):
+        return []
+    word_zipf = dictionary.get_zipf(word)
+    scores = {
+        candidate: zipf - thresholds.cost_factor * calculate_edit_cost(word, candidate)
+        for candidate in candidates
+        if (zipf := dictionary.get_zipf(candidate)) >= word_zipf + MIN_ZIPF_DIFFERENCE
+    }
+    length_bonus = MARGIN_PER_LETTER * (len(word) - REFERENCE_LENGTH)
+    min_score = max(word_zipf, dictionary.unlisted_word_zipf) + thresholds.min_margin - length_bonus
     ranking = sorted(scores, key=lambda candidate: -scores[candidate])
     return [candidate for candidate in ranking if scores[candidate] >= min_score]
 
 
-def _calculate_edit_cost(word: str, candidate: str, distance: int) -> float:
-    """Return how unlikely it is to type word for candidate."""
-    word, candidate = _remove_accents(word), _remove_accents(candidate)
-    letters, candidate_letters = DOUBLED_LETTER.sub("", word), DOUBLED_LETTER.sub("", candidate)
-    if letters == candidate_letters:
-        return ACCENT_OR_DOUBLING_COST
-    if sorted(word) == sorted(candidate):
-        edit_cost = TRANSPOSITION_COST
-    elif VOWELS.sub("", letters) == VOWELS.sub("", candidate_letters):
-        edit_cost = VOWEL_COST
-    elif len(candidate) - len(word) == distance:
-        edit_cost = OMISSION_COST
-    else:
-        edit_cost = OTHER_EDIT_COST
+def _is_plausible_name(word: str, correction: str, dictionary: Dictionary) -> bool:
+    """Tell "Analytix" and "Jonson" from "Managment", a common word with a typo inside it."""
+    is_correction_a_name = not (correction.islower() or dictionary.has_capitalized_nouns)
+    correction = correction.lower()
     return (
-        edit_cost * distance
-        + OTHER_EDIT_COST * (distance - 1)
-        + FIRST_LETTER_COST * (word[:1] != candidate[:1])
+        is_correction_a_name
+        or (word[0], word[-1]) != (correction[0], correction[-1])
+        or (len(word) < MIN_NAME_LENGTH and sorted(word) != sorted(correction))
+        or dictionary.get_zipf(correction) < MIN_NAME_CORRECTION_ZIPF
     )
-
-
-def _remove_accents(word: str) -> str:
-    return word if word.isascii() else ACCENTS.sub("", unicodedata.normalize("NFD", word))
-
-
-def _is_typo_rather_than_name(word: str, form: str | None, dictionary: Dictionary) -> bool:
-    """Accept "Managment". A brand changes the start or end of a word: "Analytix", "Xpertise"."""
-    if form is None or not (form.islower() or dictionary.has_capitalized_nouns):
-        return False
-    has_same_ends = word[0] == form[0].lower() and word[-1] == form[-1]
-    return has_same_ends and dictionary.get_zipf(form) >= MIN_NAME_CORRECTION_ZIPF
 
 
 def _correct_compound_tail(word: str, dictionary: Dictionary) -> str | None:

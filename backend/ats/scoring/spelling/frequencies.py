@@ -13,6 +13,7 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 MAX_SUGGESTION_COUNT = 100_000
+MAX_MATCH_COUNT = 60
 MAX_ZIPF = 9
 BINS_PER_ZIPF = 100
 
@@ -21,6 +22,10 @@ def read_frequency_bins(language: str) -> list[list[str]]:
     """Return lists of casefolded words. List i has the Zipf frequency 9 - i / 100."""
     # wordfreq.get_frequency_list would cache the strings, about 300 MB for these languages.
     return wordfreq.read_cBpack(wordfreq.available_languages()[language])
+
+
+def convert_bin_to_zipf(bin_index: int) -> float:
+    return MAX_ZIPF - bin_index / BINS_PER_ZIPF
 
 
 class FrequencyTable:
@@ -39,7 +44,7 @@ class FrequencyTable:
         index = int(self._hashes.searchsorted(word_hash))
         if index == len(self._hashes) or self._hashes.item(index) != word_hash:
             return 0
-        return MAX_ZIPF - int(self._bin_indexes.item(index)) / BINS_PER_ZIPF
+        return convert_bin_to_zipf(self._bin_indexes.item(index))
 
 
 class SimilarWordIndex:
@@ -49,17 +54,25 @@ class SimilarWordIndex:
         self._words_by_start: defaultdict[tuple[str, int], list[str]] = defaultdict(list)
         self._words_by_end: defaultdict[tuple[str, int], list[str]] = defaultdict(list)
         for word in islice(words_by_frequency, MAX_SUGGESTION_COUNT):
-            self._words_by_start[word[:2], len(word)].append(word)
-            self._words_by_end[word[-2:], len(word)].append(word)
+            length = len(word)
+            key_length = _get_key_length(length)
+            self._words_by_start[word[:key_length], length].append(word)
+            self._words_by_end[word[-key_length:], length].append(word)
 
-    def find_similar_words(self, word: str, max_distance: int) -> dict[str, int]:
-        """Return the other words within max_distance edits of word, with their distances."""
+    def find_similar_words(self, word: str, max_distance: int) -> list[str]:
+        """Return the closest other words within max_distance edits of word."""
         choices: list[str] = []
         for length in range(len(word) - max_distance, len(word) + max_distance + 1):
-            choices += self._words_by_start.get((word[:2], length), ())
+            key_length = _get_key_length(length)
+            choices += self._words_by_start.get((word[:key_length], length), ())
             if abs(length - len(word)) <= 1:
-                choices += self._words_by_end.get((word[-2:], length), ())
+                choices += self._words_by_end.get((word[-key_length:], length), ())
         matches = process.extract(
-            word, choices, scorer=OSA.distance, score_cutoff=max_distance, limit=None
+            word, choices, scorer=OSA.distance, score_cutoff=max_distance, limit=MAX_MATCH_COUNT
         )
-        return {choice: int(distance) for choice, distance, _ in matches if distance > 0}
+        return list(dict.fromkeys(choice for choice, _, _ in matches if choice != word))
+
+
+def _get_key_length(word_length: int) -> int:
+    """Return a length for which one transposition cannot change both keys of a word."""
+    return 2 if word_length >= 5 else 1

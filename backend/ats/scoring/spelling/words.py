@@ -8,6 +8,7 @@ from dataclasses import dataclass
 import regex
 
 from ats.document import Cv, LineKind, SectionKind
+from ats.scoring.formatting.content import TEMPLATE_TEXT
 
 # These hold names, addresses and cited titles.
 UNCHECKED_SECTION_KINDS = {SectionKind.REFERENCES, SectionKind.PUBLICATIONS}
@@ -22,8 +23,11 @@ WORD = regex.compile(
     r"\p{Latin}[\p{Latin}\p{M}\u00ad\u200b]*|\p{Cyrillic}[\p{Cyrillic}\p{M}\u00ad]*"
     r"|[\u0621-\u065f]+|[\u0900-\u0963][\u0900-\u0963\u200c\u200d]*|\p{Hangul}+"
 )
-# URLs, e-mail addresses, handles, file names, identifiers and words with digits.
-CODE = re.compile(r"[!-~]*(?:[@_\\#=]|://|[A-Za-z][.\d][A-Za-z\d]|\d[A-Za-z]|[A-Za-z]\d)[!-~]*")
+# URLs, e-mail addresses, handles, file names, identifiers, words with digits, and
+# contractions with n't.
+CODE = re.compile(
+    r"(?<![!-~])[!-~]*(?:[@_\\#=]|://|[A-Za-z][.\d][A-Za-z\d]|\d[A-Za-z]|[A-Za-z]\d|n['’]t)[!-~]*"
+)
 IGNORED_CHARACTERS = re.compile(r"[\u00ad\u200b-\u200d\u0640\u064b-\u065f]")
 CHUNK = re.compile(r"\S{1,200}")
 SENTENCE_START = re.compile(r"(?:^\W*|[.!?]\s+)$")
@@ -59,7 +63,7 @@ def list_passages(cv: Cv) -> list[Passage]:
                 is_prose=section.kind in PROSE_SECTION_KINDS and line.kind != LineKind.ENTRY,
             )
             for line in section.items
-            if line.kind != LineKind.NAME
+            if line.kind != LineKind.NAME and TEMPLATE_TEXT not in line.text.lower()
         ]
     return passages
 
