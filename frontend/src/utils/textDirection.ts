@@ -14,3 +14,8 @@ export function getTextDirection(text: string, language?: string): TextDirection
   const firstLetter = LETTER_PATTERN.exec(text)?.[0] ?? "";
   return RTL_LETTER_PATTERN.test(firstLetter) ? "rtl" : "ltr";
 }
+
+/** Adds Unicode isolates, so that `text` keeps its order inside a sentence of the other direction. */
+export function isolateText(text: string, sentenceDirection: TextDirection): string {
+  return getTextDirection(text) === sentenceDirection ? text : `\u2068${text}\u2069`;
+}

@@ -6,7 +6,8 @@ import { type Tone, TONE_PALETTES } from "./tones";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-const DIRECTIONAL_ICON_PATTERN = /^((chevron|arrow|caret)-(back|forward|undo|redo)|log-|send|open)/;
+const DIRECTIONAL_ICON_PATTERN =
+  /^((chevron|arrow|caret|return-down)-(back|forward|undo|redo)|log-|send|open)/;
 const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
 
 interface IconProps {

@@ -1,0 +1,75 @@
+import { useTranslation } from "react-i18next";
+
+import type { CvSummary } from "@/api/cvs";
+import { ActionSheet, IconButton, Sheet, useConfirm, useToast } from "@/components/ui";
+import { useDisclosure } from "@/hooks/useDisclosure";
+import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useCvListQuery, useDeleteCvMutation } from "@/queries/cvs";
+import { findVersions } from "@/utils/cvVersions";
+
+import { RenameCvForm } from "./RenameCvForm";
+
+interface CvMenuProps {
+  cv: CvSummary;
+  onDeleted?: () => void;
+}
+
+export function CvMenu({ cv, onDeleted }: CvMenuProps) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const menu = useDisclosure();
+  const renameSheet = useDisclosure();
+  const { data: cvs = [] } = useCvListQuery();
+  const deletion = useDeleteCvMutation(cv.id);
+
+  async function confirmDeletion() {
+    const count = findVersions(cvs, cv.id).length;
+    const isConfirmed = await confirm({
+      title: t("cvs.delete.title"),
+      message:
+        count > 0
+          ? t("cvs.delete.messageWithVersions", { title: cv.title, count })
+          : t("cvs.delete.message", { title: cv.title }),
+      confirmLabel: t("cvs.delete.confirm"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    try {
+      await deletion.mutateAsync(undefined, { onSuccess: onDeleted });
+      showToast({ message: t("cvs.delete.success") });
+    } catch (error) {
+      showToast({ tone: "danger", message: getErrorMessage(error) });
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        tone="tertiary"
+        label={t("cvs.menu", { title: cv.title })}
+        isDisabled={deletion.isPending}
+        onPress={menu.open}
+      />
+      <ActionSheet
+        isOpen={menu.isOpen}
+        onClose={menu.close}
+        title={cv.title}
+        actions={[
+          { label: t("cvs.rename.action"), icon: "pencil-outline", onPress: renameSheet.open },
+          {
+            label: t("common.delete"),
+            icon: "trash-outline",
+            tone: "danger",
+            onPress: confirmDeletion,
+          },
+        ]}
+      />
+      <Sheet isOpen={renameSheet.isOpen} onClose={renameSheet.close} title={t("cvs.rename.title")}>
+        <RenameCvForm cv={cv} onRenamed={renameSheet.close} />
+      </Sheet>
+    </>
+  );
+}

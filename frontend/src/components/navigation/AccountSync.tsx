@@ -1,0 +1,13 @@
+import { useCvSync } from "@/queries/cvSync";
+import { useEventConnection } from "@/queries/events";
+import { useInterviewEvents } from "@/queries/interviews";
+import { useReceiptSync } from "@/queries/receipts";
+
+/** Runs the background work that lasts while an account is signed in. */
+export function AccountSync() {
+  useEventConnection();
+  useReceiptSync();
+  useCvSync();
+  useInterviewEvents();
+  return null;
+}

@@ -1,0 +1,100 @@
+import {
+  type QueryClient,
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
+
+import {
+  type Cv,
+  type CvChanges,
+  type CvSummary,
+  deleteCv,
+  fetchCv,
+  fetchCvSummaries,
+  updateCv,
+} from "@/api/cvs";
+import { hasErrorCode } from "@/api/errors";
+import { PERSISTED } from "@/queries/persistence";
+import { findVersions } from "@/utils/cvVersions";
+
+const LIST_POLL_INTERVAL_MS = 3000;
+
+export const cvKeys = {
+  all: [PERSISTED, "cvs"] as const,
+  list: () => [...cvKeys.all, "list"] as const,
+  /** The prefix of every key that belongs to one CV; the CV's id is the next segment. */
+  items: () => [...cvKeys.all, "item"] as const,
+  item: (cvId: string) => [...cvKeys.items(), cvId] as const,
+  detail: (cvId: string) => [...cvKeys.item(cvId), "detail"] as const,
+  report: (cvId: string) => [...cvKeys.item(cvId), "report"] as const,
+};
+
+export function isProcessing(cv: CvSummary): boolean {
+  return cv.status === "parsing" || cv.status === "scoring";
+}
+
+function selectReadyCvs(cvs: CvSummary[]): CvSummary[] {
+  return cvs.filter((cv) => cv.status === "ready");
+}
+
+export function getCvQueryOptions(cvId: string) {
+  return queryOptions({ queryKey: cvKeys.detail(cvId), queryFn: () => fetchCv(cvId) });
+}
+
+/** Caches a created or changed CV, and refetches the list and report that derive from it. */
+export function cacheCv(queryClient: QueryClient, cv: Cv): void {
+  // A fetch that started before the change would overwrite it with older data.
+  void queryClient.cancelQueries({ queryKey: cvKeys.detail(cv.id) });
+  queryClient.setQueryData(cvKeys.detail(cv.id), cv);
+  void queryClient.invalidateQueries({ queryKey: cvKeys.list() });
+  void queryClient.invalidateQueries({ queryKey: cvKeys.report(cv.id) });
+}
+
+/** Returns every ready CV, newest first, without its text. */
+export function useCvListQuery() {
+  return useQuery({
+    queryKey: cvKeys.list(),
+    queryFn: fetchCvSummaries,
+    select: selectReadyCvs,
+    refetchInterval: ({ state }) =>
+      state.data?.some(isProcessing) ? LIST_POLL_INTERVAL_MS : false,
+  });
+}
+
+export function useCvQuery(cvId: string) {
+  return useQuery(getCvQueryOptions(cvId));
+}
+
+export function useUpdateCvMutation(cvId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (changes: CvChanges) => updateCv(cvId, changes),
+    onSuccess: (cv) => cacheCv(queryClient, cv),
+  });
+}
+
+export function useDeleteCvMutation(cvId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      deleteCv(cvId).catch((error: unknown) => {
+        // A 404 follows a lost response or a deletion on another device.
+        if (!hasErrorCode(error, "not_found")) throw error;
+      }),
+    onSuccess() {
+      const cvs = queryClient.getQueryData<CvSummary[]>(cvKeys.list()) ?? [];
+      const deletedIds = [cvId, ...findVersions(cvs, cvId).map((version) => version.id)];
+      for (const deletedId of deletedIds) {
+        queryClient.removeQueries({ queryKey: cvKeys.item(deletedId) });
+      }
+      queryClient.setQueryData(
+        cvKeys.list(),
+        cvs.filter((cv) => !deletedIds.includes(cv.id)),
+      );
+      // Matches, letters, interviews and applications can refer to a deleted CV.
+      void queryClient.invalidateQueries();
+    },
+  });
+}

@@ -1,0 +1,27 @@
+import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { createReport, fetchLatestReport } from "@/api/reports";
+import { useRequestId } from "@/hooks/useRequestId";
+import { cvKeys } from "@/queries/cvs";
+
+export function getReportQueryOptions(cvId: string) {
+  return queryOptions({ queryKey: cvKeys.report(cvId), queryFn: () => fetchLatestReport(cvId) });
+}
+
+export function useCvReportQuery(cvId: string) {
+  return useQuery(getReportQueryOptions(cvId));
+}
+
+export function useScoreCvMutation(cvId: string) {
+  const queryClient = useQueryClient();
+  const withRequestId = useRequestId();
+  return useMutation({
+    mutationFn: () => withRequestId(cvId, (id) => createReport(cvId, id)),
+    async onSuccess(report) {
+      await queryClient.cancelQueries({ queryKey: cvKeys.report(cvId) });
+      queryClient.setQueryData(cvKeys.report(cvId), report);
+      void queryClient.invalidateQueries({ queryKey: cvKeys.detail(cvId) });
+      void queryClient.invalidateQueries({ queryKey: cvKeys.list() });
+    },
+  });
+}
