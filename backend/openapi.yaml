@@ -4760,8 +4760,7 @@ components:
           format: uuid
         index:
           type: integer
-          description: The question that was answered. Any other than the current
-            one gets question_changed.
+          description: The question that was answered. A stale index gets question_changed.
       required:
       - audio
     UploadFileRequest:

@@ -44,7 +44,7 @@ def decode_audio(content: bytes) -> DecodedAudio:
             demuxer_name = container.format.name.split(",")[0]
             samples = _resample_to_mono(_read_stream(container))
     except (av.FFmpegError, ValueError) as error:
-        raise AudioError(AudioErrorCode.UNDECODABLE, f"audio is undecodable: {error}") from error
+        raise AudioError(AudioErrorCode.INVALID_AUDIO, f"audio is undecodable: {error}") from error
     return DecodedAudio(samples, EXTENSIONS_BY_DEMUXER[demuxer_name])
 
 

@@ -4,7 +4,7 @@ from enum import StrEnum
 
 
 class AudioErrorCode(StrEnum):
-    UNDECODABLE = "audio_undecodable"
+    INVALID_AUDIO = "invalid_audio"
     TOO_LONG = "audio_too_long"
     NO_SPEECH = "no_speech"
 

@@ -1,6 +1,7 @@
 """The Delivery score: a weighted mean of pace, filler and pause scores."""
 
 from dataclasses import dataclass
+from enum import StrEnum, auto
 
 import numpy as np
 
@@ -22,6 +23,12 @@ FILLER_WEIGHT = 0.35
 PAUSE_WEIGHT = 0.25
 
 
+class PaceRating(StrEnum):
+    SLOW = auto()
+    IDEAL = auto()
+    FAST = auto()
+
+
 @dataclass(frozen=True)
 class Delivery:
     score: int
@@ -30,6 +37,12 @@ class Delivery:
     filler_count: int
     pause_count: int
     longest_pause_seconds: float
+
+    @property
+    def pace_rating(self) -> PaceRating:
+        if self.words_per_minute < MIN_IDEAL_PACE:
+            return PaceRating.SLOW
+        return PaceRating.FAST if self.words_per_minute > MAX_IDEAL_PACE else PaceRating.IDEAL
 
 
 def score_delivery(timing: SpeechTiming, transcript: str, language: str) -> Delivery:

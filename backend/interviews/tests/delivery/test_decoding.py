@@ -56,18 +56,18 @@ def test_rejects_overlong_audio():
     ],
 )
 def test_rejects_undecodable_content(content):
-    assert get_error_code(content) == "audio_undecodable"
+    assert get_error_code(content) == "invalid_audio"
 
 
 def test_rejects_an_unfinalized_recording():
-    assert get_error_code(build_sample_audio(2)[:3000]) == "audio_undecodable"
+    assert get_error_code(build_sample_audio(2)[:3000]) == "invalid_audio"
 
 
 def test_rejects_a_playlist_that_names_another_file(tmp_path, monkeypatch):
     (tmp_path / "other.wav").write_bytes(encode_wav(synthesize_phrase(2)))
     monkeypatch.chdir(tmp_path)
 
-    assert get_error_code(b"ffconcat version 1.0\nfile other.wav\n") == "audio_undecodable"
+    assert get_error_code(b"ffconcat version 1.0\nfile other.wav\n") == "invalid_audio"
 
 
 def test_mutated_audio_decodes_or_raises_a_typed_error():
@@ -75,4 +75,4 @@ def test_mutated_audio_decodes_or_raises_a_typed_error():
 
     codes = {get_error_code(mutate_bytes(content, seed)) for seed in range(100)}
 
-    assert codes <= {None, "audio_undecodable", "audio_too_long", "no_speech"}
+    assert codes <= {None, "invalid_audio", "audio_too_long", "no_speech"}

@@ -1,0 +1,1 @@
+"""The AI interviewer: its prompts, rubrics, and the checks on its replies."""
