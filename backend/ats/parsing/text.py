@@ -4,6 +4,7 @@ import re
 import unicodedata
 
 REPLACEMENT_CHARACTER = "\ufffd"
+SOFT_HYPHEN = "\xad"
 BULLET_GLYPHS = "•◦‣⁃∙·・･▪▫■□●○◆◇♦❖►▶▸▹▷➢➣➤➔→⇒✓✔☑★☆✦✧❑❒⚫⚬∘⋄⋆◾◼⦁›"
 # These also have other meanings ("-5%", "*nix"), so they are markers only before a space.
 AMBIGUOUS_BULLET_GLYPHS = "-–—−*∗>»"

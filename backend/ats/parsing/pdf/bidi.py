@@ -10,10 +10,12 @@ MIN_RTL_TO_LATIN_RATIO = 0.5
 # character itself for anything else. They are written in display order, from left to right.
 NUMBER = r"[01]+(?:[.,:/٫٬][01]+)*"
 PHONE_NUMBER = r"(?<![01])(?:\(?\+|\(?0)[01](?:[ ()-]{0,2}[01]){7,}(?![01+/.])"
-LATIN_PHRASE = r"[01]*L(?:[^R]*[L01])?[+#]*"
+LATIN_PHRASE = r"[01]*L(?:[^R]*[L01])?[+#]*[,،]?"
 LTR_RUN = re.compile(
     rf"[01]*L[^R()]*\([^R()]*\)(?:[^R]*[L01])?|{LATIN_PHRASE}|{PHONE_NUMBER}|{NUMBER}"
 )
+# A Latin line that is laid out from right to left shows its final punctuation on the left.
+LTR_LINE = re.compile(r"\+?[01 ][^RL]*L[^R]*|L[^R]*")
 RTL_RUN = re.compile(r"R(?:[^L]*R)?")
 BRACKET_PAIRS = {"(": "()", ")": "()", "[": "[]", "]": "[]", "«": "«»", "»": "«»"}
 BRACKET = re.compile(r"[()\[\]«»]")
@@ -45,8 +47,11 @@ def orient_bracket(match: re.Match[str]) -> str:
 
 def reorder_rtl_line(clusters: list[str]) -> str:
     """Return the text of a right-to-left line, given its clusters from left to right."""
+    symbols = "".join(map(classify_cluster, clusters))
+    if LTR_LINE.fullmatch(symbols):
+        return BRACKET.sub(orient_bracket, "".join(clusters))
     clusters = clusters.copy()
-    for run in LTR_RUN.finditer("".join(map(classify_cluster, clusters))):
+    for run in LTR_RUN.finditer(symbols):
         clusters[run.start() : run.end()] = reversed(clusters[run.start() : run.end()])
     return BRACKET.sub(orient_bracket, "".join(reversed(clusters)))
 

@@ -5,20 +5,28 @@ Each glyph cluster becomes a token. Order comes from positions, and spaces from 
 
 import re
 import unicodedata
-from bisect import bisect_left
-from collections import defaultdict
+from bisect import bisect_left, insort
 from itertools import pairwise
-from operator import attrgetter
+from operator import itemgetter
+from typing import NamedTuple
 
-from ats.parsing.pdf.bidi import RTL_LETTER
+from ats.parsing.limits import MAX_FRAGMENTS_PER_PAGE, check_content_size
 from ats.parsing.pdf.characters import CharacterReader
-from ats.parsing.pdf.model import Box, Token
-from ats.parsing.pdf.words import translate_symbols
+from ats.parsing.pdf.glyphs import Point, read_glyphs
+from ats.parsing.pdf.model import PlacedObject, Token
+from ats.parsing.pdf.words import MIN_SPACE_WIDTH_EM
 
 COMPLEX_SCRIPT = re.compile(r"[\u0590-\u0dff\ufb1d-\ufdff\ufe70-\ufefc]")
 MAX_CLUSTER_GAP_EM = 1.5
 MAX_MARK_OFFSET_EM = 0.7
-MIN_SPACE_WIDTH_EM = 0.17
+MAX_LETTER_GAP_EM = 0.35
+
+
+class Line(NamedTuple):
+    baseline: float
+    left: float
+    right: float
+    clusters: list[Token]
 
 
 def get_center(token: Token) -> float:
@@ -29,38 +37,9 @@ def is_mark(token: Token) -> bool:
     return bool(token.text) and unicodedata.category(token.text[0]) == "Mn"
 
 
-def read_cluster(reader: CharacterReader, indices: list[int], origin: tuple[float, float]) -> Token:
-    extents = {index: reader.get_extent(index) for index in indices}
-    if len(indices) > 1 and any(RTL_LETTER.match(reader.text[index]) for index in indices):
-        indices = sorted(indices, key=lambda index: -extents[index][1])
-    text_object = reader.get_object(indices[0])
-    text = translate_symbols("".join(reader.text[index] for index in indices), text_object)
-    left = min(extent[0] for extent in extents.values())
-    right = max(extent[1] for extent in extents.values())
-    token = Token(text, left, right, origin[1], text_object.style, text_object.is_painted, False)
-    if is_mark(token):
-        token.left = token.right = get_center(token)
-    elif left < origin[0] < right:
-        token.left = origin[0]
-    return token
-
-
-def read_glyphs(reader: CharacterReader) -> tuple[list[Token], list[Box]]:
-    """Return the clusters, not mirrored, and the space glyphs that the text page retains."""
-    indices_by_origin = defaultdict(list)
-    spaces = []
-    frame = reader.frame
-    for index, character in enumerate(reader.text):
-        if not character.isspace():
-            indices_by_origin[reader.get_origin(index)].append(index)
-        elif character not in "\r\n":
-            left, right = reader.get_extent(index)
-            if right > left:  # The spaces that PDFium infers have no width.
-                x = frame.width - (left + right) / 2 if frame.is_rtl else (left + right) / 2
-                y = reader.get_origin(index)[1]
-                spaces.append(Box(x, y, x, y))
-    clusters = [read_cluster(reader, group, origin) for origin, group in indices_by_origin.items()]
-    return clusters, spaces
+def get_sort_position(token: Token) -> float:
+    """Return an x that sorts a mark after its base, and ignores a letter's overhanging tail."""
+    return get_center(token) if is_mark(token) else token.left + (token.right - token.left) / 4
 
 
 def split_at_gaps(clusters: list[Token]) -> list[list[Token]]:
@@ -78,24 +57,30 @@ def split_at_gaps(clusters: list[Token]) -> list[list[Token]]:
     return runs
 
 
+def measure_ink_width(run: list[Token]) -> float:
+    return sum(token.right - token.left for token in run)
+
+
 def group_lines(clusters: list[Token]) -> list[list[Token]]:
     """Merge each run of raised or lowered marks into its line, whose own clusters come first."""
-    lines: dict[Box, list[Token]] = {}
-    for run in sorted(split_at_gaps(clusters), key=len, reverse=True):
+    lines: list[Line] = []  # Sorted by baseline.
+    for run in sorted(split_at_gaps(clusters), key=measure_ink_width, reverse=True):
         x, y = get_center(run[len(run) // 2]), run[0].baseline
-        boxes = [box for box in lines if box.top <= y <= box.bottom and box.left <= x <= box.right]
-        if boxes:
-            lines[min(boxes, key=lambda box: abs(box.top + box.bottom - 2 * y))].extend(run)
+        margin = MAX_MARK_OFFSET_EM * run[0].style.size
+        start, end = (
+            bisect_left(lines, edge, key=itemgetter(0)) for edge in (y - margin, y + margin)
+        )
+        nearby = [line for line in lines[start:end] if line.left - margin < x < line.right + margin]
+        if nearby:
+            min(nearby, key=lambda line: abs(line.baseline - y)).clusters.extend(run)
         else:
-            margin = MAX_MARK_OFFSET_EM * run[0].style.size
-            lines[Box(run[0].left - margin, y - margin, run[-1].right + margin, y + margin)] = run
-    return list(lines.values())
+            insort(lines, Line(y, run[0].left, run[-1].right, run), key=itemgetter(0))
+            check_content_size(len(lines), MAX_FRAGMENTS_PER_PAGE)
+    return [line.clusters for line in lines]
 
 
 def is_duplicate(cluster: Token, other: Token, baseline: float) -> bool:
     """Fonts that draw a letter's dots as a separate glyph map both glyphs to the letter."""
-    if cluster is other or cluster.text not in other.text:
-        return False
     overlap = min(cluster.right, other.right) - max(cluster.left, other.left)
     width, other_width = cluster.right - cluster.left, other.right - other.left
     rank = (abs(cluster.baseline - baseline), -width)
@@ -106,11 +91,14 @@ def is_duplicate(cluster: Token, other: Token, baseline: float) -> bool:
 def merge_marks(line: list[Token]) -> list[Token]:
     """Return the base clusters of line from left to right, each with its combining marks."""
     baseline = line[0].baseline
-    clusters = sorted(line, key=attrgetter("left"))
+    clusters = sorted(line, key=get_sort_position)
     bases: list[Token] = []
     for index, cluster in enumerate(clusters):
         neighbors = clusters[max(0, index - 3) : index + 4]
-        if any(is_duplicate(cluster, other, baseline) for other in neighbors):
+        copies = [
+            other for other in neighbors if cluster.text in other.text and other is not cluster
+        ]
+        if copies and any(is_duplicate(cluster, other, baseline) for other in copies):
             continue
         if bases and is_mark(cluster):
             bases[-1].text += cluster.text
@@ -121,33 +109,33 @@ def merge_marks(line: list[Token]) -> list[Token]:
     return bases
 
 
-def mark_spaces(line: list[Token], spaces: list[Box]) -> None:
+def mark_spaces(line: list[Token], spaces: list[Point]) -> None:
+    """Set has_space_before from spaces, which is sorted by y. TeX writes gaps instead."""
     size, baseline = line[0].style.size, line[0].baseline
     line[0].has_space_before = True
-    # TeX writes no space glyphs. Elsewhere a cluster's box may omit its vowel sign.
-    min_gap = size * (0.7 if spaces else MIN_SPACE_WIDTH_EM)
+    min_gap = size * (MAX_LETTER_GAP_EM if spaces else MIN_SPACE_WIDTH_EM)
     for previous, cluster in pairwise(line):
         cluster.has_space_before = cluster.left - previous.right > min_gap
     centers = [get_center(cluster) for cluster in line]
-    start = bisect_left(spaces, baseline - size / 3, key=attrgetter("top"))
-    end = bisect_left(spaces, baseline + size / 3, key=attrgetter("top"))
-    for space in spaces[start:end]:
-        index = bisect_left(centers, space.left)
+    start = bisect_left(spaces, baseline - size / 3, key=itemgetter(1))
+    end = bisect_left(spaces, baseline + size / 3, key=itemgetter(1))
+    for x, _ in spaces[start:end]:
+        index = bisect_left(centers, x)
         if index < len(line):
             line[index].has_space_before = True
 
 
-def read_clusters(reader: CharacterReader, space_objects: list[Box]) -> list[Token]:
+def read_clusters(reader: CharacterReader, text_objects: list[PlacedObject]) -> list[Token]:
     """Return the glyph clusters of a page, line by line, in the direction of the document."""
-    clusters, spaces = read_glyphs(reader)
-    spaces = sorted(spaces + space_objects, key=attrgetter("top"))
+    clusters, spaces = read_glyphs(reader, text_objects)
     lines = [merge_marks(line) for line in group_lines(clusters)]
-    width = reader.frame.width
+    width, is_rtl = reader.frame.width, reader.frame.is_rtl
+    spaces = sorted(((width - x if is_rtl else x, y) for x, y in spaces), key=itemgetter(1))
     for line in lines:
-        if reader.frame.is_rtl:
+        if is_rtl:
             line.reverse()
             for cluster in line:
                 cluster.left, cluster.right = width - cluster.right, width - cluster.left
         mark_spaces(line, spaces)
-    lines.sort(key=lambda line: (round(line[0].baseline), line[0].left))
+    lines.sort(key=lambda line: (line[0].baseline // 1, line[0].left))
     return [cluster for line in lines for cluster in line]

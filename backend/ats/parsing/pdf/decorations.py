@@ -6,6 +6,7 @@ from operator import attrgetter
 from ats.parsing.pdf.model import Box, Fragment, Graphics
 
 MAX_BULLET_DISTANCE_EM = 2.5
+MAX_BULLET_WIDTH_EM = 0.66  # An unmapped glyph that is wider is an icon.
 RULE_JOIN_TOLERANCE = 2.5
 MIN_GRID_RULE_COUNT = 3
 MIN_CELL_WIDTH = 12.0
@@ -41,7 +42,9 @@ def mark_decorations(fragments: list[Fragment], graphics: Graphics) -> None:
     rules = sorted(graphics.horizontal_rules, key=get_top)
     for fragment in fragments:
         fragment.has_rule = bool(rules) and has_rule(fragment, rules)
-        if dots and not fragment.is_bullet:
+        if 0 < fragment.icon_width < MAX_BULLET_WIDTH_EM * fragment.style.size:
+            fragment.is_bullet = True
+        elif dots and not fragment.is_bullet:
             fragment.is_bullet = has_drawn_bullet(fragment, dots)
 
 

@@ -37,13 +37,14 @@ def extract_pdf(content: bytes) -> ExtractedDocument:
         body[index].is_heading = True
 
     page_width = pages[0].frame.width
-    flows = order_flows(body_pages, page_width)
+    right_margin = page_width - min(fragment.left for fragment in fragments)
+    flows = order_flows(body_pages, page_width, right_margin)
     margin_text = [item for item in margin_fragments if not PAGE_NUMBER.fullmatch(item.text)]
     unique_margin_text = remove_repetitions(margin_text, body)
-    margin_flows = [Flow(unique_margin_text)] if unique_margin_text else []
+    margin_flows = [Flow(unique_margin_text, page_width)] if unique_margin_text else []
     return ExtractedDocument(
-        paragraphs=build_paragraphs(flows, page_width, producer),
-        margin_paragraphs=build_paragraphs(margin_flows, page_width, producer),
+        paragraphs=build_paragraphs(flows, producer),
+        margin_paragraphs=build_paragraphs(margin_flows, producer),
         hidden_texts=[fragment.text for page in pages for fragment in page.hidden_fragments],
         risks=find_risks(pages, flows, margin_text),
         page_count=len(pages),

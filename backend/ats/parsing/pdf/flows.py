@@ -1,6 +1,6 @@
 """Reading order: splits pages into flows, each of which is read from top to bottom."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from ats.parsing.pdf.gutters import Gutter, count_characters, find_gutter
 from ats.parsing.pdf.model import Fragment
@@ -15,12 +15,13 @@ Band = Gutter | list[Fragment]
 @dataclass(frozen=True)
 class Flow:
     fragments: list[Fragment]
+    right_edge: float  # The page margin or the next column.
     is_column: bool = False
     is_independent: bool = False  # It does not continue the text of the preceding flow.
 
 
 def split_bands(fragments: list[Fragment], depth: int) -> list[Band]:
-    gutter = find_gutter(fragments) if depth < MAX_SPLIT_DEPTH else None
+    gutter = find_gutter(fragments, is_whole_page=depth == 0) if depth < MAX_SPLIT_DEPTH else None
     if gutter is None:
         return [fragments] if fragments else []
     inside = {*gutter.left, *gutter.right}
@@ -67,25 +68,30 @@ def collect_bands(pages: list[list[Fragment]], page_width: float, depth: int) ->
     return bands
 
 
-def split_column(column: list[Fragment], page_width: float, depth: int) -> list[list[Fragment]]:
+def split_column(column: Flow, page_width: float, depth: int) -> list[Flow]:
     """Return the flows of one side of a gutter, which may hold further columns."""
-    page_indices = sorted({fragment.page_index for fragment in column})
-    pages = [[item for item in column if item.page_index == index] for index in page_indices]
-    return [flow.fragments for flow in order_flows(pages, page_width, depth + 1)]
+    page_indices = sorted({fragment.page_index for fragment in column.fragments})
+    pages = [[item for item in column.fragments if item.page_index == i] for i in page_indices]
+    first, *others = order_flows(pages, page_width, column.right_edge, depth + 1)
+    return [replace(first, is_column=True, is_independent=column.is_independent), *others]
 
 
-def order_flows(pages: list[list[Fragment]], page_width: float, depth: int = 0) -> list[Flow]:
+def order_flows(
+    pages: list[list[Fragment]], page_width: float, right_edge: float, depth: int = 0
+) -> list[Flow]:
     bands = collect_bands(pages, page_width, depth)
     flows = []
     for band, next_band in zip(bands, [*bands[1:], None], strict=False):
         if isinstance(band, list):
-            flows.append(Flow(band))
+            flows.append(Flow(band, right_edge))
             continue
-        columns = [band.left, band.right]
         has_sidebar = not is_centered(band, page_width)
+        columns = [
+            Flow(band.left, band.x, is_independent=has_sidebar),
+            Flow(band.right, right_edge, is_independent=has_sidebar),
+        ]
         if has_sidebar and isinstance(next_band, list) and not next_band[0].is_heading:
-            columns.sort(key=count_characters)  # The text below continues the main column.
-        for column in columns:
-            for index, fragments in enumerate(split_column(column, page_width, depth)):
-                flows.append(Flow(fragments, True, is_independent=has_sidebar and index == 0))
+            # The text below continues the main column, so that column is read last.
+            columns.sort(key=lambda column: count_characters(column.fragments))
+        flows += [flow for column in columns for flow in split_column(column, page_width, depth)]
     return flows

@@ -1,6 +1,9 @@
 """Groups tokens into fragments: the runs of text between the wide gaps of a line."""
 
+import re
 from itertools import pairwise
+from math import inf
+from statistics import median_low
 
 from ats.parsing.model import TextStyle
 from ats.parsing.pdf.model import Fragment, Token
@@ -9,16 +12,23 @@ from ats.parsing.text import (
     AMBIGUOUS_BULLET_GLYPHS,
     BULLET_GLYPHS,
     LIST_NUMBER_PREFIX,
+    SOFT_HYPHEN,
     UNSPACED_CHARACTER,
     clean_text,
     split_bullet,
 )
 
-SOFT_HYPHEN = "\xad"
+# Fonts map their one hyphen glyph to any of these, or to all three.
+HYPHEN_GLYPH = re.compile("-\xad\u2010|[\xad\u2010\u2011]")
+DISCRETIONARY_HYPHEN = re.compile(r"\w[\xad\u2010]")
 MARKERS = frozenset(BULLET_GLYPHS + AMBIGUOUS_BULLET_GLYPHS)
 MAX_BASELINE_SHIFT_EM = 0.5
 MAX_OVERLAP_EM = 0.6
+MIN_TAB_GAP_EM = 0.68
+MIN_TAB_TO_SPACE_RATIO = 2.3
+NEARBY_GAP_COUNT = 20
 MAX_WORD_GAP_EM = 0.95
+MAX_IDEOGRAPHIC_SPACE_EM = 1.3
 MAX_STRETCHED_GAP_EM = 2.5
 MAX_MARKER_GAP_EM = 3.5
 
@@ -44,29 +54,47 @@ def is_stretched_space(line: list[Token], gaps: list[float], index: int) -> bool
     if gaps[index] > MAX_STRETCHED_GAP_EM * line[index].style.size:
         return False
     if len(before) == len(after) == 1 and (before + after).isalpha():
-        return True
-    if len(gaps) > 1 and max(gaps) - min(gaps) < 0.1 * gaps[index]:
+        return line[index].has_space_before
+    if 1 < len(gaps) < NEARBY_GAP_COUNT and max(gaps) - min(gaps) < 0.1 * gaps[index]:
         return any(token.text.islower() for token in line)
     # A glyph midway between two texts is a separator, not the bullet of the second.
     other_index = index + 1 if after in MARKERS else index - 1 if before in MARKERS else -1
     return 0 <= other_index < len(gaps) and abs(gaps[other_index] / gaps[index] - 1) < 0.2
 
 
+def is_tab_gap(line: list[Token], gaps: list[float], index: int) -> bool:
+    """Return whether a moderate gap is much wider than the word spaces of its line."""
+    if not (line[index].text[-1:].isalnum() and line[index + 1].text[:1].isalnum()):
+        return False
+    start = max(0, index - NEARBY_GAP_COUNT)
+    nearby_indices = range(start, min(len(gaps), index + NEARBY_GAP_COUNT))
+    spaces = [gaps[i] for i in nearby_indices if i != index and line[i + 1].has_space_before]
+    return not spaces or gaps[index] > MIN_TAB_TO_SPACE_RATIO * median_low(spaces)
+
+
+def is_cell_gap(line: list[Token], gaps: list[float], index: int) -> bool:
+    before, after = line[index], line[index + 1]
+    gap = gaps[index] / min(before.style.size if before.text else inf, after.style.size)
+    if gap < MIN_TAB_GAP_EM:
+        return False
+    is_cjk = UNSPACED_CHARACTER.search(before.text[-1:] + after.text[:1])
+    if is_cjk and gap < MAX_IDEOGRAPHIC_SPACE_EM and before.style == after.style:
+        return False
+    is_wide = gap > MAX_WORD_GAP_EM or is_tab_gap(line, gaps, index)
+    return is_wide and not is_stretched_space(line, gaps, index)
+
+
 def split_at_wide_gaps(line: list[Token]) -> list[list[Token]]:
     gaps = [token.left - previous.right for previous, token in pairwise(line)]
-    starts = [
-        index + 1
-        for index, gap in enumerate(gaps)
-        if gap > MAX_WORD_GAP_EM * line[index + 1].style.size
-        and not is_stretched_space(line, gaps, index)
-    ]
+    min_gap = MIN_TAB_GAP_EM * min(line[0].style.size, line[-1].style.size)
+    starts = [i + 1 for i, gap in enumerate(gaps) if gap > min_gap and is_cell_gap(line, gaps, i)]
     return [line[start:end] for start, end in pairwise([0, *starts, len(line)])]
 
 
 def is_marker(run: list[Token]) -> bool:
     text = run[0].text
     return len(run) == 1 and (
-        text in MARKERS or text == "o" or LIST_NUMBER_PREFIX.fullmatch(text + " ") is not None
+        text in MARKERS or text in ("", "o") or LIST_NUMBER_PREFIX.fullmatch(text + " ") is not None
     )
 
 
@@ -135,13 +163,15 @@ def build_fragment(run: list[Token], page_index: int, *, is_rtl: bool) -> Fragme
     if start is None:
         return None
     tokens = run[start:]
+    while not tokens[-1].text:
+        tokens.pop()
     raw_text = join_tokens(tokens, is_rtl=is_rtl)
-    text = clean_text(raw_text)
+    text = clean_text(HYPHEN_GLYPH.sub("-", raw_text))
     is_bullet, text = (True, text) if has_marker else split_bullet(text)
-    if not text:
+    if not text.strip("| "):
         return None
     return Fragment(
-        text=text + SOFT_HYPHEN if raw_text.endswith(SOFT_HYPHEN) else text,
+        text=text[:-1] + SOFT_HYPHEN if DISCRETIONARY_HYPHEN.match(raw_text[-2:]) else text,
         left=tokens[0].left,
         right=tokens[-1].right,
         baseline=tokens[len(tokens) // 2].baseline,
@@ -151,7 +181,8 @@ def build_fragment(run: list[Token], page_index: int, *, is_rtl: bool) -> Fragme
         first_word_width=measure_first_word(tokens),
         page_index=page_index,
         is_bullet=is_bullet,
-        has_icon=not run[0].text,
+        marker=run[0] if has_marker else None,
+        icon_width=0.0 if run[0].text else round(run[0].right - run[0].left, 1),
     )
 
 

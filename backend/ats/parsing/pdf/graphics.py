@@ -9,7 +9,7 @@ import pypdfium2.raw as pdfium_c
 
 from ats.parsing.limits import MAX_PDF_OBJECTS_PER_PAGE, check_content_size
 from ats.parsing.model import is_white
-from ats.parsing.pdf.model import Box, Graphics, PageFrame
+from ats.parsing.pdf.model import Box, Graphics, PageFrame, PlacedObject
 
 MIN_DOT_SIZE = 1.5
 MAX_DOT_SIZE = 7.5
@@ -23,10 +23,10 @@ def is_dot(box: Box) -> bool:
 
 
 class GraphicsReader:
-    def __init__(self, frame: PageFrame, *, include_spaces: bool) -> None:
+    def __init__(self, frame: PageFrame, *, include_text: bool) -> None:
         self._graphics = Graphics()
         self._frame = frame
-        self._include_spaces = include_spaces
+        self._include_text = include_text
         self._object_count = 0
         self._bounds = tuple(ctypes.c_float() for _ in range(4))
         self._rgba = tuple(ctypes.c_uint() for _ in range(4))
@@ -47,8 +47,8 @@ class GraphicsReader:
             handle = get_object(parent, index)
             object_type = get_type(handle)
             if object_type == pdfium_c.FPDF_PAGEOBJ_TEXT:
-                if self._include_spaces and (box := self._get_box(handle, matrix)).width < 0.01:
-                    self._graphics.spaces.append(box)
+                if self._include_text:
+                    self._read_text(handle, matrix)
             elif object_type == pdfium_c.FPDF_PAGEOBJ_PATH:
                 self._read_path(handle, matrix)
             elif object_type == pdfium_c.FPDF_PAGEOBJ_FORM:
@@ -60,6 +60,10 @@ class GraphicsReader:
                 self._graphics.backgrounds.append(box)
                 if object_type == pdfium_c.FPDF_PAGEOBJ_IMAGE:
                     (self._graphics.dots if is_dot(box) else self._graphics.images).append(box)
+
+    def _read_text(self, handle: Any, matrix: pdfium.PdfMatrix | None) -> None:
+        box, text_matrix = self._get_box(handle, matrix), self._get_matrix(handle, matrix)
+        self._graphics.text_objects.append(PlacedObject(handle, box, text_matrix))
 
     def _read_path(self, handle: Any, matrix: pdfium.PdfMatrix | None) -> None:
         box = self._get_box(handle, matrix)

@@ -9,6 +9,8 @@ from dataclasses import dataclass
 from operator import attrgetter
 
 from ats.dates import find_date_ranges
+from ats.document import SectionKind
+from ats.headings import classify_heading, is_known_heading
 from ats.parsing.pdf.model import Fragment
 from ats.parsing.pdf.rows import is_same_row
 
@@ -16,6 +18,8 @@ MIN_GUTTER_WIDTH = 4.0
 MIN_UNHEADED_COLUMN_LINE_COUNT = 5
 MAX_ALIGNED_BLOCK_SHARE = 0.6
 MAX_DATE_SHARE = 0.25
+MAX_LABEL_TEXT_SHARE = 0.3
+MAX_RULED_LINE_SHARE = 0.45
 MAX_LINE_PITCH_EM = 1.7
 
 
@@ -72,8 +76,9 @@ def list_block_starts(fragments: list[Fragment]) -> list[Fragment]:
     ]
 
 
-def is_sidebar(side: list[Fragment], main: list[Fragment]) -> bool:
-    """Return whether side is a flow of its own, rather than labels for the rows of main."""
+def has_sidebar(gutter: Gutter) -> bool:
+    """Return whether the smaller side is a flow of its own, rather than labels for the other."""
+    side, main = sorted((gutter.left, gutter.right), key=count_characters)
     lines = [fragment for fragment in side if not fragment.is_heading]
     if min(len(lines), len(main)) < MIN_UNHEADED_COLUMN_LINE_COUNT:
         return False
@@ -90,11 +95,34 @@ def is_sidebar(side: list[Fragment], main: list[Fragment]) -> bool:
     return aligned_count <= MAX_ALIGNED_BLOCK_SHARE * len(starts)
 
 
-def separates_columns(gutter: Gutter) -> bool:
-    if list_headings(gutter.left[:-1]) and list_headings(gutter.right[:-1]):
-        return True
-    side, main = sorted((gutter.left, gutter.right), key=count_characters)
-    return is_sidebar(side, main)
+def has_sections(side: list[Fragment]) -> bool:
+    """Return whether side has a listed heading, or several aligned headings, with text below."""
+    headings = list_headings(side[:-1])
+    is_stacked = len({round(heading.left) for heading in headings}) < len(headings)
+    return is_stacked or any(is_known_heading(heading.text) for heading in headings)
+
+
+def has_margin_labels(gutter: Gutter) -> bool:
+    """Return whether the left side holds the headings of the text on the right side."""
+    labels = list_headings(gutter.left)
+    text = [fragment for fragment in gutter.right if not fragment.is_heading]
+    return (
+        len(labels) > len(list_headings(gutter.right))
+        and count_characters(gutter.left) < MAX_LABEL_TEXT_SHARE * count_characters(text)
+        and any(classify_heading(label.text) is SectionKind.EXPERIENCE for label in labels)
+    )
+
+
+def is_ruled_form(gutter: Gutter) -> bool:
+    lines = [fragment for fragment in gutter.left + gutter.right if not fragment.is_heading]
+    return sum(line.has_rule for line in lines) > MAX_RULED_LINE_SHARE * len(lines)
+
+
+def separates_columns(gutter: Gutter, *, is_whole_page: bool) -> bool:
+    has_two_flows = (has_sections(gutter.left) and has_sections(gutter.right)) or (
+        is_whole_page and has_sidebar(gutter)
+    )
+    return has_two_flows and not has_margin_labels(gutter) and not is_ruled_form(gutter)
 
 
 def crop_gutter(gutter: Gutter, top: float, bottom: float) -> Gutter:
@@ -124,7 +152,7 @@ def trim_gutter(gutter: Gutter, fragments: list[Fragment]) -> Gutter:
     return crop_gutter(gutter, top, bottom)
 
 
-def find_gutter(fragments: list[Fragment]) -> Gutter | None:
+def find_gutter(fragments: list[Fragment], *, is_whole_page: bool) -> Gutter | None:
     """Return the gutter that separates the most text, or None if there is one column."""
     fragments = sorted(fragments, key=attrgetter("baseline"))
     strips = [
@@ -139,7 +167,7 @@ def find_gutter(fragments: list[Fragment]) -> Gutter | None:
         return has_headings, len(strip.left) + len(strip.right), -distance
 
     for strip in sorted(strips, key=rank_strip, reverse=True):
-        if separates_columns(strip):
+        if separates_columns(strip, is_whole_page=is_whole_page):
             gutter = trim_gutter(strip, fragments)
             return gutter if gutter.left and gutter.right else strip
     return None

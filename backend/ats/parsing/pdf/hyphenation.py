@@ -3,16 +3,15 @@
 import re
 from itertools import pairwise
 
-from ats.contacts import find_urls
-from ats.parsing.text import UNSPACED_CHARACTER
+from ats.contacts import find_emails, find_urls
+from ats.parsing.text import SOFT_HYPHEN, UNSPACED_CHARACTER
 from ats.parsing.vocabulary import get_words
 
 HYPHENATING_PRODUCER = re.compile(r"TeX|dvipdf|InDesign|react-pdf|Scribus")
 MIN_BROKEN_WORD_COUNT = 5
-# Browsers and Typst print these, never U+002D, where they hyphenate.
-DISCRETIONARY_HYPHENS = ("\xad", "‐")
 COMPOUND_PREFIXES = get_words("compound_prefixes")
 COMPOUND_SUFFIXES = get_words("compound_suffixes")
+SPACED_LATIN = re.compile(rf"{UNSPACED_CHARACTER.pattern} [A-Za-z0-9]")
 PUNCTUATION = ".,;:!?()[]“”\"'"
 
 
@@ -33,6 +32,26 @@ def is_compound(head: str, tail: str) -> bool:
     )
 
 
+def is_split_email(line: str, next_line: str) -> bool:
+    """Return whether a narrow column wrapped an e-mail address with no hyphen."""
+    if "@" not in line + next_line[0] or " " in next_line or not next_line.islower():
+        return False
+    address = line.rpartition(" ")[2] + next_line
+    is_incomplete = not find_emails(line) or len(next_line) <= 2
+    return is_incomplete and find_emails(address) == [address]
+
+
+def is_unspaced_break(line: str, next_line: str) -> bool:
+    """Chinese and Japanese have no spaces, except that some writers put them around Latin text."""
+    boundary = line[-1] + next_line[0]
+    unspaced_count = len(UNSPACED_CHARACTER.findall(boundary))
+    if "|" in boundary:
+        return False
+    if unspaced_count == 1 and boundary.isalnum():
+        return SPACED_LATIN.search(f"{line}\n{next_line}") is None
+    return unspaced_count > 0
+
+
 class LineJoiner:
     def __init__(self, paragraphs: list[list[str]], producer: str) -> None:
         """paragraphs holds the lines of every paragraph of the document."""
@@ -50,21 +69,21 @@ class LineJoiner:
 
     def join_lines(self, lines: list[str]) -> str:
         parts = [self._terminate_line(line, next_line) for line, next_line in pairwise(lines)]
-        return "".join([*parts, lines[-1].removesuffix("\xad")])
+        return "".join([*parts, lines[-1].replace(SOFT_HYPHEN, "-")])
 
     def _terminate_line(self, line: str, next_line: str) -> str:
-        if line.endswith(DISCRETIONARY_HYPHENS):
-            return line[:-1]
-        if line.endswith(("-", "/", "–", "—")) and line[-2:-1].strip():
-            is_broken = line[-1] == "-" and self._is_broken_word(*split_at_break(line, next_line))
-            return line[:-1] if is_broken else line
-        if UNSPACED_CHARACTER.match(line[-1]) or UNSPACED_CHARACTER.match(next_line):
+        if line.endswith(("-", SOFT_HYPHEN)) and line[-2:-1].strip():
+            return line[:-1] if self._is_broken_word(line, next_line) else line[:-1] + "-"
+        if line.endswith(("/", "–", "—", "@")) and line[-2:-1].strip():
             return line
-        return line + " "
+        is_unspaced = is_unspaced_break(line, next_line) or is_split_email(line, next_line)
+        return line if is_unspaced else line + " "
 
-    def _is_broken_word(self, head: str, tail: str) -> bool:
+    def _is_broken_word(self, line: str, next_line: str) -> bool:
+        head, tail = split_at_break(line, next_line)
         if f"{head}-{tail}".lower() in self._text or not (head + tail).isalpha():
             return False
         if (head + tail).lower() in self._text:
             return True
-        return self._is_hyphenated and not is_compound(head, tail)
+        may_be_broken = self._is_hyphenated or line.endswith(SOFT_HYPHEN)
+        return may_be_broken and not is_compound(head, tail)

@@ -4,7 +4,9 @@ A right-to-left document is mirrored when it is read, so "left" is always the st
 """
 
 from dataclasses import dataclass, field
-from typing import NamedTuple
+from typing import Any, NamedTuple
+
+from pypdfium2 import PdfMatrix
 
 from ats.parsing.model import TextStyle
 
@@ -53,8 +55,8 @@ class Token:
     baseline: float
     style: TextStyle
     is_painted: bool
-    has_space_before: bool
-    letter_gap: float = 0.0  # Between the first two characters.
+    has_space_before: bool = False
+    letter_gap: float = 0.0  # The mean gap between its characters.
 
 
 @dataclass(slots=True, eq=False)
@@ -71,10 +73,17 @@ class Fragment:
     first_word_width: float
     page_index: int
     is_bullet: bool = False
-    has_icon: bool = False
+    marker: Token | None = None  # The bullet glyph, which text omits.
+    icon_width: float = 0.0  # Of an icon or unmapped glyph before the text.
     has_rule: bool = False
     is_heading: bool = False
     outline_level: None = None  # Only a DOCX has outline levels.
+
+
+class PlacedObject(NamedTuple):
+    handle: Any
+    box: Box
+    matrix: PdfMatrix  # From the object to the page.
 
 
 @dataclass
@@ -84,4 +93,4 @@ class Graphics:
     horizontal_rules: list[Box] = field(default_factory=list)
     vertical_rules: list[Box] = field(default_factory=list)
     dots: list[Box] = field(default_factory=list)
-    spaces: list[Box] = field(default_factory=list)  # Text objects that paint nothing.
+    text_objects: list[PlacedObject] = field(default_factory=list)

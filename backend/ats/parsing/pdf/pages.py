@@ -8,7 +8,7 @@ import pypdfium2.raw as pdfium_c
 from ats.parsing.errors import DocumentError, DocumentErrorCode
 from ats.parsing.limits import (
     MAX_CHARACTER_COUNT,
-    MAX_LINE_COUNT,
+    MAX_FRAGMENTS_PER_PAGE,
     check_content_size,
     check_page_count,
 )
@@ -20,7 +20,7 @@ from ats.parsing.pdf.fragments import build_fragments
 from ats.parsing.pdf.graphics import GraphicsReader
 from ats.parsing.pdf.model import Fragment, Graphics, PageFrame
 from ats.parsing.pdf.visibility import partition_tokens
-from ats.parsing.pdf.words import read_words
+from ats.parsing.pdf.words import WordReader
 
 ENCRYPTION_ERROR_CODES = (pdfium_c.FPDF_ERR_PASSWORD, pdfium_c.FPDF_ERR_SECURITY)
 
@@ -50,11 +50,15 @@ def read_page(text_page: pdfium.PdfTextPage, text: str, page_index: int, *, is_r
     frame = PageFrame(left, top, right - left, top - bottom, is_rtl)
     reader = CharacterReader(text_page, text, frame)
     is_complex = is_rtl or COMPLEX_SCRIPT.search(text) is not None
-    graphics = GraphicsReader(frame, include_spaces=is_complex).read_page(text_page.page)
-    tokens = read_clusters(reader, graphics.spaces) if is_complex else read_words(reader)
+    graphics = GraphicsReader(frame, include_text=is_complex).read_page(text_page.page)
+    if is_complex:
+        tokens = read_clusters(reader, graphics.text_objects)
+        graphics.text_objects.clear()  # The handles are invalid once the document is closed.
+    else:
+        tokens = WordReader(reader).read_tokens()
     visible_tokens, hidden_tokens = partition_tokens(tokens, graphics, frame)
     fragments = build_fragments(visible_tokens, page_index, is_rtl=is_rtl)
-    check_content_size(len(fragments), MAX_LINE_COUNT)
+    check_content_size(len(fragments), MAX_FRAGMENTS_PER_PAGE)
     mark_decorations(fragments, graphics)
     hidden_fragments = build_fragments(hidden_tokens, page_index, is_rtl=is_rtl)
     return Page(frame, fragments, hidden_fragments, graphics)

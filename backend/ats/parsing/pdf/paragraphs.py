@@ -1,7 +1,9 @@
 """Builds paragraphs from flows: joins wrapped lines downwards, then the cells of a row."""
 
+from collections import ChainMap, Counter
 from itertools import pairwise
 
+from ats.dates import find_date_ranges
 from ats.parsing.model import Paragraph
 from ats.parsing.pdf.flows import Flow
 from ats.parsing.pdf.hyphenation import LineJoiner
@@ -9,49 +11,69 @@ from ats.parsing.pdf.model import Fragment
 from ats.parsing.pdf.rows import group_rows
 from ats.parsing.pdf.wrapping import Block, continues_block
 
+EDGE_PADDING = 20.0
 MAX_OPEN_BLOCK_COUNT = 12
 
 
-def find_right_limit(flow: Flow, page_width: float) -> float:
+def find_right_limit(flow: Flow) -> float:
     """Return the x at which the flow wraps. Its longest line may stop well before that."""
     rights = sorted((fragment.right for fragment in flow.fragments), reverse=True)
-    mirrored_margin = page_width - min(fragment.left for fragment in flow.fragments)
-    is_edge_shared = len(rights) > 2 and rights[0] - rights[2] < 0.04 * page_width
-    if flow.is_column or is_edge_shared:
-        return rights[0]
-    return max(rights[0], mirrored_margin - 0.02 * page_width)
+    width = rights[0] - min(fragment.left for fragment in flow.fragments)
+    is_edge_shared = len(rights) > 2 and rights[0] - rights[2] < 0.06 * width
+    return rights[0] if is_edge_shared else max(rights[0], flow.right_edge - EDGE_PADDING)
 
 
-def measure_min_pitches(rows: list[list[Fragment]], right_limit: float) -> dict[float, float]:
+def measure_min_pitches(flow: Flow) -> dict[float, float]:
     """Return the smallest baseline distance under a long line, by font size."""
     pitches: dict[float, float] = {}
-    for row, next_row in pairwise(rows):
+    right_limit = find_right_limit(flow)
+    for row, next_row in pairwise(group_rows(flow.fragments)):
         upper, lower = row[-1], next_row[-1]
         size, pitch = lower.style.size, lower.baseline - upper.baseline
-        is_long = upper.right - upper.left > 2 * (right_limit - upper.right)
-        if upper.style == lower.style and len(row) == 1 and is_long and pitch >= size:
+        is_long = upper.right - upper.left > 4 * (right_limit - upper.right)
+        is_aligned = abs(upper.left - lower.left) < size
+        if upper.style == lower.style and is_long and is_aligned and pitch >= size:
             pitches[size] = min(pitch, pitches.get(size, pitch))
     return pitches
 
 
+def restore_leading_dash(block: Block, line: Fragment, marker_counts: Counter[str]) -> None:
+    """Undo the bullet on a wrapped line that only happens to start with a dash."""
+    last, dash = block.lines[-1], line.marker
+    if (
+        dash is None
+        or dash.text not in "-–—"
+        or block.right_limit - last.right > 2 * last.style.size
+    ):
+        return
+    dates = find_date_ranges(f"{last.text} {dash.text} {line.text}")
+    is_in_range = any(found.span[0] < len(last.text) < found.span[1] for found in dates)
+    if is_in_range or (marker_counts[dash.text] == 1 and last.last_style == line.first_style):
+        line.text, line.left, line.is_bullet = f"{dash.text} {line.text}", dash.left, False
+
+
 def find_block_above(open_blocks: list[Block], line: Fragment) -> Block | None:
     for block in reversed(open_blocks[-MAX_OPEN_BLOCK_COUNT:]):
-        if block.lines[-1].left < line.right and line.left < block.lines[-1].right:
+        last = block.lines[-1]
+        overlap = min(last.right, line.right) - max(last.left, line.left)
+        if overlap > min(last.right - last.left, line.right - line.left) / 4:
             return block
     return None
 
 
-def group_blocks(flow: Flow, page_width: float) -> list[list[Block]]:
+def group_blocks(flow: Flow, min_pitches: dict[float, float]) -> list[list[Block]]:
     """Return the blocks of flow, grouped by the row in which they start."""
     rows = group_rows(flow.fragments)
-    right_limit = find_right_limit(flow, page_width)
-    min_pitches = measure_min_pitches(rows, right_limit)
+    right_limit = find_right_limit(flow)
+    marker_counts = Counter(item.marker.text for item in flow.fragments if item.marker)
     open_blocks: list[Block] = []
     block_rows = []
     for row in rows:
         new_blocks = []
         for line, neighbor in zip(row, [*row[1:], None], strict=True):
             block = find_block_above(open_blocks, line)
+            if block:
+                restore_leading_dash(block, line, marker_counts)
             if block and continues_block(block, line, min_pitches):
                 block.lines.append(line)
             else:
@@ -74,8 +96,13 @@ def build_paragraph(block: Block, joiner: LineJoiner, *, continues_row: bool) ->
     )
 
 
-def build_paragraphs(flows: list[Flow], page_width: float, producer: str) -> list[Paragraph]:
-    rows_by_flow = [group_blocks(flow, page_width) for flow in flows]
+def build_paragraphs(flows: list[Flow], producer: str) -> list[Paragraph]:
+    pitches_by_flow = [measure_min_pitches(flow) for flow in flows]
+    rows_by_flow = [
+        # A flow with no wrapped line of its own takes the line pitch of the others.
+        group_blocks(flow, dict(ChainMap(pitches, *pitches_by_flow)))
+        for flow, pitches in zip(flows, pitches_by_flow, strict=True)
+    ]
     blocks = [block for rows in rows_by_flow for row in rows for block in row]
     joiner = LineJoiner([[line.text for line in block.lines] for block in blocks], producer)
     paragraphs = []

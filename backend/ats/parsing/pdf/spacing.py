@@ -24,7 +24,8 @@ def measure_tracking(tokens: list[Token]) -> float | None:
     if letter_gaps and sum(gap > min_tracking for gap in letter_gaps) <= len(letter_gaps) / 2:
         return None
     text = "".join(token.text for token in tokens)
-    if sum(map(str.isalpha, text)) < MIN_TRACKED_LETTER_COUNT or COMPLEX_SCRIPT.search(text):
+    is_letter = str.isalnum if letter_gaps else str.isalpha
+    if sum(map(is_letter, text)) < MIN_TRACKED_LETTER_COUNT or COMPLEX_SCRIPT.search(text):
         return None
     gaps = [token.left - previous.right for previous, token in pairwise(tokens)]
     gaps += [token.letter_gap for token in tokens for _ in token.text[1:]]

@@ -1,70 +1,90 @@
-"""Tokens for scripts whose order and spaces PDFium gets right. Measures words, not characters."""
+"""Tokens for scripts whose order and spaces PDFium gets right."""
 
 import re
+from itertools import pairwise
+from operator import sub
 
 from ats.parsing.pdf.characters import CharacterReader, TextObject
 from ats.parsing.pdf.model import Token
+from ats.parsing.text import SOFT_HYPHEN, UNSPACED_CHARACTER
 
 # PDFium replaces a line-end hyphen and the line break after it with one of these.
 LINE_END_HYPHENS = "\x02\ufffe"
 WORD = re.compile(rf"[^ \t\r\n\xa0\u3000{LINE_END_HYPHENS}]+[{LINE_END_HYPHENS}]?")
-# Word maps the bullets of its Symbol and Wingdings fonts to the private use area; the others
-# are the bullet's code in fonts that have no Unicode mapping.
-UNMAPPED_BULLETS = frozenset("\uf0b7\uf0a7\uf0a8\uf0d8\uf0fc\uf076\uf06e\x7f\x88\x0f")
-MAX_CHARACTER_WIDTH_EM = 1.3
+# A link's /ActualText replaces its icon and its label with its target.
+LINK_TARGET = re.compile(r".[@.:]|\d\d")
+LINK_SCHEMES = ("mailto:", "tel:")
+MIN_SPACE_WIDTH_EM = 0.17
 
 
 def translate_symbols(text: str, text_object: TextObject) -> str:
-    if text_object.font.is_icon:
+    """Return the text that a reader sees: "" for an icon, and "•" for a dingbat."""
+    if text_object.is_clipped:
         return ""
-    if text in UNMAPPED_BULLETS or text_object.font.is_dingbat:
-        return "•" if len(text) == 1 else ""
+    if text.startswith(LINK_SCHEMES) and text[-1] != ":":
+        return text.partition(":")[2]
+    if text_object.font.is_symbolic and not LINK_TARGET.search(text[:-1]):
+        return "•" if text_object.font.is_dingbat and len(text) == 1 else ""
     if text[-1] in LINE_END_HYPHENS:
         return text[:-1] + "-"
-    return "" if len(text) == 1 and not text.isprintable() and text != "\xad" else text
+    return "" if len(text) == 1 and not text.isprintable() and text != SOFT_HYPHEN else text
 
 
-def read_token(reader: CharacterReader, start: int, end: int, text_object: TextObject) -> Token:
-    left, right = reader.get_extent(start)
-    letter_gap = 0.0
-    if end - start > 1:
-        letter_gap = reader.get_extent(start + 1)[0] - right
-        right = reader.get_extent(end - 1)[1]
-    text = translate_symbols(reader.text[start:end], text_object)
-    style, _, is_painted, _, baseline = text_object
-    return Token(text, left, right, baseline, style, is_painted, True, letter_gap)
+def build_token(text: str, left: float, right: float, text_object: TextObject) -> Token:
+    text = translate_symbols(text, text_object)
+    return Token(text, left, right, text_object.baseline, text_object.style, text_object.is_painted)
 
 
-def split_word(reader: CharacterReader, start: int, end: int) -> list[Token]:
-    """Return a token for each run of adjacent characters that share a style and a baseline."""
-    starts = [start]
-    for index in range(start + 1, end):
-        text_object = reader.get_object(index)
-        gap = reader.get_extent(index)[0] - reader.get_extent(index - 1)[1]
-        if text_object != reader.get_object(index - 1) or abs(gap) > text_object.style.size:
-            starts.append(index)
-    tokens = [
-        read_token(reader, run_start, run_end, reader.get_object(run_start))
-        for run_start, run_end in zip(starts, [*starts[1:], end], strict=True)
-    ]
-    for token in tokens[1:]:
-        token.has_space_before = False
-    return tokens
+class WordReader:
+    def __init__(self, reader: CharacterReader) -> None:
+        self._reader = reader
+        self._gaps: list[float] = list(map(sub, reader.lefts[1:], reader.rights))
 
+    def read_tokens(self) -> list[Token]:
+        """Return the words of the page in content order."""
+        tokens = []
+        get_object = self._reader.get_object
+        for match in WORD.finditer(self._reader.text):
+            start, end = match.span()
+            text_object = get_object(start)
+            if self._is_uniform(match[0], start, text_object) or not text_object.is_upright:
+                tokens.append(self._read_token(start, end, text_object))
+            else:
+                tokens.extend(self._split_word(start, end))
+        return tokens
 
-def read_words(reader: CharacterReader) -> list[Token]:
-    """Return the words of a page in content order."""
-    tokens = []
-    for match in WORD.finditer(reader.text):
-        start, end = match.span()
-        text_object = reader.get_object(start)
-        token = read_token(reader, start, end, text_object)
-        max_width = (end - start) * text_object.style.size * MAX_CHARACTER_WIDTH_EM
-        is_uniform = end - start == 1 or (
-            0 < token.right - token.left < max_width and reader.get_object(end - 1) == text_object
+    def _is_uniform(self, word: str, start: int, text_object: TextObject) -> bool:
+        """Return whether word has one style and no gap."""
+        last = start + len(word) - 1
+        gaps, size = self._gaps[start:last], text_object.style.size
+        if gaps and (max(gaps) > MIN_SPACE_WIDTH_EM * size or min(gaps) < -size):
+            return False
+        # Reading a style is slow, and it rarely changes among lowercase letters.
+        is_plain = word.isalpha() and word[1:].islower() and not text_object.font.is_symbolic
+        return is_plain or self._reader.get_object(last) == text_object
+
+    def _read_token(self, start: int, end: int, text_object: TextObject) -> Token:
+        reader = self._reader
+        token = build_token(
+            reader.text[start:end], reader.lefts[start], reader.rights[end - 1], text_object
         )
-        if is_uniform or not text_object.is_upright:
-            tokens.append(token)
-        else:
-            tokens.extend(split_word(reader, start, end))
-    return tokens
+        token.has_space_before = True
+        token.letter_gap = sum(self._gaps[start : end - 1]) / (end - start - 1 or 1)
+        return token
+
+    def _split_word(self, start: int, end: int) -> list[Token]:
+        """Split at each change of style, and at each narrow space that PDFium missed."""
+        get_object = self._reader.get_object
+        has_space_by_start = {start: True}
+        for index in range(start + 1, end):
+            text_object = get_object(index)
+            gap = self._gaps[index - 1] / text_object.style.size
+            is_cjk = UNSPACED_CHARACTER.search(self._reader.text, index - 1, index + 1)
+            has_space = abs(gap) > 1 or (gap > MIN_SPACE_WIDTH_EM and not is_cjk)
+            if has_space or text_object != get_object(index - 1):
+                has_space_by_start[index] = has_space
+        tokens = []
+        for run_start, run_end in pairwise([*has_space_by_start, end]):
+            tokens.append(self._read_token(run_start, run_end, get_object(run_start)))
+            tokens[-1].has_space_before = has_space_by_start[run_start]
+        return tokens

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from ats.contacts import find_emails, find_phone_numbers, find_urls
 from ats.dates import find_date_ranges
 from ats.headings import is_known_heading
+from ats.parsing.pdf.hyphenation import is_split_email
 from ats.parsing.pdf.model import Fragment
 from ats.parsing.text import LIST_NUMBER_PREFIX, SENTENCE_TERMINATORS, count_words
 
@@ -13,8 +14,9 @@ MAX_LINE_PITCH_EM = 2.3
 MAX_PITCH_EXCESS_EM = 0.13
 MAX_ALIGNMENT_ERROR_EM = 0.35
 MAX_INDENT_EM = 3.7
+MAX_DATE_LENGTH = 45
 MIN_WRAPPED_WORD_COUNT = 4
-CONTINUATION_ENDINGS = (",", "،", "、", "，", "&", "/", "-", "‐", "\xad", "–", "—", "(", "~")
+CONTINUATION_ENDINGS = (",", "،", "、", "，", "&", "/", "-", "\xad", "–", "—", "(", "~", "|")
 LABEL_PREFIX = re.compile(r"[^:：,.，。]{2,30}(?:: |：)")
 
 
@@ -54,22 +56,30 @@ def is_mid_sentence(last: Fragment, line: Fragment) -> bool:
     if last.text.endswith(CONTINUATION_ENDINGS) or last.text.count("(") > last.text.count(")"):
         return True
     first_word = line.text.partition(" ")[0]
+    if first_word in ("|", "&"):
+        return True
     return first_word[0].islower() and first_word.islower() and not last.text.endswith(".")
 
 
+def is_date(text: str) -> bool:
+    return len(text) <= MAX_DATE_LENGTH and any(
+        found.span == (0, len(text.rstrip(" -–—")))
+        and (found.end is None or found.end.year >= found.start.year)
+        for found in find_date_ranges(text)
+    )
+
+
 def is_wrapped_date(block: Block, line: Fragment) -> bool:
-    text = " ".join(fragment.text for fragment in [*block.lines, line])
-    if len(text) > 45:
-        return False
-    return any(found.span == (0, len(text)) for found in find_date_ranges(text))
+    return len(block.lines) < 3 and is_date(" ".join(item.text for item in [*block.lines, line]))
 
 
 def is_wrapped_heading(last: Fragment, line: Fragment) -> bool:
-    if not (last.is_heading and line.is_heading) or last.has_rule or last.style != line.style:
+    if last.has_rule or last.style != line.style:
         return False
-    return is_known_heading(f"{last.text} {line.text}") or not (
-        is_known_heading(last.text) and is_known_heading(line.text)
-    )
+    if is_known_heading(f"{last.text} {line.text}"):
+        return True
+    are_both_complete = is_known_heading(last.text) and is_known_heading(line.text)
+    return last.is_heading and line.is_heading and not are_both_complete
 
 
 def has_edge_date(text: str) -> bool:
@@ -85,8 +95,8 @@ def is_separate_item(block: Block, line: Fragment) -> bool:
     """Return whether the wording marks line as a new item, although the last line is full."""
     first, last = block.lines[0], block.lines[-1]
     return (
-        count_words(last.text) < MIN_WRAPPED_WORD_COUNT
-        or block.has_neighbor
+        sum(count_words(item.text) for item in block.lines[-2:]) < MIN_WRAPPED_WORD_COUNT
+        or (block.has_neighbor and not last.style.is_bold)
         or (first.is_bullet and last.text.endswith(SENTENCE_TERMINATORS))
         or last.last_style != line.first_style
         or bool(LABEL_PREFIX.match(first.text) and LABEL_PREFIX.match(line.text))
@@ -107,6 +117,10 @@ def continues_text(block: Block, line: Fragment, *, has_extra_space: bool) -> bo
         is_finished = last.text.endswith(SENTENCE_TERMINATORS) or not has_matching_style(last, line)
         if not has_extra_space and (is_full or (is_half_full and not is_finished)):
             return True
+    if is_date(last.text) or (
+        is_date(line.text) and count_words(last.text) < MIN_WRAPPED_WORD_COUNT
+    ):
+        return False
     if is_mid_sentence(last, line) and not starts_with_contact_detail(line.text):
         if has_matching_style(last, line):
             return is_full if has_extra_space else is_half_full
@@ -124,11 +138,11 @@ def continues_block(block: Block, line: Fragment, min_pitches: dict[float, float
         return False
     if last.is_heading or line.is_heading:
         return is_same_page and is_wrapped_heading(last, line)
-    if line.is_bullet or line.has_icon:
+    if line.is_bullet or line.icon_width:
         return False
     if abs(last.style.size - size) > 0.1 * size and last.last_style != line.first_style:
         return False
-    if is_wrapped_date(block, line):
+    if is_wrapped_date(block, line) or is_split_email(last.text, line.text):
         return True
     if is_same_page:
         has_extra_space = pitch > min_pitches.get(size, pitch) + MAX_PITCH_EXCESS_EM * size

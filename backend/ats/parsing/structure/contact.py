@@ -12,6 +12,8 @@ from ats.parsing.vocabulary import build_pattern
 
 MIN_SENTENCE_WORD_COUNT = 7
 MIN_PARAGRAPH_WORD_COUNT = 15
+MAX_ADDRESS_WORD_COUNT = 24
+POSTAL_CODE = re.compile(r"(?!(?:19|20)\d\d\D)\d{4}|\d-\d+-\d|\b\d[A-Z][A-Z\d]\b|\d[号室]")
 FIELD_SEPARATOR = re.compile(r"[|｜•·]")
 CONTACT_LABEL = re.compile(rf"{build_pattern('contact_labels')} ?[:：|]", re.IGNORECASE)
 PROFILE_URL = re.compile(r"linkedin\.com/in/|xing\.com/profile/")
@@ -29,7 +31,9 @@ def has_personal_detail(text: str) -> bool:
 
 def is_prose(text: str) -> bool:
     word_count = max(map(count_words, FIELD_SEPARATOR.split(text)))
-    is_sentence = text.endswith(SENTENCE_TERMINATORS) and sum(map(str.isdecimal, text)) < 5
+    if POSTAL_CODE.search(text):
+        return word_count > MAX_ADDRESS_WORD_COUNT
+    is_sentence = text.endswith(SENTENCE_TERMINATORS) and not text[0].isdecimal()
     return word_count >= (MIN_SENTENCE_WORD_COUNT if is_sentence else MIN_PARAGRAPH_WORD_COUNT)
 
 
@@ -37,15 +41,19 @@ def has_period(text: str) -> bool:
     return any(found.end or found.is_ongoing for found in find_date_ranges(text))
 
 
-def split_unheaded_section(draft: SectionDraft) -> tuple[list[Paragraph], list[SectionDraft]]:
+def split_unheaded_section(
+    draft: SectionDraft, name: Paragraph | None
+) -> tuple[list[Paragraph], list[SectionDraft]]:
     """Return the contact lines of a section with no heading, and the sections that remain."""
     contact_lines = []
     summary, remainder = SectionDraft("", SectionKind.SUMMARY), SectionDraft("", SectionKind.OTHER)
+    is_history = False  # In a CV with no headings, the first period of time ends the contact block.
     for paragraph in draft.paragraphs:
         text = paragraph.text
-        if has_personal_detail(text):
+        is_history = is_history or (has_period(text) and not is_prose(text))
+        if paragraph is name or has_personal_detail(text):
             contact_lines.append(paragraph)
-        elif remainder.paragraphs or (has_period(text) and not is_prose(text)):
+        elif is_history:
             remainder.paragraphs.append(paragraph)
         elif is_prose(text) or (summary.paragraphs and paragraph.is_bullet and not find_urls(text)):
             summary.paragraphs.append(paragraph)
@@ -78,7 +86,9 @@ def select_stray_details(draft: SectionDraft, *, has_contact: bool) -> list[Para
     return [paragraph for paragraph in fields if has_personal_detail(paragraph.text)]
 
 
-def gather_contact_details(drafts: list[SectionDraft]) -> list[SectionDraft]:
+def gather_contact_details(
+    drafts: list[SectionDraft], name: Paragraph | None
+) -> list[SectionDraft]:
     """Return the sections, with an unheaded contact section first if there is text for it."""
     contact = SectionDraft("", SectionKind.CONTACT)
     has_contact = any(
@@ -92,7 +102,7 @@ def gather_contact_details(drafts: list[SectionDraft]) -> list[SectionDraft]:
         if draft.kind is SectionKind.CONTACT and not draft.heading:
             contact.paragraphs.extend(draft.paragraphs)
         elif not draft.heading:
-            contact_lines, remaining_sections = split_unheaded_section(draft)
+            contact_lines, remaining_sections = split_unheaded_section(draft, name)
             contact.paragraphs.extend(contact_lines)
             sections.extend(remaining_sections)
         elif draft.kind is SectionKind.CONTACT:

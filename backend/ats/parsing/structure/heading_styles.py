@@ -72,8 +72,10 @@ def has_heading_form(line: StyledText) -> bool:
 def is_listed_heading(line: StyledText, index: int) -> bool:
     if line.is_bullet or len(line.text) > MAX_HEADING_LENGTH or line.text.endswith((".", ",")):
         return False
+    if not is_known_heading(line.text) or sum(map(str.isdecimal, line.text)) > 2:
+        return False
     # "Résumé" is a document title in English and a heading in French.
-    return is_known_heading(line.text) and not (index == 0 and DOCUMENT_TITLE.fullmatch(line.text))
+    return not (index == 0 and DOCUMENT_TITLE.fullmatch(line.text))
 
 
 def measure_prominence(appearance: Appearance, body: TextStyle) -> float:
@@ -91,7 +93,9 @@ def measure_prominence(appearance: Appearance, body: TextStyle) -> float:
 class HeadingGroup:
     """The lines that share one appearance."""
 
-    def __init__(self, lines: dict[int, StyledText], appearance: Appearance, body: TextStyle):
+    def __init__(
+        self, lines: dict[int, StyledText], appearance: Appearance, body: TextStyle
+    ) -> None:
         self.lines = lines
         self.appearance = appearance
         self.prominence = measure_prominence(appearance, body)
@@ -113,7 +117,8 @@ class HeadingGroup:
         return unrecognized_count <= (1 - MIN_KNOWN_SHARE) * len(self.lines)
 
     def select_headings(self, *, is_exclusive: bool) -> set[int]:
-        is_ruled = bool(self.listed) and all(self.lines[index].has_rule for index in self.listed)
+        ruled = {index for index, line in self.lines.items() if line.has_rule}
+        is_ruled = ruled.issuperset(self.listed) and len(ruled) < 3 * len(self.listed)
         headings = set(self.listed)
         for index, line in self.lines.items():
             if index in headings or not has_heading_form(line):
@@ -146,7 +151,8 @@ def select_secondary_headings(group: HeadingGroup, primary: HeadingGroup) -> set
         is_distinct = group.prominence > 1.6 or group.prominence >= primary.prominence - 0.5
         if is_distinct or new_kinds == group.kinds:
             return group.select_headings(is_exclusive=is_distinct)
-    if group.prominence >= primary.prominence - 0.6:
+    is_peer = group.prominence >= primary.prominence - 0.6 and group.is_exclusive()
+    if is_peer or len(new_kinds) > len(primary.kinds):
         return set(group.listed)
     missing_kinds = new_kinds & CORE_KINDS if group.prominence > 0.4 else set()
     return {i for i in group.listed if classify_heading(group.lines[i].text) in missing_kinds}

@@ -1,5 +1,7 @@
 """Distinguishes entry lines (employer, title, school, dates) from bullets and plain text."""
 
+import re
+
 from ats.dates import find_date_ranges
 from ats.document import LineKind, SectionKind
 from ats.parsing.model import CELL_SEPARATOR, Paragraph, TextStyle
@@ -8,7 +10,7 @@ from ats.parsing.text import SENTENCE_TERMINATORS, count_words
 MAX_TITLE_WORD_COUNT = 9
 MAX_EMPHASIZED_WORD_COUNT = 22
 MAX_DATED_WORD_COUNT = 16
-MAX_ABBREVIATION_LENGTH = 5
+FINAL_ABBREVIATION = re.compile(r"[ .](?:Inc|Ltda?|Co|Corp|Univ|Dept|Sc|Eng|[^\W\d])\.$")
 KINDS_WITHOUT_ENTRIES = frozenset(
     {
         SectionKind.SUMMARY,
@@ -21,14 +23,7 @@ KINDS_WITHOUT_ENTRIES = frozenset(
 
 
 def is_sentence(text: str) -> bool:
-    """Return whether text ends a sentence. "Acme Inc." and "2020 г." do not."""
-    last_word = text.rpartition(" ")[2]
-    is_abbreviation = text.endswith(".") and (
-        len(last_word) <= 2
-        or "." in last_word[-3:-1]
-        or (len(last_word) <= MAX_ABBREVIATION_LENGTH and last_word.istitle())
-    )
-    return text.endswith(SENTENCE_TERMINATORS) and not is_abbreviation
+    return text.endswith(SENTENCE_TERMINATORS) and not FINAL_ABBREVIATION.search(text[-6:])
 
 
 def is_dated(text: str, *, needs_period: bool = False) -> bool:
@@ -54,8 +49,6 @@ def is_emphasized(style: TextStyle, body: TextStyle) -> bool:
 
 def is_evident_entry(paragraph: Paragraph, body: TextStyle) -> bool:
     text = paragraph.text
-    if paragraph.is_bullet:
-        return is_dated(text, needs_period=not is_emphasized(paragraph.style, body))
     if is_dated(text):
         return True
     if is_sentence(text) or text.endswith((":", "：")):
@@ -80,9 +73,29 @@ def is_mostly_lowercase(text: str) -> bool:
     return len(words) > 2 and sum(map(str.islower, words)) > len(words) / 2
 
 
+def is_bulleted_entry(paragraphs: list[Paragraph], index: int, body: TextStyle) -> bool:
+    """Some templates mark each position with a bullet or a dot on a timeline."""
+    text = paragraphs[index].text
+    if is_emphasized(paragraphs[index].style, body):
+        return is_dated(text) or (
+            is_evident_entry(paragraphs[index], body) and not is_mostly_lowercase(text)
+        )
+    is_in_list = index > 0 and paragraphs[index - 1].is_bullet
+    is_row = CELL_SEPARATOR in text
+    return (is_row or not is_in_list) and is_dated(text, needs_period=True)
+
+
 def find_entry_indices(paragraphs: list[Paragraph], body: TextStyle) -> set[int]:
     """Return the evident entries, and the short lines beside one or above a list of bullets."""
-    indices = {index for index, item in enumerate(paragraphs) if is_evident_entry(item, body)}
+    indices = {
+        index
+        for index, item in enumerate(paragraphs)
+        if (
+            is_bulleted_entry(paragraphs, index, body)
+            if item.is_bullet
+            else is_evident_entry(item, body)
+        )
+    }
     for index in reversed(range(len(paragraphs))):
         paragraph = paragraphs[index]
         if index in indices or not has_title_form(paragraph):

@@ -37,7 +37,7 @@ class Candidate(NamedTuple):
 def find_name_span(text: str) -> tuple[int, int] | None:
     """Return the span of a possible name, after any label and before any separator."""
     prefix = TITLE_PREFIX.match(text) or NAME_LABEL.match(text)
-    start = prefix.end() if prefix else 0
+    start = prefix.end() if prefix and not NAME_LABEL.fullmatch(text) else 0
     separator = SEPARATOR.search(text, start)
     end = separator.start() if separator else len(text)
     name = text[start:end]
@@ -58,7 +58,8 @@ def score_wording(name: str, email: str) -> float:
 
 def has_name_label(paragraphs: list[Paragraph], index: int) -> bool:
     is_after_label = index > 0 and NAME_LABEL.fullmatch(paragraphs[index - 1].text) is not None
-    return is_after_label or NAME_LABEL.match(paragraphs[index].text) is not None
+    label = NAME_LABEL.match(paragraphs[index].text)
+    return is_after_label or (label is not None and label.end() < len(label.string))
 
 
 def find_best_candidate(
@@ -76,7 +77,11 @@ def find_best_candidate(
         score += 2 / (1 + index / 2) if heading_count == 0 else -2.0 - 2 * is_heading
         if heading_count < 2 and has_name_label(paragraphs, index):
             score += 4.0
-        if score <= -1 or len(paragraph.text) > MAX_LINE_LENGTH:
+        if (
+            score <= -1
+            or (paragraph.is_bullet and score < 2)
+            or len(paragraph.text) > MAX_LINE_LENGTH
+        ):
             continue
         if span := find_name_span(paragraph.text):
             score += score_wording(paragraph.text[span[0] : span[1]], email)
@@ -88,7 +93,7 @@ def is_two_line_name(upper: Paragraph, lower: Paragraph, body_size: float) -> bo
     text = f"{upper.text} {lower.text}"
     is_equally_large = abs(upper.style.size / lower.style.size - 1) < 0.05
     return (
-        min(upper.style.size, lower.style.size) > 1.5 * body_size
+        min(upper.style.size, lower.style.size) > (1.2 if lower.continues_row else 1.5) * body_size
         and (is_equally_large or (count_words(text) == 2 and not lower.has_rule))
         and count_words(text) <= 4
         and find_name_span(text) == (0, len(text))

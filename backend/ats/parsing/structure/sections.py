@@ -28,7 +28,7 @@ def build_drafts(document: ExtractedDocument) -> tuple[list[SectionDraft], Parag
     drafts = split_sections(body, headings, name)
     margin_draft = SectionDraft("", SectionKind.CONTACT, join_rows(margins, name))
     drafts.insert(0 if name in margins else len(drafts), margin_draft)
-    return gather_contact_details(drafts), name
+    return gather_contact_details(drafts, name), name
 
 
 def build_sections(document: ExtractedDocument) -> tuple[CvSection, ...]:
