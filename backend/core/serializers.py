@@ -1,6 +1,7 @@
 from enum import Enum
 from typing import Any
 
+from django.core.validators import URLValidator
 from drf_spectacular.extensions import OpenApiSerializerFieldExtension
 from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
@@ -27,6 +28,12 @@ class EnumFieldSchema(OpenApiSerializerFieldExtension):  # type: ignore[no-untyp
 
     def map_serializer_field(self, auto_schema: Any, direction: Any) -> dict[str, Any]:
         return {"type": "string", "enum": [member.value for member in self.target.enum_type]}
+
+
+class HttpUrlField(serializers.CharField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=2000, **kwargs)
+        self.validators.append(URLValidator(["http", "https"], message="Not an http or https URL."))
 
 
 @extend_schema_serializer(component_name="ErrorBody")

@@ -8,6 +8,7 @@ from ats.scoring import Grade, Report, ScoreSection, get_grade
 from files.models import StoredFile
 
 MAX_TITLE_LENGTH = 80
+MAX_JOB_TEXT_LENGTH = 20_000
 FIRST_REVISION = 1
 
 CV_ADAPTER = TypeAdapter(Cv)

@@ -16,6 +16,7 @@ def prepare_database() -> None:
     os.environ["DJANGO_SETTINGS_MODULE"] = "dev.settings"
     django.setup()
     call_command("migrate", verbosity=0)
+    call_command("load_sample_jobs")
 
 
 if __name__ == "__main__":

@@ -6,10 +6,9 @@ from ats.document import ParserRisk
 from ats.keywords import SkillKind
 from ats.scoring import Grade
 from core.serializers import EnumField
-from cvs.models import JobDescription, MatchResult
+from cvs.models import MAX_JOB_TEXT_LENGTH, JobDescription, MatchResult
 
 MIN_JOB_TEXT_LENGTH = 80
-MAX_JOB_TEXT_LENGTH = 20_000
 
 
 class JobDescriptionSerializer(serializers.Serializer[JobDescription]):

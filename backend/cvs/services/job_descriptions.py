@@ -11,13 +11,13 @@ def get_job_description(*, user: User, job_description_id: UUID) -> JobDescripti
 
 
 def build_job_description(
-    *, user: User, text: str, title: str = "", company: str = "", location: str = ""
+    *, user: User, text: str, title: str = "", company: str = ""
 ) -> JobDescription:
     """Return the user's identical job description if there is one, else an unsaved new one."""
     values = {"user": user, "text": text, "title": title, "company": company}
     if existing := JobDescription.objects.filter(**values).first():
         return existing
-    keywords = extract_keywords(text, title=title, company=company, location=location)
+    keywords = extract_keywords(text, title=title, company=company)
     return JobDescription(**values, keywords=KEYWORDS_ADAPTER.dump_python(keywords, mode="json"))
 
 

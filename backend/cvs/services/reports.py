@@ -13,7 +13,7 @@ from cvs.services.documents import get_ready_cv
 
 
 def get_latest_report(cv: CvDocument) -> AtsReport:
-    return cv.reports.get(id=cv.latest_report_id)
+    return cv.reports.get(id=str(cv.latest_report_id))
 
 
 def calculate_report(cv: CvDocument) -> Report:

@@ -5,8 +5,6 @@ from pathlib import PurePosixPath
 from urllib.parse import unquote
 from uuid import UUID
 
-from django.core.files.uploadedfile import UploadedFile
-
 from accounts.models import User
 from accounts.ownership import find_owned, get_owned
 from ats.parsing import DocumentError, FileType, detect_file_type
@@ -28,8 +26,7 @@ CONTENT_TYPE_BY_FILE_TYPE = {
 FILE_TYPE_BY_CONTENT_TYPE = {value: key for key, value in CONTENT_TYPE_BY_FILE_TYPE.items()}
 
 
-def store_cv_file(*, user: User, file: UploadedFile) -> StoredFile:
-    content = file.read()
+def store_cv_file(*, user: User, file_name: str, content: bytes) -> StoredFile:
     if len(content) > MAX_UPLOAD_BYTES:
         raise ApiError(
             ErrorCode.FILE_TOO_LARGE,
@@ -41,7 +38,7 @@ def store_cv_file(*, user: User, file: UploadedFile) -> StoredFile:
         raise ApiError(ErrorCode(error.code), str(error), params=error.params) from error
 
     # React Native percent-encodes the file name of a multipart part.
-    name = "".join(char for char in unquote(file.name or "") if unicodedata.category(char) != "Cc")
+    name = "".join(char for char in unquote(file_name) if unicodedata.category(char) != "Cc")
     return store_file(
         user=user, name=name, content_type=CONTENT_TYPE_BY_FILE_TYPE[file_type], content=content
     )

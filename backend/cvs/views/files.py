@@ -26,8 +26,10 @@ class FileUploadView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Store a PDF or DOCX. Its type is detected from its content."""
-        data = validate_input(UploadFileSerializer, request.data)
-        file = store_cv_file(user=get_request_user(request), **data)
+        upload = validate_input(UploadFileSerializer, request.data)["file"]
+        file = store_cv_file(
+            user=get_request_user(request), file_name=upload.name, content=upload.read()
+        )
         return Response(StoredFileSerializer(file).data, status=201)
 
 

@@ -1,0 +1,67 @@
+"""Validates feed rows and upserts them in batches."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from itertools import islice
+
+from django.utils import timezone
+
+from ats.keywords import extract_keywords
+from cvs.models import KEYWORDS_ADAPTER
+from jobs.importing.readers import RejectedRow, Row
+from jobs.importing.validation import PostingRowSerializer
+from jobs.models import JobPosting
+from jobs.search_terms import build_posting_terms, split_indexed_terms
+
+BATCH_SIZE = 500
+MAX_QUOTED_VALUE_LENGTH = 60
+
+
+@dataclass(frozen=True)
+class BatchResult:
+    imported_count: int
+    rejected_rows: list[RejectedRow]
+
+
+def import_rows(rows: Iterator[Row | RejectedRow]) -> Iterator[BatchResult]:
+    """Import rows, and yield the result of each batch once it is stored."""
+    while batch := list(islice(rows, BATCH_SIZE)):
+        results = [build_posting(row) if isinstance(row, Row) else row for row in batch]
+        postings = [result for result in results if isinstance(result, JobPosting)]
+        upsert_postings(postings)
+        yield BatchResult(
+            len(postings), [result for result in results if isinstance(result, RejectedRow)]
+        )
+
+
+def build_posting(row: Row) -> JobPosting | RejectedRow:
+    serializer = PostingRowSerializer(data=row.values)
+    if not serializer.is_valid():
+        causes = [
+            f"{name}={str(row.values.get(name, ''))[:MAX_QUOTED_VALUE_LENGTH]!r}: {messages[0]}"
+            for name, messages in serializer.errors.items()
+        ]
+        return RejectedRow(row.position, " ".join(causes))
+
+    posting = JobPosting(**serializer.validated_data, imported_at=timezone.now())
+    keywords = extract_keywords(
+        posting.get_match_text(),
+        title=posting.title,
+        company=posting.company,
+        location=posting.location,
+    )
+    posting.keywords = KEYWORDS_ADAPTER.dump_python(keywords, mode="json")
+    posting.search_terms = sorted(build_posting_terms(posting))
+    posting.title_terms = sorted(split_indexed_terms(f"{posting.title}\n{posting.company}"))
+    return posting
+
+
+def upsert_postings(postings: list[JobPosting]) -> None:
+    # One statement cannot update a row twice, so the last row of a repeated id wins.
+    postings_by_external_id = {posting.external_id: posting for posting in postings}
+    JobPosting.objects.bulk_create(
+        postings_by_external_id.values(),
+        update_conflicts=True,
+        unique_fields=["external_id"],
+        update_fields=[field.name for field in JobPosting._meta.fields if not field.primary_key],
+    )
