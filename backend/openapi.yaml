@@ -3,6 +3,284 @@ info:
   title: Hirelight API
   version: 1.0.0
 paths:
+  /applications:
+    get:
+      operationId: applications_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - applications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedApplicationList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: applications_create
+      tags:
+      - applications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateApplicationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Application'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /applications/{application_id}:
+    get:
+      operationId: applications_retrieve
+      parameters:
+      - in: path
+        name: applicationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - applications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Application'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    patch:
+      operationId: applications_partial_update
+      description: Change each given field, unless an edit with a later `editedAt`
+        has set it.
+      parameters:
+      - in: path
+        name: applicationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - applications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateApplicationRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Application'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: applications_destroy
+      parameters:
+      - in: path
+        name: applicationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - applications
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /auth/link:
     post:
       operationId: auth_link_create
@@ -2026,6 +2304,216 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /job-descriptions/from-posting:
+    post:
+      operationId: job_descriptions_from_posting_create
+      description: Save a posting as a job description, for a match, a letter or an
+        interview.
+      tags:
+      - job-descriptions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostingReferenceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDescription'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /jobs:
+    get:
+      operationId: jobs_list
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: cvId
+        schema:
+          type: string
+          format: uuid
+        description: The CV that `matchPercent` is for.
+      - in: query
+        name: days
+        schema:
+          type: integer
+          maximum: 3650
+          minimum: 1
+      - in: query
+        name: location
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+      - in: query
+        name: remote
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: seniority
+        schema:
+          $ref: '#/components/schemas/Seniority'
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobPostingList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /jobs/{external_id}:
+    get:
+      operationId: jobs_retrieve
+      parameters:
+      - in: query
+        name: cvId
+        schema:
+          type: string
+          format: uuid
+        description: The CV that `matchPercent` is for.
+      - in: path
+        name: externalId
+        schema:
+          type: string
+          pattern: ^[^\x00]+$
+        required: true
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobPosting'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /matches:
     post:
       operationId: matches_create
@@ -2571,6 +3059,235 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /saved-jobs:
+    get:
+      operationId: saved_jobs_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: cvId
+        schema:
+          type: string
+          format: uuid
+        description: The CV that `matchPercent` is for.
+      tags:
+      - saved-jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSavedJobList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: saved_jobs_create
+      tags:
+      - saved-jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostingReferenceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedJob'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /saved-jobs/{external_id}:
+    delete:
+      operationId: saved_jobs_destroy
+      parameters:
+      - in: path
+        name: externalId
+        schema:
+          type: string
+          pattern: ^[^\x00]+$
+        required: true
+      tags:
+      - saved-jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /skill-gaps:
+    get:
+      operationId: skill_gaps_retrieve
+      description: List the skills that a CV most often lacks across the saved jobs.
+      parameters:
+      - in: query
+        name: cvId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - skill-gaps
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SkillGapSummary'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /tailored-cvs:
     post:
       operationId: tailored_cvs_create
@@ -2846,6 +3563,58 @@ components:
       - pauseCount
       - speakingSeconds
       - wordsPerMinute
+    Application:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        company:
+          type: string
+        title:
+          type: string
+        jobUrl:
+          type: string
+          description: Empty when there is none.
+        stage:
+          $ref: '#/components/schemas/Stage'
+        appliedAt:
+          type: string
+          format: date
+        stageChangedAt:
+          type: string
+          format: date-time
+        stageHistory:
+          type: array
+          items:
+            $ref: '#/components/schemas/StageChange'
+        notes:
+          type: string
+        cvId:
+          type: string
+          format: uuid
+          nullable: true
+        coverLetterId:
+          type: string
+          format: uuid
+          nullable: true
+        jobDescriptionId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - appliedAt
+      - company
+      - coverLetterId
+      - cvId
+      - id
+      - jobDescriptionId
+      - jobUrl
+      - notes
+      - stage
+      - stageChangedAt
+      - stageHistory
+      - title
     AtsFix:
       type: object
       properties:
@@ -3084,6 +3853,59 @@ components:
       - updatedAt
       - userId
       - warnings
+    CreateApplicationRequest:
+      type: object
+      properties:
+        editedAt:
+          type: string
+          format: date-time
+          description: When the user made the edit. Required.
+        company:
+          type: string
+          minLength: 1
+          maxLength: 200
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        stage:
+          $ref: '#/components/schemas/Stage'
+        appliedAt:
+          type: string
+          format: date
+        jobUrl:
+          nullable: true
+          oneOf:
+          - type: string
+            maxLength: 2000
+            format: uri
+          - type: string
+            maxLength: 0
+        notes:
+          type: string
+          maxLength: 2000
+        cvId:
+          type: string
+          format: uuid
+          nullable: true
+        coverLetterId:
+          type: string
+          format: uuid
+          nullable: true
+        jobDescriptionId:
+          type: string
+          format: uuid
+          nullable: true
+        id:
+          type: string
+          format: uuid
+      required:
+      - appliedAt
+      - company
+      - editedAt
+      - id
+      - stage
+      - title
     CreateCoverLetterRequest:
       type: object
       properties:
@@ -3964,6 +4786,64 @@ components:
       - id
       - text
       - title
+    JobPosting:
+      type: object
+      description: A job posting. `matchPercent` is null without `cvId`, and when
+        it names no skills.
+      properties:
+        externalId:
+          type: string
+        title:
+          type: string
+        company:
+          type: string
+        location:
+          type: string
+        remote:
+          type: boolean
+        seniority:
+          allOf:
+          - $ref: '#/components/schemas/Seniority'
+          nullable: true
+        postedAt:
+          type: string
+          format: date-time
+        url:
+          type: string
+        description:
+          type: string
+        matchPercent:
+          type: integer
+          nullable: true
+        matchGrade:
+          allOf:
+          - $ref: '#/components/schemas/Grade'
+          nullable: true
+      required:
+      - company
+      - description
+      - externalId
+      - location
+      - matchGrade
+      - matchPercent
+      - postedAt
+      - remote
+      - seniority
+      - title
+      - url
+    JobPostingList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobPosting'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Language:
       type: string
       enum:
@@ -4161,6 +5041,19 @@ components:
       - slow
       - ideal
       - fast
+    PaginatedApplicationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Application'
+        next:
+          type: string
+          nullable: true
     PaginatedCoverLetterList:
       type: object
       required:
@@ -4239,6 +5132,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedSavedJobList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedJob'
+        next:
+          type: string
+          nullable: true
     ParserRisk:
       type: string
       enum:
@@ -4247,6 +5153,49 @@ components:
       - images
       - headers_footers
       - text_boxes
+    PatchedUpdateApplicationRequest:
+      type: object
+      properties:
+        editedAt:
+          type: string
+          format: date-time
+          description: When the user made the edit. Required.
+        company:
+          type: string
+          minLength: 1
+          maxLength: 200
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        stage:
+          $ref: '#/components/schemas/Stage'
+        appliedAt:
+          type: string
+          format: date
+        jobUrl:
+          nullable: true
+          oneOf:
+          - type: string
+            maxLength: 2000
+            format: uri
+          - type: string
+            maxLength: 0
+        notes:
+          type: string
+          maxLength: 2000
+        cvId:
+          type: string
+          format: uuid
+          nullable: true
+        coverLetterId:
+          type: string
+          format: uuid
+          nullable: true
+        jobDescriptionId:
+          type: string
+          format: uuid
+          nullable: true
     PatchedUpdateCoverLetterRequest:
       type: object
       properties:
@@ -4360,6 +5309,15 @@ components:
       required:
       - next
       - results
+    PostingReferenceRequest:
+      type: object
+      properties:
+        externalId:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - externalId
     Priority:
       type: string
       enum:
@@ -4532,6 +5490,23 @@ components:
       required:
       - next
       - results
+    SavedJob:
+      type: object
+      properties:
+        externalId:
+          type: string
+        snapshot:
+          $ref: '#/components/schemas/JobPosting'
+        isExpired:
+          type: boolean
+        savedAt:
+          type: string
+          format: date-time
+      required:
+      - externalId
+      - isExpired
+      - savedAt
+      - snapshot
     ScoreSection:
       type: string
       enum:
@@ -4563,6 +5538,28 @@ components:
       - mid
       - senior
       - lead
+    SkillGap:
+      type: object
+      properties:
+        term:
+          type: string
+        jobCount:
+          type: integer
+      required:
+      - jobCount
+      - term
+    SkillGapSummary:
+      type: object
+      properties:
+        savedJobCount:
+          type: integer
+        gaps:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkillGap'
+      required:
+      - gaps
+      - savedJobCount
     SkillKind:
       type: string
       enum:
@@ -4574,6 +5571,26 @@ components:
       - pdf
       - docx
       - tailored
+    Stage:
+      type: string
+      enum:
+      - applied
+      - screening
+      - interview
+      - offer
+      - rejected
+      - withdrawn
+    StageChange:
+      type: object
+      properties:
+        stage:
+          $ref: '#/components/schemas/Stage'
+        changedAt:
+          type: string
+          format: date-time
+      required:
+      - changedAt
+      - stage
     StartInterviewRequest:
       type: object
       properties:

@@ -187,7 +187,7 @@ LOGGING: dict[str, Any] = {
     },
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {
-        "core.request_logging": {"level": "INFO"},
+        "core.request_logging": {"level": env.str("LOG_LEVEL", default="INFO")},
         "django": {"handlers": [], "level": "ERROR"},
         # uvicorn logs query strings, and the login page's holds a token.
         "uvicorn.access": {"handlers": [], "propagate": False},

@@ -13,6 +13,11 @@ ROOT_URLCONF = "dev.urls"
 SECURE_SSL_REDIRECT = False
 LOGGING["formatters"]["default"]["class"] = "logging.Formatter"
 
+# Screen tests sign in many users from one address.
+RATE_LIMITS = RATE_LIMITS | dict.fromkeys(
+    ["login_link_by_address", "login_verify_by_address"], RATE_LIMITS["write"]
+)
+
 RECEIPT_VERIFIERS = {"fake": "dev.fake_receipts.verify_fake_receipt"}
 if os.environ["EMAIL_URL"] == "consolemail://":
     EMAIL_BACKEND = "dev.outbox.OutboxEmailBackend"

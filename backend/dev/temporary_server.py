@@ -22,7 +22,6 @@ from celery import Celery
 from redis import Redis
 
 from dev.databases import (
-    create_database,
     drop_database,
     get_database_name,
     replace_database_name,
@@ -50,8 +49,8 @@ def run_temporary_server(overrides: Mapping[str, str] | None = None) -> Iterator
         port = find_free_port()
         api_url = f"http://127.0.0.1:{port}"
         with run_api(environment, port) as api_process, run_worker(environment) as worker_process:
-            wait_until(lambda: is_api_healthy(api_url))
-            wait_until(lambda: count_workers(environment) > 0)
+            wait_until_ready(api_process, lambda: is_api_healthy(api_url))
+            wait_until_ready(worker_process, lambda: count_workers(environment) > 0)
             yield TemporaryServer(api_url, environment, api_process, worker_process)
 
 
@@ -72,15 +71,14 @@ def create_temporary_environment(overrides: Mapping[str, str]) -> Iterator[dict[
     environment["DATABASE_URL"] = replace_database_name(environment["DATABASE_URL"], database_name)
     with ExitStack() as cleanup:
         environment["MEDIA_ROOT"] = cleanup.enter_context(tempfile.TemporaryDirectory())
-        create_database(environment["DATABASE_URL"])
         cleanup.callback(drop_database, environment["DATABASE_URL"])
         cleanup.callback(delete_redis_keys, environment)
-        run_management_command(environment, "migrate", "--verbosity=0", "--skip-checks")
+        run_python(environment, "-m", "dev.prepare")
         yield environment
 
 
-def run_management_command(environment: dict[str, str], *arguments: str) -> None:
-    command = [sys.executable, "manage.py", *arguments]
+def run_python(environment: dict[str, str], *arguments: str) -> None:
+    command = [sys.executable, *arguments]
     subprocess.run(command, cwd=BACKEND_DIRECTORY, env=environment, stdout=sys.stderr, check=True)
 
 
@@ -143,6 +141,12 @@ def wait_until(
         time.sleep(POLL_INTERVAL_SECONDS)
 
 
+def wait_until_ready(process: subprocess.Popen[bytes], is_ready: Callable[[], bool]) -> None:
+    wait_until(lambda: process.poll() is not None or is_ready())
+    if process.returncode is not None:
+        raise subprocess.CalledProcessError(process.returncode, process.args)
+
+
 def is_api_healthy(api_url: str) -> bool:
     with suppress(httpx.TransportError):
         return httpx.get(f"{api_url}/health").is_success
@@ -156,7 +160,7 @@ def get_redis_key_prefix(environment: dict[str, str]) -> str:
 def count_workers(environment: dict[str, str]) -> int:
     with Celery(broker=environment["REDIS_URL"], set_as_current=False, fixups=[]) as app:
         app.conf.broker_transport_options = {"global_keyprefix": get_redis_key_prefix(environment)}
-        return len(app.control.ping(timeout=0.3))
+        return len(app.control.ping(timeout=0.3) or [])
 
 
 def delete_redis_keys(environment: dict[str, str]) -> None:

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from tracker import views
+
+urlpatterns = [
+    path("applications", views.ApplicationListView.as_view()),
+    path("applications/<uuid:application_id>", views.ApplicationDetailView.as_view()),
+]

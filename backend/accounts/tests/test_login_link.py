@@ -5,6 +5,7 @@ from aiosmtpd.controller import Controller
 
 from accounts.models import LoginLink
 from accounts.services.login_email import load_translations
+from config import settings as production_settings
 from core.choices import Language
 from dev.temporary_server import find_free_port
 
@@ -93,7 +94,9 @@ def test_sixth_link_for_one_email_is_throttled(anonymous_client):
     assert 0 < responses[-1].json()["retryAfterSeconds"] <= 900
 
 
-def test_links_from_one_address_are_throttled(anonymous_client):
+def test_links_from_one_address_are_throttled(anonymous_client, settings):
+    settings.RATE_LIMITS = production_settings.RATE_LIMITS
+
     responses = [
         anonymous_client.post("/auth/link", {"email": f"user{index}@example.com"})
         for index in range(31)
