@@ -1,0 +1,58 @@
+import fs from "node:fs";
+import path from "node:path";
+import { fileURLToPath, pathToFileURL } from "node:url";
+
+/** Uses real files in the test run's temporary directory. */
+class Entry {
+  filePath: string;
+
+  constructor(base, ...segments) {
+    this.filePath = path.join(fileURLToPath(base.uri ?? base), ...segments);
+  }
+
+  get uri() {
+    return pathToFileURL(this.filePath).href;
+  }
+
+  get exists() {
+    return fs.existsSync(this.filePath);
+  }
+
+  delete() {
+    fs.rmSync(this.filePath, { recursive: true });
+  }
+}
+
+export class Directory extends Entry {
+  create({ intermediates = false, idempotent = false } = {}) {
+    if (this.exists && !idempotent) {
+      throw new Error(`Directory already exists: ${this.uri}`);
+    }
+    fs.mkdirSync(this.filePath, { recursive: intermediates || this.exists });
+  }
+}
+
+export class File extends Entry {
+  write(content) {
+    fs.writeFileSync(this.filePath, content);
+  }
+
+  async move(destination: File, { overwrite = false } = {}) {
+    if (destination.exists && !overwrite) {
+      throw new Error(`Destination already exists: ${destination.uri}`);
+    }
+    fs.renameSync(this.filePath, destination.filePath);
+    this.filePath = destination.filePath;
+  }
+}
+
+function createSystemDirectory(name: string) {
+  const directory = new Directory(pathToFileURL(process.env.TEST_FILE_DIRECTORY).href, name);
+  directory.create({ intermediates: true, idempotent: true });
+  return directory;
+}
+
+export const Paths = {
+  cache: createSystemDirectory("cache"),
+  document: createSystemDirectory("document"),
+};

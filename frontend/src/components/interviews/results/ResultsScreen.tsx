@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+
+import { openInterviewSetup } from "@/components/interviews/openInterviewSetup";
+import { DeleteInterviewButton } from "@/components/interviews/results/DeleteInterviewButton";
+import { InterviewResults } from "@/components/interviews/results/InterviewResults";
+import { Button, QueryView, Screen } from "@/components/ui";
+import { useInterviewQuery } from "@/queries/interviews";
+
+export function ResultsScreen({ interviewId }: { interviewId: string }) {
+  const { t } = useTranslation();
+  const query = useInterviewQuery(interviewId);
+  return (
+    <Screen
+      title={t("interviews.results.title")}
+      isScrollable={false}
+      actions={query.data && <DeleteInterviewButton interviewId={interviewId} />}
+      footer={
+        query.data && (
+          <Button
+            label={t("interviews.practiseAgain")}
+            icon="refresh"
+            onPress={() => openInterviewSetup(query.data)}
+          />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(interview) => <InterviewResults interview={interview} onRefresh={query.refetch} />}
+      </QueryView>
+    </Screen>
+  );
+}

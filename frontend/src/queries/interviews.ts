@@ -1,0 +1,120 @@
+import {
+  type QueryClient,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
+
+import {
+  type AnswerSubmission,
+  deleteInterview,
+  endInterview,
+  fetchAnswerAudio,
+  fetchInterview,
+  fetchInterviewProgress,
+  fetchInterviewSummaries,
+  type Interview,
+  startInterview,
+  type StartInterviewRequest,
+  submitAnswer,
+} from "@/api/interviews";
+import { useAccount } from "@/context/SessionContext";
+import { useRequestId } from "@/hooks/useRequestId";
+import { billingKeys } from "@/queries/billing";
+import { useServerEvent } from "@/queries/events";
+import { PERSISTED } from "@/queries/persistence";
+import { RecordingStore } from "@/services/RecordingStore";
+
+export const interviewKeys = {
+  all: [PERSISTED, "interviews"] as const,
+  overview: () => [...interviewKeys.all, "overview"] as const,
+  summaries: () => [...interviewKeys.overview(), "summaries"] as const,
+  progress: () => [...interviewKeys.overview(), "progress"] as const,
+  detail: (id: string) => [...interviewKeys.all, "detail", id] as const,
+};
+
+async function storeInterview(queryClient: QueryClient, interview: Interview): Promise<void> {
+  // A refetch that started before the change would overwrite it.
+  await queryClient.cancelQueries({ queryKey: interviewKeys.detail(interview.id) });
+  queryClient.setQueryData(interviewKeys.detail(interview.id), interview);
+  void queryClient.invalidateQueries({ queryKey: interviewKeys.overview() });
+}
+
+export function useInterviewSummariesQuery() {
+  return useInfiniteQuery({
+    queryKey: interviewKeys.summaries(),
+    queryFn: ({ pageParam }) => fetchInterviewSummaries(pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.next,
+    select: ({ pages }) => pages.flatMap((page) => page.results),
+  });
+}
+
+export function useInterviewProgressQuery() {
+  return useQuery({ queryKey: interviewKeys.progress(), queryFn: fetchInterviewProgress });
+}
+
+export function useInterviewQuery(id: string) {
+  return useQuery({ queryKey: interviewKeys.detail(id), queryFn: () => fetchInterview(id) });
+}
+
+export function useStartInterviewMutation() {
+  const queryClient = useQueryClient();
+  const withRequestId = useRequestId();
+  return useMutation({
+    mutationFn: (input: Omit<StartInterviewRequest, "id">) =>
+      withRequestId(input, (id) => startInterview({ id, ...input })),
+    onSuccess: (interview) => storeInterview(queryClient, interview),
+  });
+}
+
+export function useSubmitAnswerMutation(interviewId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (submission: AnswerSubmission) => submitAnswer(interviewId, submission),
+    onSuccess: (interview) => storeInterview(queryClient, interview),
+    onError: () => void queryClient.invalidateQueries({ queryKey: interviewKeys.all }),
+  });
+}
+
+export function useEndInterviewMutation(id: string) {
+  const queryClient = useQueryClient();
+  const account = useAccount();
+  return useMutation({
+    mutationFn: () => endInterview(id),
+    onSuccess: async (interview) => {
+      await new RecordingStore(account, id).deleteUnsent();
+      await storeInterview(queryClient, interview);
+      void queryClient.invalidateQueries({ queryKey: billingKeys.usage() });
+    },
+  });
+}
+
+export function useDeleteInterviewMutation(id: string) {
+  const queryClient = useQueryClient();
+  const account = useAccount();
+  return useMutation({
+    mutationFn: () => deleteInterview(id),
+    onSuccess: async () => {
+      await new RecordingStore(account, id).deleteUnsent();
+      await queryClient.invalidateQueries({ queryKey: interviewKeys.overview() });
+      queryClient.removeQueries({ queryKey: interviewKeys.detail(id) });
+    },
+  });
+}
+
+export function useDownloadAnswerAudioMutation() {
+  return useMutation({ mutationFn: fetchAnswerAudio, gcTime: 0 });
+}
+
+/** Refreshes interviews that another device or the idle timeout has closed. */
+export function useInterviewEvents(): void {
+  const queryClient = useQueryClient();
+  useServerEvent((event) => {
+    if (event.type === "interview") {
+      void queryClient.invalidateQueries({ queryKey: interviewKeys.all });
+      void queryClient.invalidateQueries({ queryKey: billingKeys.usage() });
+    }
+  });
+}

@@ -1,0 +1,177 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { openSettings } from "expo-linking";
+
+import {
+  createTestUser,
+  fetchUsage,
+  fillField,
+  getRequests,
+  pressControl,
+  renderApp,
+  setAppState,
+} from "../support";
+import { audioDevice, resetAudioDevice } from "./audioDevice";
+import { createInterview, recordAnswer, renderSession } from "./support";
+
+beforeEach(resetAudioDevice);
+
+async function renderResults() {
+  const user = await createTestUser();
+  const interview = await createInterview(user, { answerCount: 3 });
+  await renderApp({ user, route: `/interview/${interview.id}/results` });
+  return { user, interview };
+}
+
+it("acceptance 9: a 3-question interview by taps shows results, then one progress point", async () => {
+  await renderApp({ user: await createTestUser(), route: "/interviews" });
+  await pressControl("Start an interview");
+  await fillField("Role title", "Nurse");
+  await pressControl("Decrease: Number of questions");
+  await pressControl("Decrease: Number of questions");
+  await pressControl("Start");
+
+  for (const submitLabel of ["Submit answer", "Submit answer", "Submit and see results"]) {
+    await recordAnswer();
+    await pressControl(submitLabel);
+  }
+
+  for (const name of ["Overall", "Confidence", "Relevance", "Clarity", "Delivery"]) {
+    expect(await screen.findByRole("progressbar", { name })).toHaveAccessibilityValue({
+      text: /^\d+ out of 100/,
+    });
+  }
+  expect(screen.getAllByText(/^You open with a concrete problem/)).toHaveLength(3);
+  expect(screen.getAllByText("A stronger answer")).toHaveLength(3);
+  await pressControl("Back");
+  expect(
+    await screen.findByRole("image", { name: /^Chart of Overall for 1 interview\./ }),
+  ).toBeVisible();
+  expect(screen.getAllByTestId("progress-point")).toHaveLength(1);
+});
+
+describe("setup", () => {
+  it("acceptance 8: a denied microphone shows the explanation and settings link, and disables Start", async () => {
+    audioDevice.hasPermission = false;
+    await renderApp({ user: await createTestUser(), route: "/interview/new" });
+
+    await pressControl("Open settings");
+
+    expect(screen.getByText(/Hirelight needs the microphone/)).toBeVisible();
+    expect(openSettings).toHaveBeenCalledTimes(1);
+    expect(screen.getByRole("button", { name: "Start" })).toBeDisabled();
+  });
+
+  it("enables Start when the user returns from settings with the permission", async () => {
+    audioDevice.hasPermission = false;
+    await renderApp({ user: await createTestUser(), route: "/interview/new" });
+    await pressControl("Open settings");
+    await setAppState("background");
+    audioDevice.hasPermission = true;
+
+    await setAppState("active");
+
+    expect(await screen.findByRole("button", { name: "Start", disabled: false })).toBeVisible();
+  });
+
+  it("requires a role", async () => {
+    await renderApp({ user: await createTestUser(), route: "/interview/new" });
+
+    await pressControl("Start");
+
+    expect(await screen.findByText("Enter the role you want to practise for.")).toBeVisible();
+  });
+
+  it("uses valid link parameters and ignores invalid ones", async () => {
+    const route = "/interview/new?role=Chef&seniority=lead&style=other&questionCount=99";
+    await renderApp({ user: await createTestUser(), route });
+
+    await pressControl("Start");
+
+    await screen.findByText("Question 1 of 5");
+    expect(getRequests("POST /interviews")[0].body).toMatchObject({
+      role: "Chef",
+      seniority: "lead",
+      style: "mixed",
+      language: "en",
+    });
+  });
+});
+
+describe("ending early", () => {
+  it("scores the submitted answers", async () => {
+    await renderSession({ answerCount: 1 });
+
+    await pressControl("End early");
+    await pressControl("End interview");
+
+    expect(await screen.findByText(/the scores are for 1 answer/)).toBeVisible();
+  });
+
+  it("refunds an interview with no answers", async () => {
+    const { user } = await renderSession();
+
+    await pressControl("End early");
+    await pressControl("End interview");
+
+    expect(await screen.findByText(/There were no answers to score/)).toBeVisible();
+    expect(await fetchUsage(user, "interviews")).toEqual({ used: 0, limit: 10 });
+  });
+});
+
+describe("results", () => {
+  it("marks the fillers in each transcript", async () => {
+    await renderResults();
+
+    expect(await screen.findAllByText("Um")).toHaveLength(3);
+  });
+
+  it("plays the recording of an answer", async () => {
+    const { user, interview } = await renderResults();
+    const audio = await user.api.get(`/files/${interview.answers[1].audioKey}`, {
+      responseType: "arraybuffer",
+    });
+
+    await pressControl("Play answer 2");
+
+    await screen.findByRole("button", { name: "Pause answer 2" });
+    expect(audioDevice.playingContent.equals(audio.data)).toBe(true);
+  });
+
+  it("deletes the interview and returns to the empty progress screen", async () => {
+    await renderResults();
+
+    await pressControl("Delete interview");
+    await pressControl("Delete");
+
+    expect(await screen.findByText("Complete an interview to see progress")).toBeVisible();
+  });
+});
+
+describe("progress", () => {
+  it("describes the selected series in the chart's text alternative", async () => {
+    const user = await createTestUser();
+    const { clarity } = await createInterview(user, { answerCount: 3 });
+    await renderApp({ user, route: "/interviews" });
+
+    await pressControl("Clarity", "radio");
+
+    expect(
+      await screen.findByRole("image", {
+        name: new RegExp(`^Chart of Clarity .+: ${clarity}\\.$`),
+      }),
+    ).toBeVisible();
+  });
+
+  it("prefills Practise again from the latest interview", async () => {
+    const user = await createTestUser();
+    await createInterview(user, { answerCount: 3 });
+    await renderApp({ user, route: "/interviews" });
+
+    await pressControl("Practise again");
+
+    expect(await screen.findByLabelText("Role title")).toHaveDisplayValue("Data Analyst");
+    expect(screen.getByRole("radio", { name: "Senior" })).toBeChecked();
+    await pressControl("Start");
+    await waitFor(() => expect(screen.getByText("Question 1 of 3")).toBeVisible());
+  });
+});
