@@ -1,18 +1,27 @@
-"""Production settings. A variable without a default is required; docs/deployment.md lists them."""
+"""Production settings. docs/deployment.md lists the environment variables."""
 
+import os
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
 
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 env = environ.Env()
 
+
+def require_variable(name: str) -> str:
+    if not os.environ.get(name):
+        raise ImproperlyConfigured(f"Set the {name} environment variable")
+    return os.environ[name]
+
+
 BASE_DIR = Path(__file__).resolve().parent.parent
 
-SECRET_KEY: str = env.str("SECRET_KEY")
-PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+SECRET_KEY = require_variable("SECRET_KEY")
+PUBLIC_URL = require_variable("PUBLIC_URL").rstrip("/")
 PUBLIC_HOST = urlsplit(PUBLIC_URL).hostname
 ALLOWED_HOSTS: list[str] = env.list("ALLOWED_HOSTS", default=[PUBLIC_HOST])
 
@@ -58,7 +67,7 @@ SECURE_HSTS_PRELOAD = True
 SECURE_REFERRER_POLICY = "no-referrer"
 CSRF_COOKIE_SECURE = True
 
-DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASES = {"default": env.db_url_config(require_variable("DATABASE_URL"))}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
@@ -66,7 +75,7 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "timeout": 10,
 }
 
-REDIS_URL: str = env.str("REDIS_URL")
+REDIS_URL = require_variable("REDIS_URL")
 # Deployments with different databases can share one Redis.
 REDIS_KEY_PREFIX = f"{DATABASES['default']['NAME']}:"
 
@@ -95,7 +104,7 @@ CELERY_BEAT_SCHEDULE = {
     }.items()
 }
 
-vars().update(env.email_url("EMAIL_URL"))
+vars().update(env.email_url_config(require_variable("EMAIL_URL")))
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default=f"Hirelight <login@{PUBLIC_HOST}>")
 
@@ -112,15 +121,15 @@ if bucket_name := env.str("S3_BUCKET", default=""):
     }
 
 TEXT_PROVIDER = "ai.text_provider.OpenAiTextProvider"
-AI_BASE_URL: str = env.str("AI_BASE_URL")
-AI_API_KEY: str = env.str("AI_API_KEY")
-AI_MODEL: str = env.str("AI_MODEL")
+AI_BASE_URL = require_variable("AI_BASE_URL")
+AI_API_KEY = require_variable("AI_API_KEY")
+AI_MODEL = require_variable("AI_MODEL")
 AI_TIMEOUT_SECONDS = 45
 
 TRANSCRIPTION_PROVIDER = "ai.transcription_provider.OpenAiTranscriptionProvider"
-TRANSCRIPTION_BASE_URL: str = env.str("TRANSCRIPTION_BASE_URL")
-TRANSCRIPTION_API_KEY: str = env.str("TRANSCRIPTION_API_KEY")
-TRANSCRIPTION_MODEL: str = env.str("TRANSCRIPTION_MODEL")
+TRANSCRIPTION_BASE_URL = require_variable("TRANSCRIPTION_BASE_URL")
+TRANSCRIPTION_API_KEY = require_variable("TRANSCRIPTION_API_KEY")
+TRANSCRIPTION_MODEL = require_variable("TRANSCRIPTION_MODEL")
 
 # Store name -> dotted path of a billing.receipts.ReceiptVerifier. Other stores are refused.
 RECEIPT_VERIFIERS: dict[str, str] = {}

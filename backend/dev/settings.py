@@ -2,7 +2,7 @@
 
 import os
 
-from dev.environment import get_dev_environment
+from dev.environment import CONSOLE_EMAIL_URL, FAKE_PROVIDER_URL, get_dev_environment
 
 os.environ.update(get_dev_environment())
 
@@ -19,9 +19,9 @@ RATE_LIMITS = RATE_LIMITS | dict.fromkeys(
 )
 
 RECEIPT_VERIFIERS = {"fake": "dev.fake_receipts.verify_fake_receipt"}
-if os.environ["EMAIL_URL"] == "consolemail://":
+if os.environ["EMAIL_URL"] == CONSOLE_EMAIL_URL:
     EMAIL_BACKEND = "dev.outbox.OutboxEmailBackend"
-if not AI_BASE_URL:
+if AI_BASE_URL == FAKE_PROVIDER_URL:
     TEXT_PROVIDER = "dev.fake_ai.text_provider.FakeTextProvider"
-if not TRANSCRIPTION_BASE_URL:
+if TRANSCRIPTION_BASE_URL == FAKE_PROVIDER_URL:
     TRANSCRIPTION_PROVIDER = "dev.fake_ai.transcription.FakeTranscriptionProvider"

@@ -59,12 +59,9 @@ def create_temporary_environment(overrides: Mapping[str, str]) -> Iterator[dict[
     """Yield environment variables that name a new, migrated database and an empty MEDIA_ROOT."""
     environment = {**get_dev_environment(), "DJANGO_SETTINGS_MODULE": "dev.settings"}
     # A developer's own providers and mail server must not receive test traffic.
-    environment |= {
-        "AI_BASE_URL": "",
-        "TRANSCRIPTION_BASE_URL": "",
-        "EMAIL_URL": "consolemail://",
-        "S3_BUCKET": "",
-    }
+    environment |= dict.fromkeys(
+        ["AI_BASE_URL", "TRANSCRIPTION_BASE_URL", "EMAIL_URL", "S3_BUCKET"], ""
+    )
     environment |= overrides
     require_services(environment)
     database_name = f"hirelight_temporary_{uuid.uuid4().hex[:12]}"
