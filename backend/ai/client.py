@@ -1,10 +1,10 @@
 """Requests to an OpenAI-compatible server under a total deadline."""
 
 import asyncio
-import ssl
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass, field
 from functools import cache
+from threading import Thread
 
 import openai
 
@@ -31,8 +31,9 @@ def send_request(config: ProviderConfig, sdk_call: SdkCall, deadline: Deadline) 
     The call therefore runs as a coroutine, which the deadline can cancel at any point.
     SDK errors are not chained, because a provider's error body may quote the request.
     """
+    coroutine = _run_sdk_call(config, sdk_call, deadline)
     try:
-        return asyncio.run(_run_sdk_call(config, sdk_call, deadline))
+        return asyncio.run_coroutine_threadsafe(coroutine, _get_event_loop()).result()
     except (TimeoutError, openai.APITimeoutError):
         raise AiTimeoutError(f"No reply in timeout_seconds={deadline.timeout_seconds}") from None
     except openai.APIStatusError as error:
@@ -42,16 +43,21 @@ def send_request(config: ProviderConfig, sdk_call: SdkCall, deadline: Deadline) 
 
 
 async def _run_sdk_call(config: ProviderConfig, sdk_call: SdkCall, deadline: Deadline) -> bytes:
-    async with openai.AsyncOpenAI(
-        base_url=config.base_url,
-        api_key=config.api_key or FALLBACK_API_KEY,
-        max_retries=0,
-        http_client=openai.DefaultAsyncHttpxClient(verify=_load_ssl_context()),
-    ) as client:
-        return await asyncio.wait_for(sdk_call(client), deadline.get_remaining_seconds())
+    client = _get_client(config, asyncio.get_running_loop())
+    return await asyncio.wait_for(sdk_call(client), deadline.get_remaining_seconds())
 
 
 @cache
-def _load_ssl_context() -> ssl.SSLContext:
-    """Load the root certificates once, instead of once for each request's client."""
-    return ssl.create_default_context()
+def _get_event_loop() -> asyncio.AbstractEventLoop:
+    """Return the background loop on which request threads share provider connections."""
+    loop = asyncio.new_event_loop()
+    Thread(target=loop.run_forever, name="ai-requests", daemon=True).start()
+    return loop
+
+
+@cache
+def _get_client(config: ProviderConfig, loop: asyncio.AbstractEventLoop) -> openai.AsyncOpenAI:
+    """loop is part of the cache key, because a client's connections belong to one loop."""
+    return openai.AsyncOpenAI(
+        base_url=config.base_url, api_key=config.api_key or FALLBACK_API_KEY, max_retries=0
+    )

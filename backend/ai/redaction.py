@@ -8,6 +8,8 @@ from ats.document import Cv, LineKind, SectionKind
 # References hold other people's contact data.
 WITHHELD_SECTION_KINDS = (SectionKind.CONTACT, SectionKind.REFERENCES)
 
+# Letters that continue a word. In Chinese or Korean, a letter may directly follow a name.
+WORD_LETTER = r"[\p{Latin}\p{Cyrillic}\p{Arabic}\p{Devanagari}]"
 TOKEN_PATTERN = regex.compile(r"\[contact-[a-z]+\]")
 # Tokens are indexed with letters, so that the fact validator finds no figure in them.
 DIGITS_TO_LETTERS = str.maketrans("0123456789", "abcdefghij")
@@ -18,8 +20,8 @@ class ContactMask:
 
     def __init__(self, cv: Cv) -> None:
         self._cv = cv
-        self._names = [
-            line.text.strip()
+        self._name_patterns = [
+            rf"(?<!{WORD_LETTER})(?i:{regex.escape(line.text.strip())})(?!{WORD_LETTER})"
             for _, line in cv.iterate_lines()
             if line.kind == LineKind.NAME and line.text.strip()
         ]
@@ -27,14 +29,11 @@ class ContactMask:
 
     def mask_text(self, text: str) -> str:
         """Replace e-mail addresses, phone numbers and the name of the CV's owner."""
-        values = [*find_emails(text), *find_phone_numbers(text)]
-        for name in self._names:
-            values += regex.findall(
-                rf"(?i)(?<!\p{{Latin}}){regex.escape(name)}(?!\p{{Latin}})", text
-            )
-        for value in sorted(values, key=len, reverse=True):
-            text = text.replace(value, self._assign_token(value))
-        return text
+        values = sorted([*find_emails(text), *find_phone_numbers(text)], key=len, reverse=True)
+        patterns = [*map(regex.escape, values), *self._name_patterns]
+        if not patterns:
+            return text
+        return regex.sub("|".join(patterns), lambda match: self._assign_token(match[0]), text)
 
     def mask_cv(self) -> str:
         """Return the masked text of the CV's sections, except the withheld ones."""

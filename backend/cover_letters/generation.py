@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated
 
 from ai.factory import get_text_provider, start_deadline
-from ai.facts.validator import FactValidator, ValidatedText
+from ai.facts.validator import FactValidator, ValidatedText, WarningKey
 from ai.prompt import build_prompt
 from ai.redaction import ContactMask
 from ai.reply import Reply, ReplyText, limit_length
@@ -33,4 +33,18 @@ def generate_body(cv: Cv, job: JobDescription, *, tone: str, length: str) -> Val
     validator = FactValidator(
         language=cv.language, skill_source=cv.join_lines(), name_source=source
     )
-    return validator.validate_text(mask.restore_text(reply.body), figure_source=source)
+    body = validator.validate_text(mask.restore_text(reply.body), figure_source=source)
+    return _drop_job_name_warnings(body, job)
+
+
+def _drop_job_name_warnings(body: ValidatedText, job: JobDescription) -> ValidatedText:
+    """Drop warnings of skills that occur only in the job's name, as in "Kubernetes Engineer"."""
+    claims = body.text.casefold()
+    for name in filter(None, [job.title, job.company]):
+        claims = claims.replace(name.casefold(), " ")
+    warnings = tuple(
+        warning
+        for warning in body.warnings
+        if warning["key"] != WarningKey.UNSUPPORTED_SKILL or warning["value"].casefold() in claims
+    )
+    return ValidatedText(body.text, warnings)

@@ -2,7 +2,7 @@
 
 import regex
 
-from ai.facts.figures import Figure
+from ai.facts.figures import Figure, is_inside_any_span
 from ai.facts.lexicon import compile_pattern, load_lexicon
 
 UNIVERSAL_TECHNICAL_LABEL = (
@@ -15,23 +15,34 @@ CURRENCY_PATTERN = regex.compile(r"\p{Sc}")
 SENTENCE_PATTERN = regex.compile(r".+?(?:[.!?\u061f\u0964](?=\s)|[\u3002\uff01\uff1f]|$)", regex.M)
 
 
-def is_general_fact(text: str, figure: Figure, language: str) -> bool:
-    """Return whether figure is an identifier, or in an impersonal or hypothetical sentence.
+def filter_personal_figures(figures: list[Figure], text: str, language: str) -> list[Figure]:
+    """Drop identifiers, and the figures of impersonal or hypothetical sentences.
 
-    Percentages and money never qualify, because they usually state a personal result.
+    Percentages and money are always returned, because they usually state a personal result.
     """
+    general_spans = [
+        sentence.span()
+        for sentence in SENTENCE_PATTERN.finditer(text)
+        if _is_general_sentence(sentence[0], language)
+    ]
+    return [
+        figure
+        for figure in figures
+        if figure.is_percentage
+        or _is_money(text, figure)
+        or not (_is_identifier(text, figure, language) or is_inside_any_span(figure, general_spans))
+    ]
+
+
+def _is_general_sentence(sentence: str, language: str) -> bool:
     lexicon = load_lexicon(language)
-    surroundings = text[max(0, figure.start - 2) : figure.end + 2]
-    if figure.is_percentage or CURRENCY_PATTERN.search(surroundings):
-        return False
-    if _is_identifier(text, figure, language):
-        return True
-    sentence = next(
-        match[0] for match in SENTENCE_PATTERN.finditer(text) if figure.start < match.end()
-    )
     if compile_pattern(lexicon.hypothetical_marker).search(sentence):
         return True
     return not compile_pattern(lexicon.personal_marker).search(sentence)
+
+
+def _is_money(text: str, figure: Figure) -> bool:
+    return CURRENCY_PATTERN.search(text[max(0, figure.start - 2) : figure.end + 2]) is not None
 
 
 def _is_identifier(text: str, figure: Figure, language: str) -> bool:

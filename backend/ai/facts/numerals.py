@@ -64,8 +64,10 @@ def _find_number_words(text: str, language: str) -> Iterator[Numeral]:
     pattern, entry_by_word = _build_word_matcher(language)
     for match in pattern.finditer(text):
         for start, end in match.spans("word"):
-            value, kind = entry_by_word[text[start:end].casefold()]
-            yield Numeral(start, end, Decimal(value), kind)
+            # The pattern also matches "İ" for "i", which casefold keeps distinct.
+            if entry := entry_by_word.get(text[start:end].casefold()):
+                value, kind = entry
+                yield Numeral(start, end, Decimal(value), kind)
 
 
 @cache

@@ -7,7 +7,7 @@ from functools import cached_property
 from typing import TypedDict
 
 from ai.facts.figures import Figure, find_figures, find_quantities, is_inside_any_span
-from ai.facts.general_facts import is_general_fact
+from ai.facts.general_facts import filter_personal_figures
 from ai.facts.names import find_names, is_name_supported
 from ats.keywords import Keyword, SkillKind, TextIndex, find_catalog_skills, index_text
 
@@ -47,7 +47,7 @@ class FactValidator:
         skills = find_catalog_skills(text, self._language)
         figures = self._find_unsupported_figures(text, figure_source, skills)
         if keep_general_facts:
-            figures = [item for item in figures if not is_general_fact(text, item, self._language)]
+            figures = filter_personal_figures(figures, text, self._language)
         values_by_key = {
             WarningKey.NUMBER_REMOVED: [_format_figure(text, figure) for figure in figures],
             WarningKey.UNSUPPORTED_SKILL: self._find_unsupported_skills(skills),

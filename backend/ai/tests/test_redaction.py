@@ -19,7 +19,13 @@ CV = Cv(
 
 
 def test_redacted_cv_holds_no_contact_data():
-    assert redact_cv(CV) == "Summary\n[contact-c] is a nurse: [contact-a], [contact-b]"
+    assert redact_cv(CV) == "Summary\n[contact-a] is a nurse: [contact-b], [contact-c]"
+
+
+def test_does_not_mask_a_name_inside_a_word():
+    mask = ContactMask(Cv("en", (build_section(SectionKind.CONTACT, "Dan", LineKind.NAME),)))
+
+    assert mask.mask_text("Dan joined Danone") == "[contact-a] joined Danone"
 
 
 def test_restores_masked_text():

@@ -6,12 +6,12 @@ from uuid import UUID
 from accounts.models import User
 from accounts.ownership import find_owned
 from ai.facts.validator import FactWarning
-from ats.document import Cv, LineKind, SectionKind
 from billing.services.usage import run_metered_action
 from core.choices import Counter
 from core.errors import ApiError, ErrorCode
 from cover_letters.generation import generate_body
 from cover_letters.models import CoverLetter, Regeneration
+from cover_letters.sender import get_sender_name, list_contact_lines
 from cover_letters.services.letters import get_letter, lock_letter, require_revision
 from cvs.models import CvDocument, JobDescription
 from cvs.services.documents import get_ready_cv
@@ -111,20 +111,7 @@ def generate_draft(cv: CvDocument, job: JobDescription, tone: str, length: str) 
         length=length,
         language=content.language,
         sender_name=sender_name,
-        contact_lines=[line for line in list_contact_lines(content) if line != sender_name],
+        contact_lines=list_contact_lines(content),
         body=f"{body.text}\n{sender_name}".strip(),
         warnings=list(body.warnings),
     )
-
-
-def get_sender_name(cv: Cv) -> str:
-    names = (line.text.strip() for _, line in cv.iterate_lines() if line.kind == LineKind.NAME)
-    return next(names, "")
-
-
-def list_contact_lines(cv: Cv) -> list[str]:
-    return [
-        line.text.strip()
-        for section, line in cv.iterate_lines()
-        if section.kind == SectionKind.CONTACT and line.text.strip()
-    ]

@@ -13,9 +13,11 @@ from dev.mock_provider import build_chat_response
 
 @pytest.fixture
 def create_letter(api_client, user, mock_provider):
-    def post_letter(body, language="en"):
+    def post_letter(body, language="en", title="Backend Engineer"):
         mock_provider.chat.enqueue(build_chat_response({"body": body}))
-        job = JobDescriptionFactory(user=user, text="Run Kubernetes for our 12 stores.")
+        job = JobDescriptionFactory(
+            user=user, title=title, text="Run Kubernetes for our 12 stores."
+        )
         payload = {
             "id": uuid4(),
             "cvId": CvFactory(user=user, language=language).id,
@@ -74,6 +76,12 @@ def test_warns_of_a_skill_that_only_the_post_has(create_letter):
     letter = create_letter("I know Python and Kubernetes.")
 
     assert letter["warnings"] == [{"key": "unsupported_skill", "value": "Kubernetes"}]
+
+
+def test_naming_the_job_does_not_claim_the_skill_in_its_title(create_letter):
+    letter = create_letter("I am applying as Kubernetes Engineer.", title="Kubernetes Engineer")
+
+    assert letter["warnings"] == []
 
 
 def test_warns_of_an_invented_employer(create_letter):
