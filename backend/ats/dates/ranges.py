@@ -49,7 +49,11 @@ MONTH = r"(?:1[0-2]|0?[1-9])"
 DAY = r"(?:3[01]|[12]\d|0?[1-9])"
 DASH = r"[-‐‑‒–—―−－~～〜→]{1,3}"
 CONNECTOR = rf"\.?\s*(?:{DASH}|{build_alternation(WORDS['connectors'].values())})\s*"
-YEAR = re.compile(r"(?<![\d$€£¥₹#+])(?:19[5-9]\d|20\d\d)(?![\d%+]|[A-Za-z]\b)|(?<=['’])\d\d\b")
+# Not part of an amount, an identifier, a phone number or a standard such as ISO 9001:2015.
+YEAR = re.compile(
+    r"(?:19[5-9]\d|20\d\d)(?<![\d$€£¥₹#+]....)(?<!\d:....)(?<!\D\d{3}[.-]....)(?![\d%+@]|[A-Za-z]\b)"
+    r"|\d\d\b(?<=['’]..)"
+)
 CJK_SUFFIX = re.compile(rf" ?[年년](?: ?({MONTH}) ?[月월](?: ?{DAY} ?[日일])?)?")
 NUMERIC_SUFFIX = re.compile(rf"(?:[./-]|\. (?=\d\d))({MONTH})(?:[./-]{DAY})?(?![\d%]|[./]\d{{4}})")
 RUSSIAN_YEAR_SUFFIX = re.compile(r" ?(?:года?\b|гг?\b\.?)")
@@ -64,8 +68,10 @@ PRESENT_SUFFIX = re.compile(
     re.IGNORECASE,
 )
 SHORT_END_YEAR = re.compile(rf"(?: ?{DASH} ?|/)(\d\d)(?![\d%]|[./]\d)")
+START_MONTH_PREFIX = re.compile(rf"\b([^\W\d_]+)\b{CONNECTOR}$", re.IGNORECASE)
 SINCE_PREFIX = re.compile(rf"\b(?:{build_alternation(WORDS['since'].values())}) $", re.IGNORECASE)
 MAX_PREFIX_LENGTH = 22
+DIGIT_PAIR = re.compile(r"\d\d")
 NON_ASCII_DIGIT = re.compile(r"[^\D0-9]")
 NON_ASCII_SPACE = re.compile(r"[\u00a0\u2002-\u200a\u202f\u3000]")
 
@@ -105,7 +111,7 @@ def read_date(text: str, year_match: re.Match[str], min_index: int) -> DateRange
 
 
 def extend_single_date(text: str, date: DateRange) -> DateRange:
-    """Extend date over an end that has no four-digit year: "– present", "–19" or "since"."""
+    """Extend date over a part with no four-digit year: "– present", "–19", "June –", "since"."""
     start, end = date.span
     if match := PRESENT_SUFFIX.match(text, end):
         return replace(date, span=(start, match.end()), is_ongoing=True)
@@ -114,13 +120,20 @@ def extend_single_date(text: str, date: DateRange) -> DateRange:
         if 0 < end_year - date.start.year <= 15:
             end_date = PartialDate(end_year, None, DateStyle.YEAR)
             return replace(date, span=(start, match.end()), end=end_date)
-    if match := SINCE_PREFIX.search(text, max(0, start - MAX_PREFIX_LENGTH), start):
+    min_index = max(0, start - MAX_PREFIX_LENGTH)
+    if date.start.month and (match := START_MONTH_PREFIX.search(text, min_index, start)):
+        month = MONTH_BY_NAME.get(match[1].casefold())
+        if month and month <= date.start.month:
+            return DateRange((match.start(), end), replace(date.start, month=month), date.start)
+    if match := SINCE_PREFIX.search(text, min_index, start):
         return replace(date, span=(match.start(), end), is_ongoing=True)
     return date
 
 
 def find_date_ranges(text: str) -> list[DateRange]:
     """Return the date ranges and single dates of text, in order."""
+    if not DIGIT_PAIR.search(text):
+        return []
     if not text.isascii():
         # Both substitutions keep the length, so spans are valid in the original text.
         text = NON_ASCII_DIGIT.sub(lambda digit: str(int(digit[0])), NON_ASCII_SPACE.sub(" ", text))

@@ -13,8 +13,11 @@ from ats.document import SectionKind
 DATA_DIRECTORY = Path(__file__).parent / "data"
 LATIN_AND_ARABIC_DIACRITICS = regex.compile(r"[\u0300-\u036f\u0640\u064b-\u065f]")
 NON_LETTERS = regex.compile(r"[^\p{L}\p{M}]+")
+# Also matches the boundary inside a bilingual heading, such as "教育背景 Education".
 CONJUNCTION = regex.compile(
-    r"[&/+,|·・、与和及]|\s(?:and|und|et|y|e|и|och|og|en|i|और|एवं|및)\s|\sو", regex.IGNORECASE
+    r"[&/+,|·・、与和及]|\s(?:and|und|et|y|e|и|och|og|en|i|और|एवं|및)\s|\sو"
+    r"|(?<=[\p{Han}\p{Hangul}]) ?(?=[A-Za-z]{4})|(?<=[A-Za-z]{4}) ?(?=[\p{Han}\p{Hangul}])",
+    regex.IGNORECASE,
 )
 
 

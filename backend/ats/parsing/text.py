@@ -24,6 +24,7 @@ INVISIBLE_CHARACTERS = re.compile(
 UNREADABLE_CHARACTER = re.compile(
     r"[\x00-\x08\x0e-\x1f\x7f-\x9f\ufffe\uffff]|(?<=[^\W\d])[\ue000-\uf8ff](?=[^\W\d])"
 )
+TYPED_RULE = re.compile(r"[_.=─━-]{5,}")
 ICON_CHARACTER = re.compile(r"[\ue000-\uf8ff\U000f0000-\U0010ffff]")
 
 
@@ -35,7 +36,7 @@ def clean_text(text: str) -> str:
         text = COMPATIBILITY_FORMS.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
         text = UNREADABLE_CHARACTER.sub(REPLACEMENT_CHARACTER, INVISIBLE_CHARACTERS.sub("", text))
         text = unicodedata.normalize("NFC", ICON_CHARACTER.sub(" ", text))
-    return " ".join(text.split())
+    return " ".join(TYPED_RULE.sub(" ", text).split())
 
 
 def split_bullet(text: str) -> tuple[bool, str]:

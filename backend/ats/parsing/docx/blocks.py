@@ -4,7 +4,7 @@ from ats.document import ParserRisk
 from ats.headings import is_known_heading
 from ats.parsing.docx.drawings import Drawing, read_drawings
 from ats.parsing.docx.elements import Element, W, get_value, iterate_content
-from ats.parsing.docx.paragraphs import read_paragraph
+from ats.parsing.docx.paragraphs import join_manual_wraps, read_paragraph
 from ats.parsing.docx.styles import StyleSheet, is_colored_fill
 from ats.parsing.limits import MAX_CHARACTER_COUNT, check_content_size
 from ats.parsing.model import Paragraph
@@ -61,7 +61,7 @@ class BlockReader:
 
     def read_part(self, root: Element, *, has_background: bool) -> list[Paragraph]:
         self._floating_sections = []
-        return self._read_blocks(root, has_background) + self._floating_sections
+        return join_manual_wraps(self._read_blocks(root, has_background) + self._floating_sections)
 
     def _read_blocks(self, parent: Element, has_background: bool) -> list[Paragraph]:
         paragraphs = []

@@ -3,7 +3,7 @@ import re
 from docx.document import Document
 from docx.opc.constants import CONTENT_TYPE
 from docx.opc.part import XmlPart
-from docx.oxml.parser import OxmlElement
+from docx.oxml.parser import parse_xml
 
 from ats.document import ParserRisk
 from ats.parsing.docx.archive import open_document
@@ -57,7 +57,7 @@ def extract_docx(content: bytes) -> ExtractedDocument:
     document = open_document(content)
     page_count = read_page_count(document)
     check_page_count(page_count or 0)
-    style_roots = list_xml_parts(document, CONTENT_TYPE.WML_STYLES) or [OxmlElement("w:styles")]
+    style_roots = list_xml_parts(document, CONTENT_TYPE.WML_STYLES) or [parse_xml("<styles/>")]
     margin_roots = [
         *list_xml_parts(document, CONTENT_TYPE.WML_HEADER),
         *list_xml_parts(document, CONTENT_TYPE.WML_FOOTER),

@@ -13,7 +13,7 @@ from ats.parsing.docx.styles import (
 )
 from ats.parsing.limits import MAX_CHARACTER_COUNT, check_content_size
 from ats.parsing.model import MIN_VISIBLE_FONT_SIZE, Paragraph, TextStyle, is_white
-from ats.parsing.text import clean_text, split_bullet
+from ats.parsing.text import SENTENCE_TERMINATORS, clean_text, count_words, split_bullet
 
 TEXT_BY_TAG = {
     f"{W}tab": "\t",
@@ -24,6 +24,7 @@ TEXT_BY_TAG = {
     f"{W}sym": "•",
 }
 BODY_TEXT_OUTLINE_LEVEL = 9
+MIN_FULL_LINE_WORD_COUNT = 10
 LINE = re.compile(r"[^\n]+")
 CELL = re.compile(r"\S+(?:[^\S\t]{1,3}\S+)*")  # Tabs and runs of spaces separate cells.
 SYMBOL_FONT_BULLET = re.compile(r"\s*(?:[\uf000-\uf0ff]|o\t)")
@@ -94,3 +95,26 @@ def read_paragraph(
     if paragraphs and is_enabled(properties, "numPr") and paragraphs[0].outline_level is None:
         paragraphs[0].is_bullet = True
     return paragraphs, clean_text(hidden_text)
+
+
+def is_manual_wrap(paragraph: Paragraph, following: Paragraph) -> bool:
+    first_word = following.text.partition(" ")[0].rstrip(".,;")
+    return (
+        first_word.isalpha()
+        and first_word.islower()
+        and not (following.is_bullet or following.continues_row or paragraph.text[0].islower())
+        and not paragraph.text.endswith((*SENTENCE_TERMINATORS, ":", ";"))
+        and count_words(paragraph.text) >= MIN_FULL_LINE_WORD_COUNT
+        and paragraph.style == following.style
+    )
+
+
+def join_manual_wraps(paragraphs: list[Paragraph]) -> list[Paragraph]:
+    """Join the sentences that an author or a PDF converter broke with the Enter key."""
+    joined = paragraphs[:1]
+    for paragraph in paragraphs[1:]:
+        if is_manual_wrap(joined[-1], paragraph):
+            joined[-1].text += f" {paragraph.text}"
+        else:
+            joined.append(paragraph)
+    return joined

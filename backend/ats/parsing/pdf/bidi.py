@@ -17,7 +17,7 @@ LTR_RUN = re.compile(
 # A Latin line that is laid out from right to left shows its final punctuation on the left.
 LTR_LINE = re.compile(r"\+?[01 ][^RL]*L[^R]*|L[^R]*")
 RTL_RUN = re.compile(r"R(?:[^L]*R)?")
-BRACKET_PAIRS = {"(": "()", ")": "()", "[": "[]", "]": "[]", "«": "«»", "»": "«»"}
+BRACKET_PAIRS = (("(", ")"), ("[", "]"), ("«", "»"))
 BRACKET = re.compile(r"[()\[\]«»]")
 
 
@@ -37,7 +37,7 @@ def classify_cluster(cluster: str) -> str:
 
 def orient_bracket(match: re.Match[str]) -> str:
     """Choose a bracket by its context, because producers and PDFium may each have mirrored it."""
-    opening, closing = BRACKET_PAIRS[match[0]]
+    opening, closing = next(pair for pair in BRACKET_PAIRS if match[0] in pair)
     before, after = match.string[: match.start()], match.string[match.end() :]
     has_text_before, has_text_after = bool(before[-1:].strip()), after[:1].isalnum()
     if has_text_before != has_text_after:

@@ -12,7 +12,9 @@ import pypdfium2.raw as pdfium_c
 from ats.parsing.model import TextStyle
 from ats.parsing.pdf.model import PageFrame, PlacedObject
 
-BOLD_FONT = re.compile(r"bold|black|heavy|demi|medi|[-,]bd|(?:cm|sf|ec)\w*[bs]x|-w[6-9]", re.I)
+BOLD_FONT = re.compile(
+    r"bold|black|heavy|demi|medi|[-,]bd|(?:cm|sf|ec)\w*[bs]x|-w[6-9]|(?-i:[a-zOT]BI?\b)", re.I
+)
 ITALIC_FONT = re.compile(r"ital|obli|slant|it$|(?:cm|sf|ec)(?:bx)?(?:ti|sl|ssi|si)\d", re.I)
 DINGBAT_FONT = re.compile(r"dings|dingbats", re.I)
 SYMBOLIC_FONT = re.compile(

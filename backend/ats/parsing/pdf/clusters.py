@@ -28,6 +28,10 @@ class Line(NamedTuple):
     right: float
     clusters: list[Token]
 
+    def contains(self, x: float, y: float) -> bool:
+        margin = MAX_MARK_OFFSET_EM * self.clusters[0].style.size
+        return abs(y - self.baseline) < margin and self.left - margin < x < self.right + margin
+
 
 def get_center(token: Token) -> float:
     return (token.left + token.right) / 2
@@ -70,7 +74,7 @@ def group_lines(clusters: list[Token]) -> list[list[Token]]:
         start, end = (
             bisect_left(lines, edge, key=itemgetter(0)) for edge in (y - margin, y + margin)
         )
-        nearby = [line for line in lines[start:end] if line.left - margin < x < line.right + margin]
+        nearby = [line for line in lines[start:end] if line.contains(x, y)]
         if nearby:
             min(nearby, key=lambda line: abs(line.baseline - y)).clusters.extend(run)
         else:

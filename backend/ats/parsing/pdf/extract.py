@@ -7,7 +7,8 @@ from ats.parsing.pdf.margins import find_margin_fragments, remove_repetitions
 from ats.parsing.pdf.model import Fragment
 from ats.parsing.pdf.pages import Page, read_pdf
 from ats.parsing.pdf.paragraphs import build_paragraphs
-from ats.parsing.structure.heading_styles import find_body_style, find_styled_headings
+from ats.parsing.structure.appearance import find_body_style
+from ats.parsing.structure.heading_styles import find_styled_headings
 from ats.parsing.vocabulary import PAGE_NUMBER
 
 

@@ -19,6 +19,7 @@ from ats.parsing.pdf.decorations import mark_decorations
 from ats.parsing.pdf.fragments import build_fragments
 from ats.parsing.pdf.graphics import GraphicsReader
 from ats.parsing.pdf.model import Fragment, Graphics, PageFrame
+from ats.parsing.pdf.streams import check_decompressed_size
 from ats.parsing.pdf.visibility import partition_tokens
 from ats.parsing.pdf.words import WordReader
 
@@ -81,6 +82,7 @@ def read_pages(document: pdfium.PdfDocument) -> list[Page]:
 
 def read_pdf(content: bytes) -> tuple[list[Page], str]:
     """Return the pages of a PDF and the names of the programs that produced it."""
+    check_decompressed_size(content)
     try:
         with pdfium.PdfDocument(content) as document:
             programs = [document.get_metadata_value(key) for key in ("Creator", "Producer")]

@@ -2,7 +2,8 @@
 
 import re
 from itertools import pairwise
-from operator import sub
+
+import numpy as np
 
 from ats.parsing.pdf.characters import CharacterReader, TextObject
 from ats.parsing.pdf.model import Token
@@ -15,6 +16,7 @@ WORD = re.compile(rf"[^ \t\r\n\xa0\u3000{LINE_END_HYPHENS}]+[{LINE_END_HYPHENS}]
 LINK_TARGET = re.compile(r".[@.:]|\d\d")
 LINK_SCHEMES = ("mailto:", "tel:")
 MIN_SPACE_WIDTH_EM = 0.17
+MAX_KERNING = 0.5
 
 
 def translate_symbols(text: str, text_object: TextObject) -> str:
@@ -35,10 +37,18 @@ def build_token(text: str, left: float, right: float, text_object: TextObject) -
     return Token(text, left, right, text_object.baseline, text_object.style, text_object.is_painted)
 
 
+def measure_gaps(reader: CharacterReader) -> list[float]:
+    """Return the gap after each character. The letters of a ligature share one box."""
+    lefts = np.array(reader.lefts)
+    gaps = lefts[1:] - reader.rights[:-1]
+    is_forward = lefts[1:] >= lefts[:-1]
+    return list(np.where(is_forward, np.maximum(gaps, -MAX_KERNING), gaps).tolist())
+
+
 class WordReader:
     def __init__(self, reader: CharacterReader) -> None:
         self._reader = reader
-        self._gaps: list[float] = list(map(sub, reader.lefts[1:], reader.rights))
+        self._gaps = measure_gaps(reader)
 
     def read_tokens(self) -> list[Token]:
         """Return the words of the page in content order."""

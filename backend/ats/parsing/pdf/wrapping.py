@@ -70,7 +70,9 @@ def is_date(text: str) -> bool:
 
 
 def is_wrapped_date(block: Block, line: Fragment) -> bool:
-    return len(block.lines) < 3 and is_date(" ".join(item.text for item in [*block.lines, line]))
+    if len(block.lines) > 2 or (block.lines[0].text[-1] in "-–—" and line.text[-1] in "-–—"):
+        return False
+    return is_date(" ".join(item.text for item in [*block.lines, line]))
 
 
 def is_wrapped_heading(last: Fragment, line: Fragment) -> bool:
@@ -99,7 +101,9 @@ def is_separate_item(block: Block, line: Fragment) -> bool:
         or (block.has_neighbor and not last.style.is_bold)
         or (first.is_bullet and last.text.endswith(SENTENCE_TERMINATORS))
         or last.last_style != line.first_style
-        or bool(LABEL_PREFIX.match(first.text) and LABEL_PREFIX.match(line.text))
+        or bool(
+            (first.is_bullet or LABEL_PREFIX.match(first.text)) and LABEL_PREFIX.match(line.text)
+        )
         or LIST_NUMBER_PREFIX.match(line.text) is not None
         or has_edge_date(last.text)
         or (has_edge_date(line.text) and not line.style.is_bold)
@@ -107,23 +111,30 @@ def is_separate_item(block: Block, line: Fragment) -> bool:
     )
 
 
+def is_field_boundary(last: Fragment, line: Fragment) -> bool:
+    """Return whether a date or a contact detail stands on a line of its own."""
+    if is_date(last.text):
+        return True
+    is_short = count_words(last.text) <= MIN_WRAPPED_WORD_COUNT and not last.text.endswith("|")
+    return is_short and (is_date(line.text) or starts_with_contact_detail(line.text))
+
+
 def continues_text(block: Block, line: Fragment, *, has_extra_space: bool) -> bool:
+    """A line wraps when the next word does not fit. Wording settles the doubtful cases."""
     first, last = block.lines[0], block.lines[-1]
     size = line.style.size
     free_width = block.right_limit - last.right - line.first_word_width
     is_full = free_width < size
-    is_half_full = free_width < 0.45 * (block.right_limit - last.left)
+    is_half_full = is_full or free_width < 0.45 * (block.right_limit - last.left)
+    if not is_half_full or is_field_boundary(last, line):
+        return False
     if first.is_bullet and abs(line.left - first.left) < MAX_ALIGNMENT_ERROR_EM * size:
         is_finished = last.text.endswith(SENTENCE_TERMINATORS) or not has_matching_style(last, line)
-        if not has_extra_space and (is_full or (is_half_full and not is_finished)):
+        if not has_extra_space and (is_full or not is_finished):
             return True
-    if is_date(last.text) or (
-        is_date(line.text) and count_words(last.text) < MIN_WRAPPED_WORD_COUNT
-    ):
-        return False
     if is_mid_sentence(last, line) and not starts_with_contact_detail(line.text):
         if has_matching_style(last, line):
-            return is_full if has_extra_space else is_half_full
+            return is_full or not has_extra_space
         return is_full and not has_extra_space and not block.has_neighbor
     return is_full and not has_extra_space and not is_separate_item(block, line)
 

@@ -1,6 +1,7 @@
 """Gathers the name and contact details into contact sections, which no AI provider receives."""
 
 import re
+from dataclasses import replace
 
 from ats.contacts import find_emails, find_phone_numbers, find_urls
 from ats.dates import find_date_ranges
@@ -41,9 +42,7 @@ def has_period(text: str) -> bool:
     return any(found.end or found.is_ongoing for found in find_date_ranges(text))
 
 
-def split_unheaded_section(
-    draft: SectionDraft, name: Paragraph | None
-) -> tuple[list[Paragraph], list[SectionDraft]]:
+def split_unheaded_section(draft: SectionDraft) -> tuple[list[Paragraph], list[SectionDraft]]:
     """Return the contact lines of a section with no heading, and the sections that remain."""
     contact_lines = []
     summary, remainder = SectionDraft("", SectionKind.SUMMARY), SectionDraft("", SectionKind.OTHER)
@@ -51,7 +50,7 @@ def split_unheaded_section(
     for paragraph in draft.paragraphs:
         text = paragraph.text
         is_history = is_history or (has_period(text) and not is_prose(text))
-        if paragraph is name or has_personal_detail(text):
+        if has_personal_detail(text):
             contact_lines.append(paragraph)
         elif is_history:
             remainder.paragraphs.append(paragraph)
@@ -86,33 +85,41 @@ def select_stray_details(draft: SectionDraft, *, has_contact: bool) -> list[Para
     return [paragraph for paragraph in fields if has_personal_detail(paragraph.text)]
 
 
+def split_section(
+    draft: SectionDraft, *, has_contact: bool
+) -> tuple[list[Paragraph], list[SectionDraft]]:
+    """Return the lines that move to the first contact section, and the sections that remain."""
+    if draft.kind is SectionKind.CONTACT and not draft.heading:
+        return draft.paragraphs, []
+    if not draft.heading:
+        return split_unheaded_section(draft)
+    if draft.kind is SectionKind.CONTACT:
+        contact_lines, other_sections = split_unheaded_section(draft)
+        return [], [replace(draft, paragraphs=contact_lines), *other_sections]
+    details = select_stray_details(draft, has_contact=has_contact)
+    others = [paragraph for paragraph in draft.paragraphs if paragraph not in details]
+    if details and not others:
+        return [], [replace(draft, kind=SectionKind.CONTACT)]
+    return details, [replace(draft, paragraphs=others)]
+
+
 def gather_contact_details(
     drafts: list[SectionDraft], name: Paragraph | None
 ) -> list[SectionDraft]:
     """Return the sections, with an unheaded contact section first if there is text for it."""
-    contact = SectionDraft("", SectionKind.CONTACT)
     has_contact = any(
         has_email_or_phone(paragraph.text)
         for draft in drafts
         if not draft.heading or draft.kind is SectionKind.CONTACT
         for paragraph in draft.paragraphs
     )
+    lines_by_text = {name.text: name} if name else {}
     sections = []
     for draft in drafts:
-        if draft.kind is SectionKind.CONTACT and not draft.heading:
-            contact.paragraphs.extend(draft.paragraphs)
-        elif not draft.heading:
-            contact_lines, remaining_sections = split_unheaded_section(draft, name)
-            contact.paragraphs.extend(contact_lines)
-            sections.extend(remaining_sections)
-        elif draft.kind is SectionKind.CONTACT:
-            sections.append(draft)
-        else:
-            details = select_stray_details(draft, has_contact=has_contact)
-            others = [paragraph for paragraph in draft.paragraphs if paragraph not in details]
-            if details and not others:
-                sections.append(SectionDraft(draft.heading, SectionKind.CONTACT, details))
-            else:
-                contact.paragraphs.extend(details)
-                sections.append(SectionDraft(draft.heading, draft.kind, others))
+        draft.paragraphs = [paragraph for paragraph in draft.paragraphs if paragraph is not name]
+        contact_lines, remaining_sections = split_section(draft, has_contact=has_contact)
+        sections.extend(remaining_sections)
+        for line in contact_lines:
+            lines_by_text.setdefault(line.text, line)
+    contact = SectionDraft("", SectionKind.CONTACT, list(lines_by_text.values()))
     return [contact, *sections] if contact.paragraphs else sections

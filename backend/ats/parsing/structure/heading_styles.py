@@ -5,131 +5,90 @@ identifies the headings with any other wording, and rules out labels such as "La
 a skills section.
 """
 
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Sequence
-from typing import NamedTuple, Protocol
 
-from ats.dates import find_date_ranges
 from ats.document import SectionKind
-from ats.headings import classify_heading, is_known_heading
+from ats.headings import classify_heading
 from ats.parsing.model import TextStyle
-from ats.parsing.text import count_words
-from ats.parsing.vocabulary import DOCUMENT_TITLE
+from ats.parsing.structure.appearance import (
+    Appearance,
+    StyledText,
+    ends_with_heading,
+    find_body_style,
+    get_appearance,
+    has_heading_form,
+    is_listed_heading,
+    measure_prominence,
+)
 
-MAX_HEADING_LENGTH = 60
-MAX_HEADING_WORD_COUNT = 7
-MIN_KNOWN_SHARE = 0.5
-MIN_LARGE_SIZE_RATIO = 1.12
 CORE_KINDS = frozenset({SectionKind.EXPERIENCE, SectionKind.EDUCATION})
+EXPECTED_KINDS = CORE_KINDS | {SectionKind.SKILLS, SectionKind.SUMMARY}
 
-
-class StyledText(Protocol):
-    @property
-    def text(self) -> str: ...
-    @property
-    def style(self) -> TextStyle: ...
-    @property
-    def is_bullet(self) -> bool: ...
-    @property
-    def has_rule(self) -> bool: ...
-    @property
-    def outline_level(self) -> int | None: ...
-
-
-class Appearance(NamedTuple):
-    style: TextStyle
-    is_uppercase: bool
-    outline_level: int | None
-
-
-def find_body_style(lines: Sequence[StyledText]) -> TextStyle:
-    lengths: Counter[TextStyle] = Counter()
-    for line in lines:
-        lengths[line.style] += len(line.text)
-    return lengths.most_common(1)[0][0]
-
-
-def get_appearance(line: StyledText) -> Appearance:
-    # A Latin acronym does not make a heading in a script without case uppercase.
-    is_uppercase = line.text.isupper() and all(map(str.isupper, filter(str.isalpha, line.text)))
-    return Appearance(line.style, is_uppercase, line.outline_level)
-
-
-def has_heading_form(line: StyledText) -> bool:
-    text = line.text
-    return (
-        not line.is_bullet
-        and len(text) <= MAX_HEADING_LENGTH
-        and count_words(text) <= MAX_HEADING_WORD_COUNT
-        and (text == "&" or any(map(str.isalpha, text)))
-        and not text.endswith((".", "。", "।"))
-        and not any(symbol in text for symbol in ("@", "|", ": "))
-        and not find_date_ranges(text)
-        and not DOCUMENT_TITLE.fullmatch(text)
-    )
-
-
-def is_listed_heading(line: StyledText, index: int) -> bool:
-    if line.is_bullet or len(line.text) > MAX_HEADING_LENGTH or line.text.endswith((".", ",")):
-        return False
-    if not is_known_heading(line.text) or sum(map(str.isdecimal, line.text)) > 2:
-        return False
-    # "Résumé" is a document title in English and a heading in French.
-    return not (index == 0 and DOCUMENT_TITLE.fullmatch(line.text))
-
-
-def measure_prominence(appearance: Appearance, body: TextStyle) -> float:
-    """Return 0 for body text, and about 1 more for each way in which text stands out."""
-    style = appearance.style
-    return (
-        8 * (style.size / body.size - 1)
-        + (style.is_bold and not body.is_bold)
-        + appearance.is_uppercase
-        + (style.color != body.color) / 2
-        + (appearance.outline_level is not None)
-    )
+# Thresholds for measure_prominence, each with an example that just exceeds it.
+SLIGHT_PROMINENCE = 0.4  # Colored.
+MODERATE_PROMINENCE = 1.1  # Bold and colored.
+CLEAR_PROMINENCE = 1.6  # Bold and uppercase.
+STRONG_PROMINENCE = 3.0  # Bold and 30% larger.
+MAX_PEER_DIFFERENCE = 0.6
 
 
 class HeadingGroup:
-    """The lines that share one appearance."""
+    """The lines that share one appearance, by index."""
 
     def __init__(
         self, lines: dict[int, StyledText], appearance: Appearance, body: TextStyle
     ) -> None:
         self.lines = lines
-        self.appearance = appearance
+        self.style = appearance.style
         self.prominence = measure_prominence(appearance, body)
-        self.listed = [index for index, line in lines.items() if is_listed_heading(line, index)]
-        self.kinds = {classify_heading(lines[index].text) for index in self.listed}
+        self.listed = self._find_listed_headings()
+        self.kinds = set(self.listed.values())
 
     def get_rank(self) -> float:
         kind_score = len(self.kinds) + 2 * len(self.kinds & CORE_KINDS)
-        return kind_score * (1 if self.prominence > 0.4 else 0.4) + min(self.prominence, 4) / 2
+        weight = 1.0 if self.prominence > SLIGHT_PROMINENCE else 0.4
+        return weight * kind_score + min(self.prominence, 4) / 2
 
-    def is_exclusive(self) -> bool:
+    def is_mostly_headings(self) -> bool:
         """Return whether the appearance is used for headings and not also for entry titles."""
-        if self.prominence < 0.4:
+        if self.prominence < SLIGHT_PROMINENCE or len(self.lines) > 4 * len(self.listed):
             return False
-        others = [line for index, line in self.lines.items() if index not in self.listed]
-        unrecognized_count = sum(
-            not has_heading_form(line) or classify_heading(line.text) is None for line in others
+        recognized_count = sum(
+            index in self.listed or (has_heading_form(line) and bool(classify_heading(line.text)))
+            for index, line in self.lines.items()
         )
-        return unrecognized_count <= (1 - MIN_KNOWN_SHARE) * len(self.lines)
+        return recognized_count >= len(self.lines) / 2
 
-    def select_headings(self, *, is_exclusive: bool) -> set[int]:
+    def select_all(self) -> set[int]:
+        has_markers = any(self.lines[index].is_bullet for index in self.listed)
+        return {
+            index
+            for index, line in self.lines.items()
+            if index in self.listed or (line.is_bullet <= has_markers and has_heading_form(line))
+        }
+
+    def select_evident(self) -> set[int]:
+        """Return the listed headings, and others that a rule or their last word confirms."""
+        if self.prominence < SLIGHT_PROMINENCE:
+            return set(self.listed)
         ruled = {index for index, line in self.lines.items() if line.has_rule}
-        is_ruled = ruled.issuperset(self.listed) and len(ruled) < 3 * len(self.listed)
-        headings = set(self.listed)
-        for index, line in self.lines.items():
-            if index in headings or not has_heading_form(line):
-                continue
-            # "Hospitality Experience" ends in a listed heading; "Project Manager" does not.
-            is_extension = count_words(line.text) <= 3 and is_known_heading(line.text.split()[-1])
-            if is_exclusive or (
-                line.has_rule if is_ruled else is_extension and self.prominence > 0
-            ):
-                headings.add(index)
-        return headings
+        if ruled.issuperset(self.listed) and len(ruled) < 3 * len(self.listed):
+            return ruled & self.select_all()
+        extended = {index for index, line in self.lines.items() if ends_with_heading(line.text)}
+        return set(self.listed) | (extended & self.select_all())
+
+    def _find_listed_headings(self) -> dict[int, SectionKind | None]:
+        listed = {
+            index: classify_heading(line.text)
+            for index, line in self.lines.items()
+            if is_listed_heading(line, index)
+        }
+        # "■ Education" is a decorated heading, whereas "• Leadership" is a skill.
+        marked_kinds = {kind for index, kind in listed.items() if self.lines[index].is_bullet}
+        if self.prominence > CLEAR_PROMINENCE or marked_kinds >= CORE_KINDS:
+            return listed
+        return {index: kind for index, kind in listed.items() if not self.lines[index].is_bullet}
 
 
 def group_by_appearance(lines: Sequence[StyledText]) -> list[HeadingGroup]:
@@ -140,35 +99,44 @@ def group_by_appearance(lines: Sequence[StyledText]) -> list[HeadingGroup]:
     return [HeadingGroup(group, key, body) for key, group in lines_by_appearance.items()]
 
 
+def select_primary_headings(group: HeadingGroup) -> set[int]:
+    headings = group.select_all()
+    is_reserved = group.prominence > STRONG_PROMINENCE or (
+        group.prominence > MODERATE_PROMINENCE and group.is_mostly_headings()
+    )
+    is_well_formed = len(group.lines) - len(headings) <= max(1, len(headings) // 9)
+    return headings if is_reserved and is_well_formed else group.select_evident()
+
+
 def select_secondary_headings(group: HeadingGroup, primary: HeadingGroup) -> set[int]:
     """Return the headings in another style, such as a sidebar's or a mixed heading level."""
-    if group.appearance.style == primary.appearance.style and primary.prominence > 3.5:
-        return group.select_headings(is_exclusive=True)
+    if group.style == primary.style and group.prominence > STRONG_PROMINENCE:
+        return group.select_all()
     if not group.listed:
         return set()
     new_kinds = group.kinds - primary.kinds
-    if len(new_kinds) > 1 and len(group.kinds) > 0.7 * len(group.listed) and group.is_exclusive():
-        is_distinct = group.prominence > 1.6 or group.prominence >= primary.prominence - 0.5
-        if is_distinct or new_kinds == group.kinds:
-            return group.select_headings(is_exclusive=is_distinct)
-    is_peer = group.prominence >= primary.prominence - 0.6 and group.is_exclusive()
-    if is_peer or len(new_kinds) > len(primary.kinds):
+    is_peer = group.prominence > primary.prominence - MAX_PEER_DIFFERENCE
+    # Labels such as "Achievements" repeat under every position; headings do not.
+    is_repetitive = len(group.listed) > 1.4 * len(group.kinds)
+    if not is_repetitive and group.is_mostly_headings():
+        if len(new_kinds) > 1 and (is_peer or group.prominence > CLEAR_PROMINENCE):
+            return group.select_all()
+        if is_peer or (len(new_kinds) > 1 and new_kinds == group.kinds):
+            return set(group.listed)
+    if len(new_kinds) > len(primary.kinds):
         return set(group.listed)
-    missing_kinds = new_kinds & CORE_KINDS if group.prominence > 0.4 else set()
-    return {i for i in group.listed if classify_heading(group.lines[i].text) in missing_kinds}
+    if is_repetitive or group.prominence < SLIGHT_PROMINENCE:
+        return set()
+    return {index for index, kind in group.listed.items() if kind in new_kinds & EXPECTED_KINDS}
 
 
 def find_unlisted_headings(groups: list[HeadingGroup]) -> set[int]:
     """With no listed wording, as in an unlisted language, use the most prominent repeated style."""
-    candidates = [
-        group
-        for group in groups
-        if group.prominence > 1.5 and sum(map(has_heading_form, group.lines.values())) > 1
-        if min(group.lines) > 0
-    ]
-    if not candidates:
-        return set()
-    return max(candidates, key=lambda group: group.prominence).select_headings(is_exclusive=True)
+    for group in sorted(groups, key=lambda group: group.prominence, reverse=True):
+        headings = group.select_all() - {0}  # The first line is the name.
+        if group.prominence > CLEAR_PROMINENCE and len(headings) > 1:
+            return headings
+    return set()
 
 
 def find_styled_headings(lines: Sequence[StyledText]) -> set[int]:
@@ -178,11 +146,7 @@ def find_styled_headings(lines: Sequence[StyledText]) -> set[int]:
     if not listed_groups:
         return find_unlisted_headings(groups)
     primary = max(listed_groups, key=HeadingGroup.get_rank)
-    is_well_formed = sum(map(has_heading_form, primary.lines.values())) >= 0.9 * len(primary.lines)
-    is_exclusive = is_well_formed and (
-        primary.prominence > 3 or (primary.prominence > 1.1 and primary.is_exclusive())
-    )
-    headings = primary.select_headings(is_exclusive=is_exclusive)
+    headings = select_primary_headings(primary)
     for group in groups:
         if group is not primary:
             headings |= select_secondary_headings(group, primary)

@@ -82,7 +82,9 @@ def is_bulleted_entry(paragraphs: list[Paragraph], index: int, body: TextStyle) 
         )
     is_in_list = index > 0 and paragraphs[index - 1].is_bullet
     is_row = CELL_SEPARATOR in text
-    return (is_row or not is_in_list) and is_dated(text, needs_period=True)
+    return (is_row or not (is_in_list or is_mostly_lowercase(text))) and is_dated(
+        text, needs_period=True
+    )
 
 
 def find_entry_indices(paragraphs: list[Paragraph], body: TextStyle) -> set[int]:

@@ -9,11 +9,12 @@ import regex
 from ats.contacts import find_emails
 from ats.headings import is_known_heading, normalize_words
 from ats.parsing.model import Paragraph
-from ats.parsing.structure.heading_styles import find_body_style
+from ats.parsing.structure.appearance import find_body_style
 from ats.parsing.text import count_words
 from ats.parsing.vocabulary import DOCUMENT_TITLE, build_pattern, get_words
 
 MAX_NAME_WORD_COUNT = 6
+MAX_MONOGRAM_LENGTH = 3
 MAX_LINE_LENGTH = 160
 MIN_NAME_SCORE = 1.0
 NON_NAME_WORDS = get_words("non_name_words")
@@ -24,7 +25,10 @@ NAME_LABEL = re.compile(
 TITLE_PREFIX = re.compile(
     rf"{DOCUMENT_TITLE.pattern}(?: of | de | von |[ :：|–—-]*)", re.IGNORECASE
 )
-SEPARATOR = re.compile(r" ?[|｜•,，（] ?| [–—·/-]+ | (?=\S*[@\d])")
+SEPARATOR = re.compile(
+    rf" ?[|｜•,，] ?| ?(?=（)| [–—·/-]+ | (?=\S*[@/\d]|(?i:{DOCUMENT_TITLE.pattern}))"
+)
+LEADING_COLON = re.compile(r"[:：] ?")
 EDGE_PUNCTUATION = " |｜•,，–—·/-:："
 
 
@@ -36,7 +40,7 @@ class Candidate(NamedTuple):
 
 def find_name_span(text: str) -> tuple[int, int] | None:
     """Return the span of a possible name, after any label and before any separator."""
-    prefix = TITLE_PREFIX.match(text) or NAME_LABEL.match(text)
+    prefix = TITLE_PREFIX.match(text) or NAME_LABEL.match(text) or LEADING_COLON.match(text)
     start = prefix.end() if prefix and not NAME_LABEL.fullmatch(text) else 0
     separator = SEPARATOR.search(text, start)
     end = separator.start() if separator else len(text)
@@ -52,12 +56,14 @@ def score_wording(name: str, email: str) -> float:
     return (
         2.0 * any(len(word) > 2 and word in mailbox for word in words)
         - 4.0 * any(word in NON_NAME_WORDS for word in name.lower().split())
+        - 4.0 * (name.isascii() and len("".join(words)) <= MAX_MONOGRAM_LENGTH)
         - 1.0 * sum(len(word) > 3 and word.islower() for word in name.split())
     )
 
 
 def has_name_label(paragraphs: list[Paragraph], index: int) -> bool:
-    is_after_label = index > 0 and NAME_LABEL.fullmatch(paragraphs[index - 1].text) is not None
+    preceding = [item.text for item in paragraphs[max(0, index - 2) : index] if item.text != ":"]
+    is_after_label = any(NAME_LABEL.fullmatch(text) for text in preceding[-1:])
     label = NAME_LABEL.match(paragraphs[index].text)
     return is_after_label or (label is not None and label.end() < len(label.string))
 
@@ -76,7 +82,7 @@ def find_best_candidate(
         score = min(5.0, 4 * (paragraph.style.size / body_size - 1)) + paragraph.style.is_bold / 2
         score += 2 / (1 + index / 2) if heading_count == 0 else -2.0 - 2 * is_heading
         if heading_count < 2 and has_name_label(paragraphs, index):
-            score += 4.0
+            score += 5.0
         if (
             score <= -1
             or (paragraph.is_bullet and score < 2)
@@ -98,6 +104,7 @@ def is_two_line_name(upper: Paragraph, lower: Paragraph, body_size: float) -> bo
         and count_words(text) <= 4
         and find_name_span(text) == (0, len(text))
         and score_wording(text, "") > -3
+        and upper.text != "".join(word[0] for word in lower.text.split())  # A monogram.
         and not any(is_known_heading(line.text) for line in (upper, lower))
         and not DOCUMENT_TITLE.search(text)
     )

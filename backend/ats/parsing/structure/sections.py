@@ -3,11 +3,12 @@ from itertools import count
 from ats.document import CvLine, CvSection, LineKind, SectionKind
 from ats.headings import classify_heading, is_known_heading
 from ats.parsing.model import ExtractedDocument, Paragraph
+from ats.parsing.structure.appearance import find_body_style
 from ats.parsing.structure.contact import gather_contact_details, has_email_or_phone
 from ats.parsing.structure.drafts import SectionDraft, find_headings, join_rows, split_sections
-from ats.parsing.structure.heading_styles import find_body_style
 from ats.parsing.structure.line_kinds import classify_lines
 from ats.parsing.structure.name import isolate_name
+from ats.parsing.structure.run_in_headings import split_run_in_headings
 
 
 def find_headline(following: list[Paragraph], headings: set[Paragraph]) -> set[Paragraph]:
@@ -21,13 +22,12 @@ def find_headline(following: list[Paragraph], headings: set[Paragraph]) -> set[P
 
 
 def build_drafts(document: ExtractedDocument) -> tuple[list[SectionDraft], Paragraph | None]:
-    headings = find_headings(document.paragraphs)
-    body, margins, name = isolate_name(document.paragraphs, document.margin_paragraphs, headings)
+    body, headings = split_run_in_headings(document.paragraphs, find_headings(document.paragraphs))
+    body, margins, name = isolate_name(body, document.margin_paragraphs, headings)
     if name in body:
         headings -= find_headline(body[body.index(name) + 1 :], headings)
     drafts = split_sections(body, headings, name)
-    margin_draft = SectionDraft("", SectionKind.CONTACT, join_rows(margins, name))
-    drafts.insert(0 if name in margins else len(drafts), margin_draft)
+    drafts.append(SectionDraft("", SectionKind.CONTACT, join_rows(margins, name)))
     return gather_contact_details(drafts, name), name
 
 
@@ -37,11 +37,10 @@ def build_sections(document: ExtractedDocument) -> tuple[CvSection, ...]:
     line_numbers = count(1)
     sections = []
     for section_number, draft in enumerate(drafts, start=1):
-        paragraphs = sorted(draft.paragraphs, key=lambda paragraph: paragraph is not name)
-        kinds = classify_lines(paragraphs, draft.kind, body_style)
+        kinds = classify_lines(draft.paragraphs, draft.kind, body_style)
         items = tuple(
             CvLine(f"l{next(line_numbers)}", item.text, LineKind.NAME if item is name else kind)
-            for item, kind in zip(paragraphs, kinds, strict=True)
+            for item, kind in zip(draft.paragraphs, kinds, strict=True)
         )
         sections.append(CvSection(f"s{section_number}", draft.heading, draft.kind, items))
     return tuple(sections)

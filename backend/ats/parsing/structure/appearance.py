@@ -1,0 +1,85 @@
+"""What a single line looks like, and whether its wording could be a heading."""
+
+from collections import Counter
+from collections.abc import Sequence
+from typing import NamedTuple, Protocol
+
+from ats.dates import find_date_ranges
+from ats.headings import is_known_heading
+from ats.parsing.model import TextStyle
+from ats.parsing.text import count_words
+from ats.parsing.vocabulary import DOCUMENT_TITLE
+
+MAX_HEADING_LENGTH = 60
+MAX_HEADING_WORD_COUNT = 7
+
+
+class StyledText(Protocol):
+    @property
+    def text(self) -> str: ...
+    @property
+    def style(self) -> TextStyle: ...
+    @property
+    def is_bullet(self) -> bool: ...
+    @property
+    def has_rule(self) -> bool: ...
+    @property
+    def outline_level(self) -> int | None: ...
+
+
+class Appearance(NamedTuple):
+    style: TextStyle
+    is_uppercase: bool
+    outline_level: int | None
+
+
+def find_body_style(lines: Sequence[StyledText]) -> TextStyle:
+    lengths: Counter[TextStyle] = Counter()
+    for line in lines:
+        lengths[line.style] += len(line.text)
+    return lengths.most_common(1)[0][0]
+
+
+def get_appearance(line: StyledText) -> Appearance:
+    # A Latin acronym does not make a heading in a script without case uppercase.
+    is_uppercase = line.text.isupper() and all(map(str.isupper, filter(str.isalpha, line.text)))
+    return Appearance(line.style, is_uppercase, line.outline_level)
+
+
+def has_heading_form(line: StyledText) -> bool:
+    text = line.text
+    return (
+        len(text) <= MAX_HEADING_LENGTH
+        and count_words(text) <= MAX_HEADING_WORD_COUNT
+        and (text == "&" or any(map(str.isalpha, text)))
+        and not text.endswith((".", "。", "।"))
+        and not any(symbol in text for symbol in ("@", "|", ": "))
+        and not find_date_ranges(text)
+        and not DOCUMENT_TITLE.fullmatch(text)
+    )
+
+
+def is_listed_heading(line: StyledText, index: int) -> bool:
+    if len(line.text) > MAX_HEADING_LENGTH or line.text.endswith((".", ",")):
+        return False
+    if not is_known_heading(line.text) or sum(map(str.isdecimal, line.text)) > 2:
+        return False
+    # "Résumé" is a document title in English and a heading in French.
+    return not (index == 0 and DOCUMENT_TITLE.fullmatch(line.text))
+
+
+def ends_with_heading(text: str) -> bool:
+    """Return True for "Hospitality Experience", and False for "Project Manager"."""
+    return count_words(text) <= 3 and is_known_heading(text.rpartition(" ")[2])
+
+
+def measure_prominence(appearance: Appearance, body: TextStyle) -> float:
+    """Return 0 for body text, and about 1 more for each way in which text stands out."""
+    style = appearance.style
+    return (
+        8 * (style.size / body.size - 1)
+        + (style.is_bold and not body.is_bold)
+        + appearance.is_uppercase
+        + (style.color != body.color) / 2
+        + (appearance.outline_level is not None)
+    )

@@ -1,0 +1,124 @@
+import pytest
+from reportlab.lib.utils import ImageReader
+
+from ats.parsing import parse_cv
+from ats.tests.parsing.builders import (
+    PdfBuilder,
+    build_png,
+    list_headings,
+    list_items,
+    list_texts,
+    start_pdf,
+)
+
+
+def build_sidebar_layout(sidebar_x, main_x):
+    builder = PdfBuilder().add_contact()
+    builder.move_to(sidebar_x, 720).add_heading("Skills").add_lines("Excel", "Forecasting")
+    builder.move_to(main_x, 720).add_heading("Experience").add_entry("Planner, Northfield")
+    return builder.add_bullet("Planned the weekly deliveries to forty stores")
+
+
+@pytest.mark.parametrize(("sidebar_x", "main_x"), [(50, 220), (420, 50)])
+def test_reads_columns_separately(sidebar_x, main_x):
+    cv = build_sidebar_layout(sidebar_x, main_x).parse()
+
+    assert list_texts(cv, "skills") == ["Excel", "Forecasting"]
+    assert list_items(cv) == [
+        ("entry", "Planner, Northfield"),
+        ("bullet", "Planned the weekly deliveries to forty stores"),
+    ]
+    assert cv.layout.parser_risks == ("columns",)
+
+
+def test_each_column_continues_on_next_page():
+    builder = build_sidebar_layout(420, 50).add_page().add_bullet("Led a team")
+    cv = builder.move_to(420, 780).add_lines("Coaching").parse()
+
+    assert list_texts(cv, "experience")[-1] == "Led a team"
+    assert list_texts(cv, "skills") == ["Excel", "Forecasting", "Coaching"]
+
+
+def test_name_at_top_of_second_column_is_contact():
+    builder = PdfBuilder().add_heading("Skills").add_lines("Excel", "Forecasting")
+    builder.move_to(220, 790).add_contact().add_heading("Experience").add_bullet("Led a team")
+
+    assert list_texts(builder.parse(), "contact") == [
+        "Maya Reid",
+        "maya.reid@example.com | Leeds, England",
+    ]
+
+
+def test_right_aligned_dates_join_their_entries():
+    builder = start_pdf()
+    for year in range(2015, 2021):
+        builder.add_entry("Planner").add_beside(f"{year} – {year + 1}", 480).add_bullet(
+            "Led a team"
+        )
+
+    cv = builder.parse()
+
+    assert list_items(cv)[:2] == [("entry", "Planner | 2015 – 2016"), ("bullet", "Led a team")]
+    assert cv.layout.parser_risks == ()
+
+
+def test_wrapped_margin_date_joins_its_entry():
+    builder = start_pdf().add_lines("March 2019 –").add_beside("Planner", 150)
+    builder.add_lines("June 2021").add_beside("Northfield Foods", 150)
+
+    assert list_items(builder.parse()) == [
+        ("entry", "March 2019 – June 2021 | Planner"),
+        ("entry", "Northfield Foods"),
+    ]
+
+
+def test_margin_headings_are_not_a_column():
+    builder = start_pdf().add_beside("Planner, Northfield, 2019 – 2021", 180)
+    cv = builder.add_heading("Skills").add_beside("Excel", 180).parse()
+
+    assert list_headings(cv) == ["Experience", "Skills"]
+    assert list_texts(cv, "skills") == ["Excel"]
+    assert cv.layout.parser_risks == ()
+
+
+def parse_with_footers(*footers):
+    builder = start_pdf()
+    for footer in footers:
+        builder.add_bullet("Led a team").move_to(50, 50).add_lines(footer).add_page()
+    return builder.parse()
+
+
+def test_repeated_footer_is_kept_once_in_contact():
+    cv = parse_with_footers("+44 20 7946 0958", "+44 20 7946 0958")
+
+    assert list_texts(cv, "contact")[2:] == ["+44 20 7946 0958"]
+    assert list_texts(cv, "experience") == ["Led a team", "Led a team"]
+    assert cv.layout.parser_risks == ("headers_footers",)
+
+
+def test_page_numbers_are_neither_text_nor_risk():
+    cv = parse_with_footers("Page 1 of 2", "Page 2 of 2")
+
+    assert "Page" not in cv.join_lines()
+    assert cv.layout.parser_risks == ()
+
+
+def test_reports_ruled_table():
+    builder = start_pdf("Languages").move_to(55, 680).add_lines("French").add_beside("B2", 205)
+    builder.canvas.grid([50, 200, 350], [640, 660, 680])
+
+    assert builder.parse().layout.parser_risks == ("tables",)
+
+
+@pytest.mark.parametrize(("size", "expected_risks"), [(90, ("images",)), (12, ())])
+def test_reports_picture_but_not_icon(size, expected_risks):
+    builder = start_pdf()
+    builder.canvas.drawImage(ImageReader(build_png()), 450, 700, size, size)
+
+    assert builder.parse().layout.parser_risks == expected_risks
+
+
+def test_same_file_gives_same_cv():
+    content = build_sidebar_layout(50, 220).build()
+
+    assert parse_cv(content) == parse_cv(content)
