@@ -14,6 +14,10 @@ class Entry {
     return pathToFileURL(this.filePath).href;
   }
 
+  get name() {
+    return path.basename(this.filePath);
+  }
+
   get exists() {
     return fs.existsSync(this.filePath);
   }
@@ -24,6 +28,19 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  static pickDirectoryAsync = jest.fn();
+
+  list() {
+    return fs.readdirSync(this.filePath).map((name) => new File(this, name));
+  }
+
+  /** Throws if the file exists, as on iOS. */
+  createFile(name: string) {
+    const file = new File(this, name);
+    fs.writeFileSync(file.filePath, "", { flag: "wx" });
+    return file;
+  }
+
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && !idempotent) {
       throw new Error(`Directory already exists: ${this.uri}`);
@@ -33,6 +50,14 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
+  get extension() {
+    return path.extname(this.filePath);
+  }
+
+  async bytes() {
+    return fs.readFileSync(this.filePath);
+  }
+
   write(content) {
     fs.writeFileSync(this.filePath, content);
   }
@@ -53,6 +78,7 @@ function createSystemDirectory(name: string) {
 }
 
 export const Paths = {
-  cache: createSystemDirectory("cache"),
+  // Test files run in parallel, and export files under the same names.
+  cache: createSystemDirectory(`cache-${process.env.JEST_WORKER_ID}`),
   document: createSystemDirectory("document"),
 };

@@ -1,9 +1,7 @@
-import { existsSync } from "node:fs";
-import path from "node:path";
-
 import { type Browser, chromium, type Page } from "playwright-core";
 
 import { getLanguageDirection } from "../../src/utils/textDirection";
+import { findChromium } from "../chromium";
 import { API_HOSTNAME, APP_URL } from "./webExport";
 
 const MIN_NOTCHED_WIDTH = 360;
@@ -18,17 +16,6 @@ const NATIVE_CSS = `
   * { outline: none !important; }
   [data-testid="dev-menu-button"] { display: none !important; }
 `;
-
-function findChromium(): string {
-  const candidates = (process.env.PATH ?? "")
-    .split(path.delimiter)
-    .flatMap((directory) =>
-      ["chromium", "chromium-browser"].map((name) => path.join(directory, name)),
-    );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath) throw new Error("chromium is not on PATH, and CHROMIUM_PATH is not set");
-  return executablePath;
-}
 
 export function launchBrowser(apiUrl: string): Promise<Browser> {
   return chromium.launch({

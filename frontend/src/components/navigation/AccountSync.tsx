@@ -1,3 +1,4 @@
+import { useCoverLetterSync } from "@/queries/coverLetterSync";
 import { useCvSync } from "@/queries/cvSync";
 import { useEventConnection } from "@/queries/events";
 import { useInterviewEvents } from "@/queries/interviews";
@@ -8,6 +9,7 @@ export function AccountSync() {
   useEventConnection();
   useReceiptSync();
   useCvSync();
+  useCoverLetterSync();
   useInterviewEvents();
   return null;
 }

@@ -1,0 +1,29 @@
+import { type QueryClient, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import type { CoverLetter } from "@/api/coverLetters";
+import { coverLetterKeys, useCoverLetterListQuery } from "@/queries/coverLetters";
+
+function cacheIfNewer(queryClient: QueryClient, letter: CoverLetter): void {
+  const queryKey = coverLetterKeys.detail(letter.id);
+  const cachedLetter = queryClient.getQueryData<CoverLetter>(queryKey);
+  if (!cachedLetter || cachedLetter.revision < letter.revision) {
+    queryClient.setQueryData(queryKey, letter);
+  }
+}
+
+/** Keeps a copy of every letter on the device, for offline reading. */
+export function useCoverLetterSync(): void {
+  const queryClient = useQueryClient();
+  const { data: letters } = useCoverLetterListQuery();
+
+  useEffect(() => {
+    if (!letters) return;
+    for (const letter of letters) cacheIfNewer(queryClient, letter);
+    queryClient.removeQueries({
+      queryKey: coverLetterKeys.details(),
+      type: "inactive",
+      predicate: ({ queryKey }) => !letters.some(({ id }) => id === queryKey.at(-1)),
+    });
+  }, [queryClient, letters]);
+}

@@ -1,0 +1,54 @@
+import type { CvLine } from "@/api/cvs";
+import type { TextDirection } from "@/utils/textDirection";
+
+import { PART_SEPARATOR, renderText } from "./text";
+
+/** The longest entry line, in Latin characters, that fits one row in every template. */
+const MAX_ROW_WIDTH = 80;
+const FULL_WIDTH_CHARACTER_PATTERN = /[\u2E80-\uD7AF\uFF00-\uFF60]/g;
+
+export interface PrintedLine {
+  /** `headline` is the job title under the name. */
+  kind: CvLine["kind"] | "headline";
+  text: string;
+}
+
+function estimateWidth(text: string): number {
+  return text.length + (text.match(FULL_WIDTH_CHARACTER_PATTERN)?.length ?? 0);
+}
+
+function renderEntryParts([title = "", ...details]: string[], direction: TextDirection): string {
+  const detailsHtml = details.map(
+    (detail) => `<span class="detail">${renderText(detail, direction)}</span>`,
+  );
+  return [`<b>${renderText(title, direction)}</b>`, ...detailsHtml].join(PART_SEPARATOR);
+}
+
+/**
+ * Aligns the last part, usually the dates, with the end of the row. A longer entry runs on as one
+ * paragraph, because a parser would read the dates into the middle of a wrapped title.
+ */
+function renderEntry(text: string, direction: TextDirection): string {
+  const parts = text.split(PART_SEPARATOR);
+  if (parts.length === 1 || estimateWidth(text) > MAX_ROW_WIDTH) {
+    return `<p class="entry">${renderEntryParts(parts, direction)}</p>`;
+  }
+  const startHtml = renderEntryParts(parts.slice(0, -1), direction);
+  const endHtml = renderText(parts.at(-1) ?? "", direction);
+  return `<p class="entry row"><span>${startHtml}</span> <span>${endHtml}</span></p>`;
+}
+
+export function renderLine({ kind, text }: PrintedLine, direction: TextDirection): string {
+  switch (kind) {
+    case "name":
+      return `<h1>${renderText(text, direction)}</h1>`;
+    case "headline":
+      return `<p class="headline">${renderText(text, direction)}</p>`;
+    case "entry":
+      return renderEntry(text, direction);
+    case "bullet":
+      return `<p class="bullet">${renderText(text, direction)}</p>`;
+    case "text":
+      return `<p>${renderText(text, direction)}</p>`;
+  }
+}

@@ -1,0 +1,67 @@
+import { SUPPORTED_LANGUAGES } from "@/locales/languages";
+import { renderCvHtml } from "@/templates/cv";
+import { TEMPLATE_IDS } from "@/templates/styles";
+
+import { printAndParse } from "./printing";
+import { buildCv, buildThreePageCv, readSampleCv } from "./sampleCvs";
+
+const PRINT_TIMEOUT_MS = 180_000;
+
+/** Two of every three lines would be orphans at a page end. */
+const SHORT_SECTIONS_CV = buildCv(
+  `# Ada Byron\n${"## Projects\n### Difference engine | 2020\n- Wrote the first program\n".repeat(40)}`,
+);
+
+const CVS = {
+  ...Object.fromEntries(SUPPORTED_LANGUAGES.map((language) => [language, readSampleCv(language)])),
+  threePages: buildThreePageCv(),
+  shortSections: SHORT_SECTIONS_CV,
+};
+
+function listTexts(cv) {
+  return cv.sections.flatMap((section) => [
+    section.heading,
+    ...section.items.map((line) => line.text),
+  ]);
+}
+
+let results;
+
+beforeAll(async () => {
+  const documents = TEMPLATE_IDS.flatMap((templateId) =>
+    Object.entries(CVS).map(([name, cv]) => [
+      `${templateId}/${name}`,
+      renderCvHtml(cv, templateId, { paperSize: "a4" }),
+    ]),
+  );
+  results = await printAndParse(Object.fromEntries(documents));
+}, PRINT_TIMEOUT_MS);
+
+describe.each(TEMPLATE_IDS)("the %s template's PDF", (templateId) => {
+  const getResult = (name: string) => results[`${templateId}/${name}`];
+
+  describe.each([...SUPPORTED_LANGUAGES, "threePages"])("of the sample %s", (name) => {
+    it("returns every heading and line in order", () => {
+      expect(listTexts(getResult(name).cv)).toEqual(listTexts(CVS[name]));
+    });
+
+    it("has no parser risk and no unreadable text", () => {
+      expect(getResult(name).cv.layout).toMatchObject({
+        parser_risks: [],
+        tiny_text_samples: [],
+        hidden_text_samples: [],
+        unreadable_character_count: 0,
+      });
+    });
+  });
+
+  it("fits 18 positions on three pages", () => {
+    expect(getResult("threePages").cv.layout.page_count).toBe(3);
+  });
+
+  it("ends no page with a heading or an entry", () => {
+    const lastLines = getResult("shortSections").page_texts.map((text) => text.split("\n").at(-1));
+
+    expect(new Set(lastLines)).toEqual(new Set(["• Wrote the first program"]));
+  });
+});
