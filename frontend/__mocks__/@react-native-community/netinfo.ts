@@ -1,0 +1,11 @@
+import { device } from "../../tests/support/device";
+
+export default {
+  configure: jest.fn(),
+  addEventListener(listener) {
+    const reportState = () => listener({ isConnected: device.hasNetwork });
+    reportState();
+    device.events.on("network", reportState);
+    return () => device.events.off("network", reportState);
+  },
+};

@@ -1,0 +1,70 @@
+import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
+
+const APPLICATION_ID = "app.hirelight";
+const BACKGROUND_COLOR = "#000000";
+const ASYNC_STORAGE_SIZE_MB = 50;
+
+const config: ExpoConfig = {
+  name: "Hirelight",
+  slug: "hirelight",
+  version: "1.0.0",
+  scheme: "hirelight",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "dark",
+  backgroundColor: BACKGROUND_COLOR,
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+    ],
+    [
+      "expo-audio",
+      {
+        microphonePermission: "Hirelight uses the microphone to record your interview answers.",
+        enableBackgroundPlayback: false,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    // `supportsRTL` is omitted: on iOS it overrides the direction that the app sets.
+    [
+      "expo-localization",
+      { supportedLocales: ["en", "es", "fr", "de", "pt", "ar", "hi", "zh", "ja", "ko", "ru"] },
+    ],
+    "@react-native-community/datetimepicker",
+  ],
+};
+
+/** Raises AsyncStorage's 6 MB default on Android: an account can save any number of documents. */
+function withAsyncStorageSize(expoConfig: ExpoConfig): ExpoConfig {
+  return withGradleProperties(expoConfig, (gradleConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      "AsyncStorage_db_size_in_MB",
+      String(ASYNC_STORAGE_SIZE_MB),
+    );
+    return gradleConfig;
+  });
+}
+
+export default withAsyncStorageSize(config);

@@ -1,0 +1,40 @@
+import "../global.css";
+
+import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import type { ReactNode } from "react";
+import { I18nextProvider } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import { ServicesContext } from "@/context/ServicesContext";
+import { SessionProvider } from "@/context/SessionProvider";
+import { useAppFonts } from "@/hooks/useAppFonts";
+import { i18n } from "@/locales/i18n";
+import { routes } from "@/routes";
+import type { Services } from "@/services/types";
+
+// Expo Router hides the splash screen when the first route has rendered.
+void preventAutoHideAsync();
+
+interface AppProps {
+  services: Services;
+  /** Rendered above every screen, with access to the services and the session. */
+  children?: ReactNode;
+}
+
+export function App({ services, children }: AppProps) {
+  const areFontsReady = useAppFonts();
+
+  return (
+    <GestureHandlerRootView>
+      <I18nextProvider i18n={i18n}>
+        <ServicesContext value={services}>
+          <SessionProvider>
+            {areFontsReady && <ExpoRoot context={routes} />}
+            {areFontsReady && children}
+          </SessionProvider>
+        </ServicesContext>
+      </I18nextProvider>
+    </GestureHandlerRootView>
+  );
+}

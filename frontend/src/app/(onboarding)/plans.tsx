@@ -1,0 +1,1 @@
+export { PlanPickerScreen as default } from "@/components/billing/PlanPickerScreen";

@@ -1,0 +1,73 @@
+import { createStore, type StoreApi } from "zustand";
+
+import { type Login, revokeSession } from "@/api/auth";
+import { openAccount } from "@/context/account";
+import type { Session } from "@/context/SessionContext";
+import { userKeys } from "@/queries/users";
+import { deleteCachedExports } from "@/services/fileExport";
+import { deleteAccountRecordings } from "@/services/RecordingStore";
+import type { TokenStore } from "@/services/types";
+
+interface SessionState extends Session {
+  isRestored: boolean;
+  /** Opens the stored session without a request, so that a cold start works offline. */
+  restoreSession(): Promise<void>;
+}
+
+export function createSessionStore(tokenStore: TokenStore): StoreApi<SessionState> {
+  const store = createStore<SessionState>(() => ({
+    account: null,
+    isNewUser: false,
+    hasExpired: false,
+    isRestored: false,
+    restoreSession,
+    signIn,
+    signOut,
+  }));
+
+  async function restoreSession(): Promise<void> {
+    // An unreadable keychain entry leads to the sign-in screen, which replaces the entry.
+    const session = await tokenStore.loadSession().catch(() => null);
+    const account =
+      session && (await openAccount({ session, tokenStore, onExpire: expireSession }));
+    store.setState({ account, isRestored: true });
+  }
+
+  async function signIn({ user, accessToken, refreshToken, isNewUser }: Login): Promise<void> {
+    await signOut();
+    const session = { accountId: user.id, accessToken, refreshToken };
+    await tokenStore.saveSession(session);
+    const account = await openAccount({ session, tokenStore, onExpire: expireSession });
+    account.queryClient.setQueryData(userKeys.current(), user);
+    store.setState({ account, isNewUser, hasExpired: false });
+  }
+
+  async function signOut(): Promise<void> {
+    const { account } = store.getState();
+    if (!account) {
+      return;
+    }
+    // Sign-out must work offline; an unrevoked token is deleted below and expires on the server.
+    revokeSession(account.authorization.getRefreshToken()).catch(() => {});
+    await Promise.all([
+      account.storage.destroy(),
+      endSession({ hasExpired: false }),
+      deleteAccountRecordings(account.id),
+      deleteCachedExports(),
+    ]);
+  }
+
+  /** Keeps `account.storage`, so drafts and queued edits survive until the next sign-in. */
+  function expireSession(): Promise<void> {
+    return endSession({ hasExpired: true });
+  }
+
+  async function endSession({ hasExpired }: Pick<Session, "hasExpired">): Promise<void> {
+    const { account } = store.getState();
+    store.setState({ account: null, isNewUser: false, hasExpired });
+    account?.close();
+    await Promise.all([tokenStore.clearSession(), account?.cacheStorage.destroy()]);
+  }
+
+  return store;
+}

@@ -1,0 +1,23 @@
+import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { fetchUser, updateUser } from "@/api/users";
+import { PERSISTED } from "@/queries/persistence";
+
+export const userKeys = {
+  all: [PERSISTED, "users"] as const,
+  current: () => [...userKeys.all, "current"] as const,
+};
+
+export const userQueryOptions = queryOptions({ queryKey: userKeys.current(), queryFn: fetchUser });
+
+export function useUserQuery() {
+  return useQuery(userQueryOptions);
+}
+
+export function useUpdateUserMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: updateUser,
+    onSuccess: (user) => queryClient.setQueryData(userKeys.current(), user),
+  });
+}

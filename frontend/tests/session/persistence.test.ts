@@ -1,0 +1,114 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { createQueryClient } from "@/queries/client";
+import { PERSISTED, persistQueries, restoreQueries } from "@/queries/persistence";
+import { AccountStorage } from "@/services/AccountStorage";
+
+const CV_KEY = [PERSISTED, "cvs", "1"];
+const REPORT_KEY = [PERSISTED, "reports", "1"];
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
+async function openCache(accountId = "first") {
+  const queryClient = createQueryClient();
+  const storage = new AccountStorage(accountId, "cache");
+  await restoreQueries(queryClient, storage);
+  persistQueries(queryClient, storage);
+  return queryClient;
+}
+
+async function readAfterRestart(queryKey, accountId = "first") {
+  const queryClient = await openCache(accountId);
+  return queryClient.getQueryData(queryKey);
+}
+
+jest.useFakeTimers();
+beforeEach(() => AsyncStorage.clear());
+
+it("stores fetched data", async () => {
+  const queryClient = await openCache();
+
+  await queryClient.prefetchQuery({ queryKey: CV_KEY, queryFn: () => ({ title: "Nurse" }) });
+
+  expect(await readAfterRestart(CV_KEY)).toEqual({ title: "Nurse" });
+});
+
+it("stores data from setQueryData", async () => {
+  const queryClient = await openCache();
+
+  queryClient.setQueryData(CV_KEY, { title: "Nurse" });
+
+  expect(await readAfterRestart(CV_KEY)).toEqual({ title: "Nurse" });
+});
+
+it("stores nothing for a key outside the allowlist", async () => {
+  const queryClient = await openCache();
+
+  queryClient.setQueryData(["jobs", "search"], []);
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+it("deletes the row of a removed query", async () => {
+  const queryClient = await openCache();
+  queryClient.setQueryData(CV_KEY, "cv");
+
+  queryClient.removeQueries({ queryKey: CV_KEY });
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+it("does not rewrite unchanged data", async () => {
+  const queryClient = await openCache();
+  queryClient.setQueryData(CV_KEY, { title: "Nurse" });
+  AsyncStorage.setItem.mockClear();
+
+  queryClient.setQueryData(CV_KEY, { title: "Nurse" });
+
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+});
+
+it("keeps unused data for a year", async () => {
+  const queryClient = await openCache();
+  queryClient.setQueryData(CV_KEY, "cv");
+
+  jest.advanceTimersByTime(YEAR_MS);
+
+  expect(await readAfterRestart(CV_KEY)).toBe("cv");
+});
+
+it("restores nothing for another account", async () => {
+  const queryClient = await openCache("first");
+
+  queryClient.setQueryData(CV_KEY, "cv");
+
+  expect(await readAfterRestart(CV_KEY, "second")).toBeUndefined();
+});
+
+it("skips only the query that exceeds Android's row size in UTF-8", async () => {
+  const queryClient = await openCache();
+  queryClient.setQueryData(REPORT_KEY, "a".repeat(700_000));
+
+  queryClient.setQueryData(CV_KEY, "履".repeat(700_000));
+
+  expect(await readAfterRestart(CV_KEY)).toBeUndefined();
+  expect(await readAfterRestart(REPORT_KEY)).toHaveLength(700_000);
+});
+
+it.each([
+  ["another version", JSON.stringify({ version: 0, queryKey: CV_KEY, data: "cv" })],
+  ["invalid JSON", "{"],
+])("discards a cache with %s", async (_name, row) => {
+  await AsyncStorage.setItem("account/first/cache/row", row);
+
+  expect(await readAfterRestart(CV_KEY)).toBeUndefined();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+it("ignores a write after the account's storage is destroyed", async () => {
+  const storage = new AccountStorage("first", "data");
+  await storage.destroy();
+
+  await storage.write("draft", "Dear team");
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});

@@ -1,0 +1,7 @@
+export * from "./app";
+export * from "./cvs";
+export { device } from "./device";
+export * from "./interactions";
+export * from "./network";
+export { addTestRoute } from "./routeContext";
+export * from "./server";

@@ -1,0 +1,41 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { timeoutManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
+import { AppState, BackHandler, Linking } from "react-native";
+
+import { addDeviceListener, device, resetDevice } from "./device";
+import { abandonRequests, installNetwork, resetNetwork } from "./network";
+
+// Jest has no `require.context`.
+jest.mock("@/routes", () => ({
+  routes: jest.requireActual("./routeContext").createRouteContext(),
+}));
+
+installNetwork();
+configure({ asyncUtilTimeout: 15_000 });
+
+// Garbage collection timers of unmounted queries must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(async () => {
+  // Real responses arrive at any time, so React schedules their updates as it does on a device.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+  resetDevice();
+  resetNetwork();
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+
+  jest.spyOn(Linking, "getInitialURL").mockImplementation(async () => device.launchUrl);
+  jest
+    .spyOn(AppState, "addEventListener")
+    .mockImplementation((type, listener) => addDeviceListener(`appState:${type}`, listener));
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation(addDeviceListener);
+});
+
+afterEach(abandonRequests);
