@@ -3,6 +3,7 @@
 from ats.keywords.extraction import extract_keywords
 from ats.keywords.matching import TextIndex, index_text, match_keywords
 from ats.keywords.mentions import find_catalog_skills
+from ats.keywords.preloading import load_catalog
 from ats.keywords.role_inference import infer_role
 from ats.keywords.roles import Role, get_role, get_role_keywords, list_roles
 from ats.keywords.skills import get_catalog_words
@@ -25,6 +26,7 @@ __all__ = [
     "index_text",
     "infer_role",
     "list_roles",
+    "load_catalog",
     "match_keywords",
     "split_search_terms",
     "tokenize",

@@ -42,7 +42,7 @@ def _find_compound_label(word: str) -> Label | None:
 
 def _get_label(word: str) -> Label | None:
     for language in ("de", "en"):
-        for label in load_label_table(language).get_values(stem_word(word, language)):
+        for label in load_label_table(language).get_word_values(stem_word(word, language)):
             if label.words == (word,):
                 return label
     return None

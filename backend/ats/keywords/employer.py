@@ -2,10 +2,13 @@
 
 import re
 from collections.abc import Iterator
+from itertools import filterfalse
 
-from ats.keywords.phrases import PhraseTable, collect_indexes
+from ats.keywords.phrases import PhraseTable, collect_indexes, find_indexes
 from ats.keywords.post import Post
 from ats.keywords.tokenizer import tokenize
+
+MAX_NAME_WORDS = 9
 
 _NAME_DELIMITER = re.compile(r"[,;/|()、،]")
 
@@ -13,10 +16,9 @@ _NAME_DELIMITER = re.compile(r"[,;/|()、،]")
 def find_given_name_indexes(post: Post, company: str, location: str) -> set[int]:
     """Return the word indexes of each occurrence of company, of location and of their parts."""
     parts = _NAME_DELIMITER.split(f"{company},{location}")
-    names = [words for part in parts if (words := tokenize(part).normalized_words)]
-    if not names:
-        return set()
-    table = PhraseTable((name, None) for name in names)
+    names = [tokenize(part).normalized_words for part in parts]
+    names += [name[:-1] for name in names if name and name[-1] in post.vocabulary.legal_forms]
+    table = PhraseTable((name, None) for name in names if name)
     return collect_indexes(table.find_spans(post.tokens.normalized_words))
 
 
@@ -32,20 +34,27 @@ def find_organization_words(post: Post, company: str, location: str) -> set[str]
     }
 
 
+def find_organization_acronyms(post: Post) -> set[str]:
+    """Return the normalized acronyms that the post defines as in "Dental Association (DA)"."""
+    tokens = post.tokens
+    acronyms = set()
+    for index in find_indexes(tokens.normalized_words, post.vocabulary.organization_words):
+        following_indexes = range(index + 1, min(index + MAX_NAME_WORDS, len(tokens.words)))
+        end = next(filterfalse(tokens.continues_phrase, following_indexes), None)
+        if end and tokens.words[index].istitle() and "(" in tokens.separators[end]:
+            initial = tokens.words[index][0]
+            if tokens.words[end].isupper() and initial in tokens.words[end]:
+                acronyms.add(tokens.normalized_words[end])
+    return acronyms
+
+
 def _iterate_organization_names(post: Post) -> Iterator[str]:
-    """Yield the name in "join Acme" and "Acme Ltd", and the acronym in "Audit Office (AO)"."""
+    """Yield the name in "join Acme" and in "Acme Ltd"."""
     tokens, vocabulary = post.tokens, post.vocabulary
     words = tokens.normalized_words
-    markers = vocabulary.employer_prefixes | vocabulary.organization_words
-    for index in [index for index, word in enumerate(words[:-1]) if word in markers]:
-        if words[index] in vocabulary.employer_prefixes:
-            if not tokens.words[index + 1].islower():
-                yield words[index + 1]
-            continue
+    for index in find_indexes(words, vocabulary.employer_prefixes):
+        if tokens.continues_phrase(index + 1) and not tokens.words[index + 1].islower():
+            yield words[index + 1]
+    for index in find_indexes(words, vocabulary.organization_words | vocabulary.legal_forms):
         if tokens.continues_phrase(index) and not tokens.words[index - 1].islower():
             yield words[index - 1]
-        for next_index in range(index + 1, min(index + 9, len(words))):
-            if not tokens.continues_phrase(next_index):
-                if "(" in tokens.separators[next_index] and tokens.words[index].istitle():
-                    yield words[next_index]
-                break

@@ -10,7 +10,7 @@ RANKED_WORD_COUNT = 20_000
 
 
 def get_word_rank(word: str, language: str) -> int:
-    """Return the lower frequency rank of word in language and English; at most RANKED_WORD_COUNT."""
+    """Return the lower of the ranks of word in language and English, up to RANKED_WORD_COUNT."""
     languages = ("en", language) if language in RANKED_LANGUAGES else ("en",)
     return min(load_word_ranks(code).get(word.casefold(), RANKED_WORD_COUNT) for code in languages)
 

@@ -5,14 +5,15 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
 
-from ats.keywords.inflections import is_inflection, is_same_noun
+from ats.keywords.inflections import ARABIC_ARTICLE, is_inflection, is_same_noun
 from ats.keywords.phrases import PhraseTable, Span
 from ats.keywords.skills import Skill, load_skills
-from ats.keywords.stemming import stem_tokens
+from ats.keywords.stemming import LATIN_ALGORITHMS, stem_tokens
 from ats.keywords.tokenizer import HANGUL, KATAKANA, Tokens, tokenize
 
 MIN_JOINED_LABEL_LENGTH = 5
 
+_ARABIC_CLITICS = ("و", "ب", "ل", "ك", "ف", "وب", "ول")
 # A label this short also occurs inside unrelated words, so it must start its word.
 _SHORT_LABEL_INSIDE_WORD = re.compile(f"[{HANGUL}]{{2,3}}|[{KATAKANA}]{{2,5}}")
 
@@ -53,6 +54,18 @@ def find_label_spans(tokens: Tokens, stems: list[str], language: str) -> list[Me
     )
 
 
+def get_mention_term(tokens: Tokens, mention: Mention) -> str:
+    """Return mention as written, without an attached Arabic conjunction or preposition."""
+    start, end, label = mention
+    term = tokens.get_text(start, end)
+    if label.language == "ar":
+        label_word = label.words[0].removeprefix(ARABIC_ARTICLE)
+        prefix = tokens.normalized_words[start].removesuffix(label_word)
+        if (clitics := prefix.removesuffix(ARABIC_ARTICLE)) in _ARABIC_CLITICS:
+            return term.removeprefix(clitics)
+    return term
+
+
 def _create_entries(skill: Skill, text: str, language: str) -> Iterator[tuple[list[str], Label]]:
     """Yield the label, and its joined spelling (NodeJS, PowerBI, frontend) where one is usual."""
     tokens = tokenize(text)
@@ -63,38 +76,46 @@ def _create_entries(skill: Skill, text: str, language: str) -> Iterator[tuple[li
         language=language,
         words=tuple(tokens.normalized_words),
         is_ambiguous=text in skill.ambiguous_labels,
-        has_punctuation=not all(map(tokens.continues_phrase, range(1, word_count))),
+        has_punctuation=not tokens.is_phrase(0, word_count),
     )
     yield stem_tokens(tokens, language), label
     joined_text = "".join(tokens.words)
     is_joinable = word_count == 2 and joined_text.isascii() and joined_text.isalnum()
     is_distinctive = len(joined_text) >= MIN_JOINED_LABEL_LENGTH and not label.is_ambiguous
-    if is_joinable and is_distinctive and (skill.is_proper_name or " " not in text):
+    if is_joinable and is_distinctive and (skill.is_proper_name or "-" in text):
         yield from _create_entries(skill, joined_text, language)
 
 
 def _is_label_form(tokens: Tokens, span: Mention) -> bool:
     start, end, label = span
-    is_phrase = label.has_punctuation or all(map(tokens.continues_phrase, range(start + 1, end)))
-    if not is_phrase or _starts_inside_word(tokens, span):
-        return False
+    if end - start > 1:
+        is_phrase = label.has_punctuation or tokens.is_phrase(start, end)
+        if not is_phrase or _starts_inside_word(tokens, span):
+            return False
     words = tuple(tokens.normalized_words[start:end])
     return words == label.words or _is_inflected_form(words, label)
 
 
 def _starts_inside_word(tokens: Tokens, span: Mention) -> bool:
-    if span.value.language not in ("ja", "ko") or span.start == 0:
-        return False
-    return bool(_SHORT_LABEL_INSIDE_WORD.fullmatch(tokens.get_text(span.start - 1, span.end)))
+    """Detect "time study" in "full-time study", and a short label inside a longer CJK word."""
+    start, end, label = span
+    separator = tokens.separators[start] if start else " "
+    if separator == "-" and label.language == "en" and not label.is_case_sensitive:
+        return tokens.get_text(start - 1, start + 1).islower()
+    if separator == "" and label.language in ("ja", "ko"):
+        return bool(_SHORT_LABEL_INSIDE_WORD.fullmatch("".join(tokens.words[start - 1 : end])))
+    return False
 
 
 def _is_inflected_form(words: tuple[str, ...], label: Label) -> bool:
-    if label.language == "en" and label.is_ambiguous and len(words) == 1:
+    if label.language in LATIN_ALGORITHMS and label.is_ambiguous and len(words) == 1:
         return False
     if label.text.isupper():
         return words[-1] == f"{label.words[-1]}s"
     if label.language == "en" and label.skill.is_proper_name:
-        return all(map(is_same_noun, words, label.words)) and words[0] != label.words[0][:-1]
-    if len(words) == 1 or label.language == "en":
-        return is_inflection(words[0], label.words[0], label.language)
-    return True
+        is_singular_of_name = f"{words[0]}s" == label.words[0]  # A panda is not pandas.
+        return all(map(is_same_noun, words, label.words)) and not is_singular_of_name
+    if len(words) > 1 and (label.language != "en" or label.words[0].endswith("ing")):
+        return True
+    # The first word decides between product management and production management.
+    return is_inflection(words[0], label.words[0], label.language)

@@ -31,7 +31,10 @@ def index_text(text: str, language: str) -> TextIndex:
     """Index the text of a CV once, for any number of match_keywords calls."""
     stemmed_text = stem_text(text, language)
     stems = stemmed_text.stems_by_language["en"]
-    mentions = find_mentions(stemmed_text, trusted_indexes=range(len(stems)))
+    all_indexes = range(len(stems))
+    mentions = find_mentions(
+        stemmed_text, trusted_indexes=all_indexes, literal_indexes=all_indexes, allows_overlap=True
+    )
     skill_ids = (get_satisfied_skill_ids(mention.value) for mention in mentions)
     return TextIndex(frozenset().union(*skill_ids), f" {' '.join(stems)} ")
 

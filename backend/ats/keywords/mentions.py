@@ -6,8 +6,9 @@ from functools import cache
 from ats.keywords.ambiguity import AmbiguityResolver
 from ats.keywords.compounds import find_compound_spans
 from ats.keywords.degrees import get_lower_degree_ids
-from ats.keywords.labels import Label, Mention, find_label_spans
-from ats.keywords.phrases import StemmedText, collect_indexes, select_longest_spans, stem_text
+from ats.keywords.labels import Label, Mention, find_label_spans, get_mention_term
+from ats.keywords.phrases import StemmedText, select_longest_spans, stem_text
+from ats.keywords.skills import get_implied_skill_ids
 from ats.keywords.tokenizer import Tokens
 from ats.keywords.types import Keyword, SkillKind
 from ats.keywords.vocabulary import get_vocabulary
@@ -19,49 +20,66 @@ def find_catalog_skills(text: str, language: str) -> list[Keyword]:
     """Return each catalog skill of text once, in text order, with its first term."""
     stemmed_text = stem_text(text, language)
     keywords: dict[str, Keyword] = {}
-    for start, end, label in find_mentions(stemmed_text, trusted_indexes=()):
-        term = stemmed_text.tokens.get_text(start, end)
-        keywords.setdefault(label.skill.id, label.skill.create_keyword(term))
+    for mention in find_mentions(stemmed_text):
+        skill, term = mention.value.skill, get_mention_term(stemmed_text.tokens, mention)
+        keywords.setdefault(skill.id, skill.create_keyword(term))
     return list(keywords.values())
 
 
-def find_mentions(text: StemmedText, *, trusted_indexes: Container[int]) -> list[Mention]:
+def find_mentions(
+    text: StemmedText,
+    *,
+    trusted_indexes: Container[int] = (),
+    literal_indexes: Container[int] = (),
+    allows_overlap: bool = False,
+) -> list[Mention]:
     """Return the longest skill labels of text, in text order.
 
-    An ambiguous label needs less context if its first word is in trusted_indexes.
+    An ambiguous label needs less context in trusted_indexes. An ambiguous common noun ("sales")
+    needs none in literal_indexes.
     """
     spans = _find_all_spans(text)
-    if "de" in text.stems_by_language:
-        spans += find_compound_spans(text.tokens)
-    evidence = [span for span in spans if _is_evidence(text.tokens, span)]
-    resolver = AmbiguityResolver(
-        tokens=text.tokens,
-        vocabulary=get_vocabulary(text),
-        skill_indexes=collect_indexes(evidence),
-        product_indexes=collect_indexes(span for span in evidence if span.value.is_case_sensitive),
-        trusted_indexes=trusted_indexes,
+    resolver = _create_resolver(text, spans, trusted_indexes)
+    plausible_spans = (
+        span
+        for span in spans
+        if not span.value.is_ambiguous
+        or (span.start in literal_indexes and not span.value.is_case_sensitive)
+        or resolver.is_skill(span)
     )
-    return select_longest_spans(
-        span for span in spans if not span.value.is_ambiguous or resolver.is_skill(span)
-    )
+    return select_longest_spans(plausible_spans, allows_overlap=allows_overlap)
 
 
 @cache
 def get_satisfied_skill_ids(label: Label) -> frozenset[str]:
-    """Return the skill of label and the skills that its name contains: AWS for AWS Lambda."""
+    """Return the skill of label and those that it contains or implies: AWS for AWS Lambda."""
     names = stem_text(f"{label.text}\n{label.skill.get_label('en')}", "en")
     spans = find_label_spans(names.tokens, names.stems_by_language["en"], "en")
     contained = (span.value for span in spans if _is_implied(span.value, label))
-    contained_ids = (inner_label.skill.id for inner_label in contained)
-    return frozenset({label.skill.id, *contained_ids, *get_lower_degree_ids(label.skill.id)})
+    skill_ids = {label.skill.id, *(inner_label.skill.id for inner_label in contained)}
+    lower_degree_ids = frozenset(get_lower_degree_ids(label.skill.id))
+    return lower_degree_ids.union(*map(get_implied_skill_ids, skill_ids))
 
 
 def _find_all_spans(text: StemmedText) -> list[Mention]:
-    return [
-        span
-        for language, stems in text.stems_by_language.items()
-        for span in find_label_spans(text.tokens, stems, language)
-    ]
+    spans: list[Mention] = []
+    for language, stems in text.stems_by_language.items():
+        spans += find_label_spans(text.tokens, stems, language)
+    if "de" in text.stems_by_language:
+        spans += find_compound_spans(text.tokens)
+    return spans
+
+
+def _create_resolver(
+    text: StemmedText, spans: list[Mention], trusted_indexes: Container[int]
+) -> AmbiguityResolver:
+    evidence = [span for span in spans if _is_evidence(text.tokens, span)]
+    return AmbiguityResolver(
+        tokens=text.tokens,
+        vocabulary=get_vocabulary(text),
+        evidence={index: span.value for span in evidence for index in (span.start, span.end - 1)},
+        trusted_indexes=trusted_indexes,
+    )
 
 
 def _is_evidence(tokens: Tokens, mention: Mention) -> bool:

@@ -1,8 +1,9 @@
 """Search for known phrases in a text by their stems, in each language that the text uses."""
 
 import re
-from collections.abc import Iterable, Iterator
+from collections.abc import Container, Iterable, Iterator
 from dataclasses import dataclass
+from itertools import compress, count
 from typing import Generic, NamedTuple, TypeVar
 
 from ats.keywords.stemming import LATIN_ALGORITHMS, stem_tokens
@@ -46,31 +47,38 @@ class Span(NamedTuple, Generic[Value]):
 
 
 class PhraseTable(Generic[Value]):
-    """A map from stem sequences to values. Every prefix of a sequence is also a key."""
+    """A trie from stem sequences to values."""
 
-    def __init__(self, entries: Iterable[tuple[list[str], Value]]) -> None:
-        self._values: dict[str, tuple[Value, ...]] = {}
+    __slots__ = ("children", "values")
+
+    def __init__(self, entries: Iterable[tuple[list[str], Value]] = ()) -> None:
+        self.children: dict[str, PhraseTable[Value]] = {}
+        self.values: tuple[Value, ...] = ()
         for stems, value in entries:
-            for length in range(1, len(stems)):
-                self._values.setdefault(" ".join(stems[:length]), ())
-            key = " ".join(stems)
-            self._values[key] = (*self.get_values(key), value)
+            node = self
+            for stem in stems:
+                if stem not in node.children:
+                    node.children[stem] = PhraseTable()
+                node = node.children[stem]
+            node.values += (value,)
 
-    def get_values(self, key: str) -> tuple[Value, ...]:
-        return self._values.get(key, ())
+    def get_word_values(self, stem: str) -> tuple[Value, ...]:
+        return self.children[stem].values if stem in self.children else ()
 
     def find_spans(self, stems: list[str]) -> Iterator[Span[Value]]:
         """Yield every occurrence of every phrase, including overlapping ones."""
-        values, stem_count = self._values, len(stems)
-        for start, key in enumerate(stems):
-            end = start + 1
-            while key in values:
-                for value in values[key]:
+        terminated_stems = [*stems, "\n"]  # No stem is a newline, so each walk ends in the list.
+        for start in find_indexes(stems, self.children):
+            node, end = self, start
+            while (child := node.children.get(terminated_stems[end])) is not None:
+                node, end = child, end + 1
+                for value in node.values:
                     yield Span(start, end, value)
-                if end == stem_count:
-                    break
-                key = f"{key} {stems[end]}"
-                end += 1
+
+
+def find_indexes(words: list[str], targets: Container[str]) -> Iterator[int]:
+    """Yield the index of each word in targets. Twice as fast as a comprehension."""
+    return compress(count(), map(targets.__contains__, words))
 
 
 def stem_text(text: str, language: str) -> StemmedText:
@@ -83,30 +91,32 @@ def stem_text(text: str, language: str) -> StemmedText:
         is_candidate = language == latin_language or language not in SUPPORTED_LANGUAGES
         if is_candidate and latin_language != "en":
             stems_by_language[latin_language] = stem_tokens(tokens, latin_language)
-    for script_language in _detect_script_languages("".join(tokens.words), language):
+    for script_language in _detect_script_languages("".join(set(english_stems)), language):
         stems_by_language[script_language] = english_stems
     return StemmedText(tokens, stems_by_language)
 
 
-def select_longest_spans(spans: Iterable[Span[Value]]) -> list[Span[Value]]:
+def select_longest_spans(
+    spans: Iterable[Span[Value]], *, allows_overlap: bool = True
+) -> list[Span[Value]]:
     """Return spans in text order, without those inside another. The first of equal spans wins."""
     selected: list[Span[Value]] = []
+    previous_end = 0
     for span in sorted(spans, key=lambda span: (span.start, -span.end)):
-        if not selected or span.end > selected[-1].end:
+        if span.start >= previous_end or (allows_overlap and span.end > previous_end):
             selected.append(span)
+            previous_end = span.end
     return selected
 
 
 def collect_indexes(spans: Iterable[Span[Value]]) -> set[int]:
-    return {index for span in spans for index in range(span.start, span.end)}
+    return {index for start, end, _ in spans for index in range(start, end)}
 
 
 def _detect_script_languages(text: str, language: str) -> list[str]:
     if text.isascii():
         return []
     languages = [code for code, script in _SCRIPT_BY_LANGUAGE.items() if script.search(text)]
-    if language in ("ja", "zh"):
-        languages.append(language)
-    elif "ja" not in languages and _HAN_CHARACTER.search(text):
-        languages.append("zh")
+    if _HAN_CHARACTER.search(text):
+        languages.append("ja" if language == "ja" else "zh")
     return languages

@@ -1,19 +1,18 @@
 """A job post with the annotations that the keyword finders share."""
 
-import re
 from dataclasses import dataclass
 
 from ats.keywords.labels import Mention
 from ats.keywords.mentions import find_mentions
-from ats.keywords.passages import Passage, classify_words
+from ats.keywords.passages import classify_words
 from ats.keywords.phrases import collect_indexes, stem_text
-from ats.keywords.tokenizer import Tokens, tokenize
+from ats.keywords.sections import Passage
+from ats.keywords.tokenizer import Tokens, remove_links, tokenize
 from ats.keywords.vocabulary import Cue, Vocabulary, find_cues, get_vocabulary
 from ats.language import detect_language
 
-LANGUAGE_SAMPLE_LENGTH = 600
-
-_URL_OR_EMAIL = re.compile(r"(?<![\w.+-])(?:https?://|www\.|[\w.+-]++@)[!-~]+", re.ASCII)
+SAMPLE_COUNT = 4
+SAMPLE_LENGTH = 200
 
 
 @dataclass(frozen=True)
@@ -29,17 +28,18 @@ class Post:
 
 
 def analyze_post(text: str, title: str) -> Post:
-    sample_start = max(0, (len(text) - LANGUAGE_SAMPLE_LENGTH) // 2)
-    language = detect_language(text[sample_start : sample_start + LANGUAGE_SAMPLE_LENGTH])
-    stemmed_text = stem_text(_URL_OR_EMAIL.sub(";", f"{title}.\n{text}"), language)
+    language = detect_language(_sample_text(text))
+    stemmed_text = stem_text(remove_links(f"{title}.\n{text}"), language)
     vocabulary = get_vocabulary(stemmed_text)
     cues = find_cues(stemmed_text)
     passages = classify_words(stemmed_text.tokens, cues, vocabulary)
-    title_length = len(tokenize(_URL_OR_EMAIL.sub(";", title)).words)
+    title_length = len(tokenize(remove_links(title)).words)
     passages[:title_length] = [Passage.DUTY] * title_length
     requirement = Passage.REQUIREMENT
     trusted_indexes = {index for index, passage in enumerate(passages) if passage is requirement}
-    mentions = find_mentions(stemmed_text, trusted_indexes=trusted_indexes)
+    mentions = find_mentions(
+        stemmed_text, trusted_indexes=trusted_indexes, literal_indexes=range(title_length)
+    )
     return Post(
         language=language,
         tokens=stemmed_text.tokens,
@@ -50,3 +50,9 @@ def analyze_post(text: str, title: str) -> Post:
         mentions=mentions,
         mention_indexes=collect_indexes(mentions),
     )
+
+
+def _sample_text(text: str) -> str:
+    """Return evenly spaced excerpts, because language detection is slow on a whole post."""
+    step = max(SAMPLE_LENGTH, len(text) // SAMPLE_COUNT)
+    return "".join(text[start : start + SAMPLE_LENGTH] for start in range(0, len(text), step))

@@ -5,9 +5,9 @@ from collections.abc import Iterator
 from itertools import zip_longest
 
 from ats.keywords.frequency import get_word_rank
-from ats.keywords.passages import Passage
 from ats.keywords.phrases import select_longest_spans
 from ats.keywords.post import Post
+from ats.keywords.sections import Passage
 from ats.keywords.tokenizer import HIRAGANA, is_cjk
 from ats.keywords.types import SkillKind
 from ats.keywords.vocabulary import LIST_CUE_KINDS, CueKind
@@ -16,14 +16,14 @@ MAX_LIST_WORDS = 40
 MAX_PHRASE_WORDS = 3
 MAX_LISTED_PHRASE_WORDS = 2
 CJK_PHRASE_LENGTHS = range(3, 11)
-MIN_PHRASE_LENGTH = 3
+PHRASE_LENGTHS = range(3, 50)
 # A phrase needs one word of at least this frequency rank. A single word must be rarer still.
 MIN_PHRASE_RANK = 1_500
-MIN_SINGLE_WORD_RANK = 7_000
+MIN_SINGLE_WORD_RANK = 9_000
 
 _LIST_SEPARATOR = re.compile(r"[ ,、،/(:'’]*|\.|\., ")
 _HIRAGANA_OR_NUMBER = re.compile(rf"[{HIRAGANA}\d]")
-_ENGLISH_NON_NOUN = re.compile(r"[a-z]{3,}(?:ed|ly|al|ble|ive|ous|ic)")
+_ENGLISH_NON_NOUN = re.compile(r"[a-z]{3,}(?:ed|ly|al|ble|ive|ous|ic|izes|ists?|ians?)")
 
 
 def find_required_phrases(post: Post) -> Iterator[range]:
@@ -122,7 +122,7 @@ def _trim_item(post: Post, item: range) -> range:
 def _is_skill_phrase(post: Post, phrase: range) -> bool:
     words = post.tokens.normalized_words[phrase.start : phrase.stop]
     joined_words = "".join(words)
-    if len(joined_words) < MIN_PHRASE_LENGTH or not post.mention_indexes.isdisjoint(phrase):
+    if len(joined_words) not in PHRASE_LENGTHS or not post.mention_indexes.isdisjoint(phrase):
         return False
     if any(map(is_cjk, words)):
         is_single_script = all(map(is_cjk, words))
@@ -138,7 +138,7 @@ def _is_skill_phrase(post: Post, phrase: range) -> bool:
 
 def _is_english_noun_phrase(words: list[str]) -> bool:
     """Reject verb phrases ("detecting plaque") and adjectives ("recreational")."""
-    has_verb = any(word.endswith("ing") for word in words[:-1])
+    has_verb = any(word.endswith(("ing", "ly")) for word in words[:-1])
     return not has_verb and not _ENGLISH_NON_NOUN.fullmatch(words[-1])
 
 
@@ -146,6 +146,8 @@ def _is_specific_word(post: Post, index: int, phrase_length: int) -> bool:
     if post.vocabulary.is_generic(post.tokens.normalized_words[index]):
         return False
     word = post.tokens.words[index]
-    is_name = post.language != "de" and word[0].isupper() and not post.tokens.starts_sentence(index)
-    minimum_rank = MIN_PHRASE_RANK if phrase_length > 1 or is_name else MIN_SINGLE_WORD_RANK
-    return get_word_rank(word, post.language) >= minimum_rank
+    minimum_rank = MIN_PHRASE_RANK if phrase_length > 1 else MIN_SINGLE_WORD_RANK
+    # An inflected form is rarer than its word: "reviewing" is as common as "review".
+    base = word.removesuffix("s").removesuffix("ing") if phrase_length == 1 else word
+    forms = (word, base, f"{base}e")
+    return all(get_word_rank(form, post.language) >= minimum_rank for form in forms)

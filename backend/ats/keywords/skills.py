@@ -1,6 +1,7 @@
 """The skills of the catalog."""
 
 import csv
+from collections import defaultdict
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
 from functools import cache
@@ -30,8 +31,12 @@ class Skill:
 
 def read_catalog_rows(directory_name: str) -> Iterator[dict[str, str]]:
     for path in sorted((CATALOG_DIRECTORY / directory_name).glob("*.csv")):
-        with path.open(encoding="utf-8", newline="") as catalog_file:
-            yield from csv.DictReader(catalog_file, restval="")
+        yield from _read_rows(path)
+
+
+def _read_rows(path: Path) -> Iterator[dict[str, str]]:
+    with path.open(encoding="utf-8", newline="") as catalog_file:
+        yield from csv.DictReader(catalog_file, restval="")
 
 
 def split_cell(cell: str) -> tuple[str, ...]:
@@ -55,6 +60,21 @@ def load_skills() -> Mapping[str, Skill]:
         )
         for row in read_catalog_rows("skills")
     }
+
+
+def get_implied_skill_ids(skill_id: str) -> set[str]:
+    """Return skill_id and every broader skill that it proves: SQL for PostgreSQL."""
+    broader_ids = _load_implications().get(skill_id, [])
+    return {skill_id}.union(*map(get_implied_skill_ids, broader_ids))
+
+
+@cache
+def _load_implications() -> Mapping[str, list[str]]:
+    broader_ids: dict[str, list[str]] = defaultdict(list)
+    for row in _read_rows(CATALOG_DIRECTORY / "implications.csv"):
+        for skill_id in split_cell(row["implied_by"]):
+            broader_ids[skill_id].append(row["id"])
+    return broader_ids
 
 
 @cache

@@ -2,7 +2,6 @@
 
 import re
 from functools import lru_cache
-from itertools import repeat
 
 import Stemmer
 
@@ -26,7 +25,7 @@ _DEVANAGARI_LETTER = re.compile(f"[{DEVANAGARI}]")
 _ARABIC_PREFIXES = re.compile("^(?:ال|[وفبكل]){1,6}(?=.{3})")
 _ARABIC_SUFFIX = re.compile("(?<=.{3})(?:يات|ات|ون|ين|يه|[هي])$")
 
-# Variants that Snowball stems differently: British spellings, and plurals without their accents.
+# Variants that Snowball stems differently: British spellings, and some plurals.
 _SPELLING_VARIANTS = {
     "en": (
         (re.compile(r"(?<=.{3}[iy])s(?=(?:e|ed|es|er|ing|ations?|ational)$)"), "z"),
@@ -35,6 +34,7 @@ _SPELLING_VARIANTS = {
         (re.compile(r"(?<=gram)me(?=s?$)"), ""),
         (re.compile(r"(?<=licen|defen)c"), "s"),
         (re.compile(r"(?<=analy)sis$"), "ze"),
+        (re.compile(r"^([^aeiouy]{3,5})s$"), r"\1"),  # SDKs
     ),
     "es": ((re.compile(r"(?<=ion)es$"), ""),),
     "pt": ((re.compile(r"oes$"), "ao"), (re.compile(r"(?<=.{3}a)is$"), "l")),
@@ -47,7 +47,9 @@ def get_stemming_language(language: str) -> str:
 
 
 def stem_tokens(tokens: Tokens, language: str) -> list[str]:
-    return list(map(stem_word, tokens.normalized_words, repeat(get_stemming_language(language))))
+    stemming_language = get_stemming_language(language)
+    stems = {word: stem_word(word, stemming_language) for word in set(tokens.normalized_words)}
+    return [stems[word] for word in tokens.normalized_words]
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)

@@ -13,7 +13,7 @@ HAN = "\u3005\u3400-\u4dbf\u4e00-\u9fff"
 HIRAGANA = "\u3041-\u3096"
 KATAKANA = "\u30a1-\u30fa\u30fc"
 HANGUL = "\uac00-\ud7a3"
-ARABIC = "\u0621-\u06d3"
+ARABIC = "\u0621-\u065f\u066e-\u06d3"
 CYRILLIC = "\u0400-\u04ff"
 DEVANAGARI = "\u0900-\u0963"
 CJK = HAN + HIRAGANA + KATAKANA + HANGUL
@@ -24,6 +24,7 @@ _ACCENTS = "\u0300-\u036f\u0640\u064b-\u065f\u0670"  # With Arabic vowel marks a
 _TOKEN = re.compile(
     rf"""(
         [{CJK}&]
+      | [{ARABIC}]++                                               # Also before a Latin word.
       | (?: [^\W_{CJK}]++ | [{_ACCENTS}{DEVANAGARI}] )++
         (?: \+\+ | (?<=[CcFf])\# | (?<=[A-Za-z])\+(?!\w) )?        # C++, C#, Security+
       | (?: \.NET | \.Net | (?: (?<!\w) | (?<=(?i:asp|ado)) | (?<=(?i:vb)) ) \.net ) (?![A-Za-z])
@@ -32,7 +33,8 @@ _TOKEN = re.compile(
 )
 _ACCENT = re.compile(f"[{_ACCENTS}]")
 _CJK_RUN = re.compile(f"([{CJK}]+)")
-_INVISIBLE_CHARACTER = re.compile("[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]")
+_IGNORED_CHARACTER = re.compile("[™\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]")
+_LINK = re.compile(r"(?<![\w.+-])(?:https?://|www\.|[\w.+-]++@)[!-~]+", re.ASCII)
 _PHRASE_SEPARATOR = re.compile(r"[ \t]*|[.'\u2019\u00b7\u30fb_*:\u2013]|[-\u2010] ?| ?/ ?")
 _LETTER_VARIANTS = str.maketrans(
     {"\u0649": "\u064a", "\u0629": "\u0647", "œ": "oe", "æ": "ae", "ø": "o", "ł": "l", "&": "and"}
@@ -58,6 +60,11 @@ class Tokens:
             return False
         separator = self.separators[index]
         return separator in " " or _PHRASE_SEPARATOR.fullmatch(separator) is not None
+
+    def is_phrase(self, start: int, end: int) -> bool:
+        """Return whether words[start:end] has no list or sentence punctuation inside."""
+        has_only_spaces = not "".join(self.separators[start + 1 : end]).strip(" ")
+        return has_only_spaces or all(map(self.continues_phrase, range(start + 1, end)))
 
     def starts_sentence(self, index: int) -> bool:
         """Return whether words[index] starts the text, a line, a bullet or a sentence."""
@@ -85,6 +92,11 @@ def normalize_word(word: str) -> str:
     return unicodedata.normalize("NFC", unaccented_word).translate(_LETTER_VARIANTS)
 
 
+def remove_links(text: str) -> str:
+    """Replace each URL and e-mail address with a separator that ends a phrase."""
+    return _LINK.sub(";", text)
+
+
 def is_cjk(word: str) -> bool:
     return _CJK_RUN.match(word) is not None
 
@@ -101,4 +113,4 @@ def split_search_terms(text: str) -> list[str]:
 
 
 def _normalize_text(text: str) -> str:
-    return unicodedata.normalize("NFKC", _INVISIBLE_CHARACTER.sub("", text))
+    return unicodedata.normalize("NFKC", _IGNORED_CHARACTER.sub("", text))

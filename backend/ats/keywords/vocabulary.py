@@ -44,6 +44,8 @@ class Vocabulary:
     context_words: frozenset[str]  # Confirm an adjacent ambiguous label: "developer".
     employer_prefixes: frozenset[str]  # Precede the name of the employer: "join".
     organization_words: frozenset[str]
+    place_words: frozenset[str]
+    legal_forms: frozenset[str]
     non_skill_names: frozenset[str]
 
     def is_function_word(self, word: str) -> bool:
