@@ -1,4 +1,5 @@
 import { useCoverLetterSync } from "@/queries/coverLetterSync";
+import { useCvDraftSync } from "@/queries/cvDrafts";
 import { useCvSync } from "@/queries/cvSync";
 import { useEventConnection } from "@/queries/events";
 import { useInterviewEvents } from "@/queries/interviews";
@@ -9,6 +10,7 @@ export function AccountSync() {
   useEventConnection();
   useReceiptSync();
   useCvSync();
+  useCvDraftSync();
   useCoverLetterSync();
   useInterviewEvents();
   return null;
