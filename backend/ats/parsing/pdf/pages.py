@@ -57,7 +57,7 @@ def read_page(text_page: pdfium.PdfTextPage, text: str, page_index: int, *, is_r
         graphics.text_objects.clear()  # The handles are invalid once the document is closed.
     else:
         tokens = WordReader(reader).read_tokens()
-    visible_tokens, hidden_tokens = partition_tokens(tokens, graphics, frame)
+    visible_tokens, hidden_tokens = partition_tokens(tokens, text_page.page, graphics, frame)
     fragments = build_fragments(visible_tokens, page_index, is_rtl=is_rtl)
     check_content_size(len(fragments), MAX_FRAGMENTS_PER_PAGE)
     mark_decorations(fragments, graphics)

@@ -65,12 +65,14 @@ def group_blocks(flow: Flow, min_pitches: dict[float, float]) -> list[list[Block
     """Return the blocks of flow, grouped by the row in which they start."""
     rows = group_rows(flow.fragments)
     right_limit = find_right_limit(flow)
+    flow_left = min(fragment.left for fragment in flow.fragments)
     marker_counts = Counter(item.marker.text for item in flow.fragments if item.marker)
     open_blocks: list[Block] = []
     block_rows = []
     for row in rows:
         new_blocks = []
-        for line, neighbor in zip(row, [*row[1:], None], strict=True):
+        left_limits = [flow_left, *(line.right for line in row[:-1])]
+        for line, left_limit, neighbor in zip(row, left_limits, [*row[1:], None], strict=True):
             block = find_block_above(open_blocks, line)
             if block:
                 restore_leading_dash(block, line, marker_counts)
@@ -78,7 +80,7 @@ def group_blocks(flow: Flow, min_pitches: dict[float, float]) -> list[list[Block
                 block.lines.append(line)
             else:
                 limit = neighbor.left - line.style.size if neighbor else right_limit
-                block = Block([line], limit, has_neighbor=neighbor is not None)
+                block = Block([line], left_limit, limit, has_neighbor=neighbor is not None)
                 new_blocks.append(block)
             open_blocks.append(block)
         if new_blocks:

@@ -25,8 +25,14 @@ class Block:
     """The lines of one paragraph."""
 
     lines: list[Fragment]
+    left_limit: float  # The edge of the flow, or of the preceding fragment in the row.
     right_limit: float  # The x at which its lines must wrap.
     has_neighbor: bool  # Another fragment follows its first line in the same row.
+
+
+def is_centered_or_flush_right(last: Fragment, line: Fragment) -> bool:
+    left_offset, right_offset = line.left - last.left, line.right - last.right
+    return min(abs(left_offset + right_offset), abs(right_offset)) < 0.2 * line.style.size
 
 
 def is_aligned(block: Block, line: Fragment) -> bool:
@@ -35,9 +41,7 @@ def is_aligned(block: Block, line: Fragment) -> bool:
     indent = (line.left - last.left) / size
     if abs(indent) < MAX_ALIGNMENT_ERROR_EM:
         return True
-    right_offset = (line.right - last.right) / size
-    is_centered_or_flush_right = min(abs(indent + right_offset), abs(right_offset)) < 0.2
-    if is_centered_or_flush_right and not first.is_bullet:
+    if is_centered_or_flush_right(last, line) and not first.is_bullet:
         return True
     is_indented_under_label = indent > 0 and first.first_style != first.last_style
     return first is last and (abs(indent) < MAX_INDENT_EM or is_indented_under_label)
@@ -58,12 +62,13 @@ def is_mid_sentence(last: Fragment, line: Fragment) -> bool:
     first_word = line.text.partition(" ")[0]
     if first_word in ("|", "&"):
         return True
-    return first_word[0].islower() and first_word.islower() and not last.text.endswith(".")
+    is_lowercase = first_word[0].islower() and first_word.islower()
+    return is_lowercase and last.text[-1] != "." and not starts_with_contact_detail(line.text)
 
 
 def is_date(text: str) -> bool:
     return len(text) <= MAX_DATE_LENGTH and any(
-        found.span == (0, len(text.rstrip(" -–—")))
+        found.span == (0, len(text.rstrip(" -–—~～")))
         and (found.end is None or found.end.year >= found.start.year)
         for found in find_date_ranges(text)
     )
@@ -119,11 +124,23 @@ def is_field_boundary(last: Fragment, line: Fragment) -> bool:
     return is_short and (is_date(line.text) or starts_with_contact_detail(line.text))
 
 
+def measure_free_width(block: Block, line: Fragment) -> float:
+    """Return the unused width of the last line. Centered and flush-right text also grows left."""
+    last = block.lines[-1]
+    left_space, right_space = last.left - block.left_limit, block.right_limit - last.right
+    is_left_aligned = abs(line.left - last.left) < MAX_ALIGNMENT_ERROR_EM * line.style.size
+    if is_left_aligned:
+        grows_left = left_space > 2 * (block.right_limit - last.left)
+    else:
+        grows_left = is_centered_or_flush_right(last, line)
+    return right_space + left_space if grows_left and not block.lines[0].is_bullet else right_space
+
+
 def continues_text(block: Block, line: Fragment, *, has_extra_space: bool) -> bool:
     """A line wraps when the next word does not fit. Wording settles the doubtful cases."""
     first, last = block.lines[0], block.lines[-1]
     size = line.style.size
-    free_width = block.right_limit - last.right - line.first_word_width
+    free_width = measure_free_width(block, line) - line.first_word_width
     is_full = free_width < size
     is_half_full = is_full or free_width < 0.45 * (block.right_limit - last.left)
     if not is_half_full or is_field_boundary(last, line):
@@ -132,7 +149,7 @@ def continues_text(block: Block, line: Fragment, *, has_extra_space: bool) -> bo
         is_finished = last.text.endswith(SENTENCE_TERMINATORS) or not has_matching_style(last, line)
         if not has_extra_space and (is_full or not is_finished):
             return True
-    if is_mid_sentence(last, line) and not starts_with_contact_detail(line.text):
+    if is_mid_sentence(last, line):
         if has_matching_style(last, line):
             return is_full or not has_extra_space
         return is_full and not has_extra_space and not block.has_neighbor

@@ -16,7 +16,7 @@ MIN_PARAGRAPH_WORD_COUNT = 15
 MAX_ADDRESS_WORD_COUNT = 24
 POSTAL_CODE = re.compile(r"(?!(?:19|20)\d\d\D)\d{4}|\d-\d+-\d|\b\d[A-Z][A-Z\d]\b|\d[号室]")
 FIELD_SEPARATOR = re.compile(r"[|｜•·]")
-CONTACT_LABEL = re.compile(rf"{build_pattern('contact_labels')} ?[:：|]", re.IGNORECASE)
+CONTACT_LABEL = re.compile(rf"(?:\w+ )?{build_pattern('contact_labels')} ?[:：|]", re.IGNORECASE)
 PROFILE_URL = re.compile(r"linkedin\.com/in/|xing\.com/profile/")
 # An address or number in these sections usually belongs to a referee or an employer.
 THIRD_PARTY_KINDS = (SectionKind.REFERENCES, SectionKind.EXPERIENCE, SectionKind.VOLUNTEERING)

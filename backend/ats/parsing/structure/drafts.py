@@ -2,11 +2,15 @@
 
 from dataclasses import dataclass, field, replace
 
+import regex
+
 from ats.document import SectionKind
 from ats.headings import classify_heading, is_known_heading
 from ats.parsing.model import CELL_SEPARATOR, Paragraph
 from ats.parsing.structure.heading_styles import find_styled_headings
 from ats.parsing.text import LIST_NUMBER_PREFIX
+
+PADDED_LABEL = regex.compile(r"[\p{Han}\p{Hangul}]\t[\p{Han}\p{Hangul}](?: ?[:：]|$)")
 
 
 @dataclass(eq=False)
@@ -33,6 +37,17 @@ def find_headings(paragraphs: list[Paragraph]) -> set[Paragraph]:
         for index in indices
         if not shares_row(index) or (index in listed and paragraphs[index].style in styles)
     }
+
+
+def join_padded_labels(paragraphs: list[Paragraph]) -> list[Paragraph]:
+    """Rejoin a two-character label such as "姓    名：", which CJK forms pad for alignment."""
+    joined = paragraphs[:1]
+    for cell in paragraphs[1:]:
+        if cell.continues_row and PADDED_LABEL.match(f"{joined[-1].text}\t{cell.text}"):
+            joined[-1] = replace(joined[-1], text=joined[-1].text + cell.text)
+        else:
+            joined.append(cell)
+    return joined
 
 
 def join_rows(paragraphs: list[Paragraph], name: Paragraph | None) -> list[Paragraph]:

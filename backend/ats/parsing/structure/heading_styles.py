@@ -85,8 +85,11 @@ class HeadingGroup:
             if is_listed_heading(line, index)
         }
         # "■ Education" is a decorated heading, whereas "• Leadership" is a skill.
-        marked_kinds = {kind for index, kind in listed.items() if self.lines[index].is_bullet}
-        if self.prominence > CLEAR_PROMINENCE or marked_kinds >= CORE_KINDS:
+        marked = {index for index in listed if self.lines[index].is_bullet}
+        kinds = {listed[index] for index in marked}
+        is_list = any(index + 1 in marked for index in marked)
+        is_outline = len(kinds) + len(kinds & CORE_KINDS) > 3 and bool(kinds & CORE_KINDS)
+        if self.prominence > CLEAR_PROMINENCE or (is_outline and not is_list):
             return listed
         return {index: kind for index, kind in listed.items() if not self.lines[index].is_bullet}
 

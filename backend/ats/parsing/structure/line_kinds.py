@@ -5,6 +5,7 @@ import re
 from ats.dates import find_date_ranges
 from ats.document import LineKind, SectionKind
 from ats.parsing.model import CELL_SEPARATOR, Paragraph, TextStyle
+from ats.parsing.structure.appearance import find_body_style
 from ats.parsing.text import SENTENCE_TERMINATORS, count_words
 
 MAX_TITLE_WORD_COUNT = 9
@@ -69,7 +70,7 @@ def has_title_form(paragraph: Paragraph) -> bool:
 
 
 def is_mostly_lowercase(text: str) -> bool:
-    words = [word for word in text.split() if len(word) > 3]
+    words = [word for word in text.split() if len(word) > 3 and word[0].isalpha()]
     return len(words) > 2 and sum(map(str.islower, words)) > len(words) / 2
 
 
@@ -109,6 +110,12 @@ def find_entry_indices(paragraphs: list[Paragraph], body: TextStyle) -> set[int]
     return indices
 
 
+def find_section_body_style(paragraphs: list[Paragraph], body: TextStyle) -> TextStyle:
+    """Columns can differ in font size, so the section's own bullets define its body text."""
+    bullets = [item for item in paragraphs if item.is_bullet and not item.style.is_bold]
+    return find_body_style(bullets) if bullets else body
+
+
 def classify_lines(
     paragraphs: list[Paragraph], section_kind: SectionKind, body: TextStyle
 ) -> list[LineKind]:
@@ -116,6 +123,6 @@ def classify_lines(
         return [LineKind.TEXT] * len(paragraphs)
     kinds = [LineKind.BULLET if paragraph.is_bullet else LineKind.TEXT for paragraph in paragraphs]
     if section_kind not in KINDS_WITHOUT_ENTRIES:
-        for index in find_entry_indices(paragraphs, body):
+        for index in find_entry_indices(paragraphs, find_section_body_style(paragraphs, body)):
             kinds[index] = LineKind.ENTRY
     return kinds

@@ -5,7 +5,13 @@ from ats.headings import classify_heading, is_known_heading
 from ats.parsing.model import ExtractedDocument, Paragraph
 from ats.parsing.structure.appearance import find_body_style
 from ats.parsing.structure.contact import gather_contact_details, has_email_or_phone
-from ats.parsing.structure.drafts import SectionDraft, find_headings, join_rows, split_sections
+from ats.parsing.structure.drafts import (
+    SectionDraft,
+    find_headings,
+    join_padded_labels,
+    join_rows,
+    split_sections,
+)
 from ats.parsing.structure.line_kinds import classify_lines
 from ats.parsing.structure.name import isolate_name
 from ats.parsing.structure.run_in_headings import split_run_in_headings
@@ -22,7 +28,8 @@ def find_headline(following: list[Paragraph], headings: set[Paragraph]) -> set[P
 
 
 def build_drafts(document: ExtractedDocument) -> tuple[list[SectionDraft], Paragraph | None]:
-    body, headings = split_run_in_headings(document.paragraphs, find_headings(document.paragraphs))
+    body = join_padded_labels(document.paragraphs)
+    body, headings = split_run_in_headings(body, find_headings(body))
     body, margins, name = isolate_name(body, document.margin_paragraphs, headings)
     if name in body:
         headings -= find_headline(body[body.index(name) + 1 :], headings)

@@ -62,6 +62,17 @@ def test_right_aligned_dates_join_their_entries():
     assert cv.layout.parser_risks == ()
 
 
+def test_flush_right_cells_stay_in_their_rows():
+    builder = start_pdf()
+    for title, location in [("Planner", "Leeds and West Yorkshire"), ("Buyer", "Hull")]:
+        builder.add_lines(title).canvas.drawRightString(545, builder.y, location)
+
+    assert list_texts(builder.parse(), "experience") == [
+        "Planner | Leeds and West Yorkshire",
+        "Buyer | Hull",
+    ]
+
+
 def test_wrapped_margin_date_joins_its_entry():
     builder = start_pdf().add_lines("March 2019 –").add_beside("Planner", 150)
     builder.add_lines("June 2021").add_beside("Northfield Foods", 150)

@@ -91,3 +91,10 @@ def test_every_line_returns_in_order(pdf_by_language, language):
     assert format_lines(cv) == read_sample(language)
     assert cv.language == language
     assert cv.layout == SourceLayout(page_count=1)
+
+
+def test_white_text_on_gradient_is_visible(tmp_path):
+    style = "<style>main { color: white; background: linear-gradient(navy, teal) }</style>"
+    pdf_path = print_html(f'<meta charset="utf-8">{style}{render_sample("en")}', tmp_path)
+
+    assert format_lines(parse_cv(pdf_path.read_bytes())) == read_sample("en")

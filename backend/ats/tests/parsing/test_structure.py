@@ -40,6 +40,12 @@ def test_finds_name(lines):
     assert list_names(cv) == ["Maya Reid"]
 
 
+def test_finds_name_after_padded_label():
+    cv = parse_lines("# 基本信息", "姓    名：张小雨", "# 自我评价", SUMMARY)
+
+    assert list_names(cv) == ["张小雨"]
+
+
 def test_finds_no_name_in_anonymous_cv():
     assert list_names(parse_lines("# Summary", SUMMARY, "# Skills", "Demand Planning")) == []
 
