@@ -12,7 +12,7 @@ from ats.scoring.messages import Message, MessageKey
 # The share of keyword weight that earns the full score. A role lists alternatives, such as
 # competing products, so it needs less than a job's own requirements.
 REQUIRED_JOB_COVERAGE = Fraction("0.8")
-REQUIRED_ROLE_COVERAGE = Fraction("0.5")
+REQUIRED_ROLE_COVERAGE = Fraction("0.4")
 REQUIRED_SKILL_COUNT = 12
 MAX_TERMS_PER_FIX = 10
 

@@ -1,5 +1,8 @@
 """Rules about the text as a whole: contact details, length and template text."""
 
+import math
+import re
+
 from ats.contacts import find_emails, find_phone_numbers
 from ats.document import Cv, LineKind, SectionKind
 from ats.scoring.findings import Finding, create_excerpt
@@ -9,13 +12,13 @@ from ats.scoring.word_count import count_words
 MISSING_NAME_POINTS = 12
 MISSING_EMAIL_POINTS = 16
 MISSING_PHONE_POINTS = 8
-TOO_SHORT_POINTS = 12
+MAX_TOO_SHORT_POINTS = 24
 TOO_LONG_POINTS = 6
 TEMPLATE_TEXT_POINTS = 16
 MIN_WORD_COUNT = 150
 MAX_WORD_COUNT = 1400
 MAX_PAGE_COUNT = 3
-TEMPLATE_TEXT = "lorem ipsum"
+TEMPLATE_TEXT = re.compile(r"[Ll]orem [Ii]psum|20XX|\[Insert ")
 
 
 def check_contact_details(cv: Cv) -> list[Finding]:
@@ -35,7 +38,8 @@ def check_length(cv: Cv) -> list[Finding]:
     word_count = count_words(cv.join_lines())
     if word_count < MIN_WORD_COUNT:
         message = Message(MessageKey.TOO_SHORT, {"count": word_count, "limit": MIN_WORD_COUNT})
-        return [Finding(TOO_SHORT_POINTS, message)]
+        points = math.ceil(MAX_TOO_SHORT_POINTS * (MIN_WORD_COUNT - word_count) / MIN_WORD_COUNT)
+        return [Finding(points, message)]
     # An academic CV is a complete record, so it has no upper limit.
     if any(section.kind == SectionKind.PUBLICATIONS for section in cv.sections):
         return []
@@ -51,9 +55,8 @@ def check_length(cv: Cv) -> list[Finding]:
 
 def check_template_text(cv: Cv) -> list[Finding]:
     for _, line in cv.iterate_lines():
-        index = line.text.lower().find(TEMPLATE_TEXT)
-        if index >= 0:
-            excerpt = create_excerpt(line.text[index:])
+        if match := TEMPLATE_TEXT.search(line.text):
+            excerpt = create_excerpt(line.text[match.start() :])
             message = Message(MessageKey.TEMPLATE_TEXT, {"excerpt": excerpt})
             return [Finding(TEMPLATE_TEXT_POINTS, message, line.id)]
     return []

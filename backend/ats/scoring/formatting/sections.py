@@ -19,7 +19,7 @@ MAX_UNRECOGNIZED_HEADING_COUNT = 3
 
 def check_core_sections(cv: Cv) -> list[Finding]:
     kinds = {section.kind for section in _list_filled_sections(cv)}
-    if SectionKind.PROJECTS in kinds:
+    if kinds & {SectionKind.PROJECTS, SectionKind.VOLUNTEERING}:
         kinds.add(SectionKind.EXPERIENCE)
     return [
         Finding(points, Message(key, {"heading": get_standard_heading(kind, cv.language) or ""}))

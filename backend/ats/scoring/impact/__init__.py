@@ -22,7 +22,9 @@ def check_impact(cv: Cv) -> SectionResult:
         return SectionResult([finding, *placeholder_findings])
 
     result = SectionResult(rules.check_statement_count(statements))
+    repetition_findings = rules.check_repeated_lines(statements)
     if conventions:
+        repetition_findings += rules.check_repeated_verbs(statements, conventions)
         result.add_check(
             MessageKey.PASSED_ACTION_VERBS, rules.check_action_verbs(statements, conventions)
         )
@@ -30,10 +32,7 @@ def check_impact(cv: Cv) -> SectionResult:
         MessageKey.PASSED_RESULTS,
         _merge_by_line(placeholder_findings + rules.check_results(statements)),
     )
-    result.add_check(
-        MessageKey.PASSED_VARIETY,
-        rules.check_repeated_lines(statements) + rules.check_repeated_verbs(statements),
-    )
+    result.add_check(MessageKey.PASSED_VARIETY, repetition_findings)
     max_word_count = conventions.max_word_count if conventions else DEFAULT_MAX_WORD_COUNT
     result.add_check(
         MessageKey.PASSED_BULLET_LENGTH, rules.check_statement_lengths(statements, max_word_count)

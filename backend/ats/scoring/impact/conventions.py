@@ -55,6 +55,7 @@ class Conventions:
     example_verbs: str
     ignored_prefixes: PhraseList
     action_verbs: PhraseList
+    light_verbs: PhraseList  # Make a verb of any noun, so their repetition is no fault.
     non_verbs: PhraseList
     weak_phrases: PhraseList
     number_words: PhraseList
@@ -87,6 +88,7 @@ def load_conventions(language: str) -> Conventions:
         example_verbs=table["example_verbs"],
         ignored_prefixes=read_phrases("ignored_prefixes"),
         action_verbs=PhraseList([*verbs, *inflected_verbs], has_word_spacing=has_word_spacing),
+        light_verbs=read_phrases("light_verbs"),
         non_verbs=read_phrases("non_verbs"),
         weak_phrases=read_phrases("weak_phrases"),
         number_words=read_phrases("number_words"),

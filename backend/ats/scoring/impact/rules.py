@@ -20,7 +20,7 @@ REQUIRED_RESULT_SHARE = Fraction("0.4")
 MAX_REQUIRED_RESULT_COUNT = 8
 MISSING_STATEMENT_POINTS = 12
 PLACEHOLDER_POINTS, MAX_PLACEHOLDER_POINTS = 6, 30
-REPEATED_LINE_POINTS, MAX_REPEATED_LINE_POINTS = 5, 25
+REPEATED_LINE_POINTS = 4
 LONG_BULLET_POINTS, MAX_LONG_BULLET_POINTS = 4, 16
 REPEATED_VERB_POINTS = 3
 MAX_REPEATED_VERB_COUNT = 3
@@ -30,7 +30,9 @@ ALLOWED_VERB_USE_SHARE = Fraction("0.2")
 
 
 def check_statement_count(statements: list[Statement]) -> list[Finding]:
-    missing_count = MIN_STATEMENT_COUNT - len(statements)
+    missing_count = MIN_STATEMENT_COUNT - sum(
+        statement.count_sentences() for statement in statements[:MIN_STATEMENT_COUNT]
+    )
     if missing_count <= 0:
         return []
     message = Message(MessageKey.FEW_ACHIEVEMENTS, {"count": missing_count})
@@ -44,6 +46,8 @@ def check_action_verbs(statements: list[Statement], conventions: Conventions) ->
     findings = []
     for statement in statements:
         line = statement.line
+        if statement.is_repeat:
+            continue
         if statement.weak_phrase:
             phrase = quote_phrase(statement.weak_phrase, line.text)
             findings.append(
@@ -63,7 +67,11 @@ def check_results(statements: list[Statement]) -> list[Finding]:
     # A line that has a placeholder or an action verb is the easiest to add a number to.
     candidates = sorted(
         (statement for statement in statements if not statement.has_result),
-        key=lambda each: (PLACEHOLDER not in each.line.text, each.action_verb is None),
+        key=lambda each: (
+            PLACEHOLDER not in each.line.text,
+            each.is_repeat,
+            each.action_verb is None,
+        ),
     )
     points = Fraction(RESULT_POINTS, required_count)
     return [
@@ -82,23 +90,21 @@ def check_placeholders(cv: Cv) -> list[Finding]:
 
 
 def check_repeated_lines(statements: list[Statement]) -> list[Finding]:
-    seen_texts = set()
-    findings = []
-    for statement in statements:
-        if statement.words in seen_texts:
-            findings.append(
-                _quote_line(statement.line, REPEATED_LINE_POINTS, MessageKey.REPEATED_LINE)
-            )
-        seen_texts.add(statement.words)
-    return limit_points(findings, MAX_REPEATED_LINE_POINTS)
+    """A repeat also loses its share of ACTION_VERB_POINTS, which check_action_verbs skips."""
+    points = REPEATED_LINE_POINTS + Fraction(ACTION_VERB_POINTS, len(statements))
+    return [
+        _quote_line(statement.line, points, MessageKey.REPEATED_LINE)
+        for statement in statements
+        if statement.is_repeat
+    ]
 
 
-def check_repeated_verbs(statements: list[Statement]) -> list[Finding]:
-    distinct_statements = {statement.words: statement for statement in statements}.values()
+def check_repeated_verbs(statements: list[Statement], conventions: Conventions) -> list[Finding]:
     lines_by_verb: defaultdict[str, list[CvLine]] = defaultdict(list)
-    for statement in distinct_statements:
-        if statement.action_verb:
-            lines_by_verb[statement.action_verb].append(statement.line)
+    for statement in statements:
+        verb = statement.action_verb
+        if verb and not statement.is_repeat and not conventions.light_verbs.find_first(verb):
+            lines_by_verb[verb].append(statement.line)
     allowed_count = max(ALLOWED_VERB_USE_COUNT, int(len(statements) * ALLOWED_VERB_USE_SHARE))
     findings = [
         Finding(
@@ -119,7 +125,7 @@ def check_statement_lengths(statements: list[Statement], max_word_count: int) ->
     findings = [
         _quote_line(statement.line, LONG_BULLET_POINTS, MessageKey.LONG_BULLET)
         for statement in statements
-        if statement.word_count > max_word_count
+        if statement.word_count > max_word_count and not statement.is_repeat
     ]
     return limit_points(findings, MAX_LONG_BULLET_POINTS)
 

@@ -1,26 +1,34 @@
 """Finds the action verb or weak phrase of a statement, where its language puts the verb."""
 
 import re
+from collections.abc import Iterator
 
 from ats.scoring.impact.conventions import Conventions, split_words
 
 # "Billing platform: rebuilt the invoice service" has its verb after a label.
-LABEL = re.compile(r"[^:：|–—]{1,50}(?:: |：| [|–—-] )")
-SENTENCE_END = re.compile(r"[。।!;；]|\.(?:\s|$)")
+LABEL = re.compile(r"[^:：|–—]{1,50}(?:[:–—-] |：| \| )")
+SENTENCE_END = re.compile(r"[。।!;；؛]|\.(?:\s|$)")
+CLAUSE_END = re.compile(rf"{SENTENCE_END.pattern}|, ")
 PARENTHESES = re.compile(r"[(（][^()（）]*[)）]")
-MAX_OPENING_LENGTH = 80
+MAX_WINDOW_LENGTH = 80
+MAX_CLAUSE_COUNT = 6
 
 
 def find_action_verb(text: str, conventions: Conventions) -> str | None:
-    for window in _list_verb_windows(text, conventions):
-        if verb := conventions.action_verbs.find_first(conventions.non_verbs.remove_all(window)):
+    for window in _iterate_verb_windows(text, conventions):
+        words = conventions.non_verbs.remove_all(window)
+        verb = conventions.action_verbs.find_first(words) or conventions.light_verbs.find_first(
+            words
+        )
+        if verb:
             return verb
     return None
 
 
 def find_weak_phrase(text: str, conventions: Conventions) -> str | None:
     if conventions.is_verb_final:
-        return conventions.weak_phrases.find_first(_list_sentence_endings(text, conventions)[0])
+        first_sentence = SENTENCE_END.split(text, maxsplit=1)[0]
+        return conventions.weak_phrases.find_first(_get_ending(first_sentence, conventions))
     return conventions.weak_phrases.find_prefix(_get_opening(text, conventions))
 
 
@@ -30,35 +38,29 @@ def quote_phrase(phrase: str, text: str) -> str:
     return match[0] if match else phrase
 
 
-def _list_verb_windows(text: str, conventions: Conventions) -> list[str]:
-    windows = []
+def _iterate_verb_windows(text: str, conventions: Conventions) -> Iterator[str]:
     if conventions.leading_word_count:
-        label = LABEL.match(text)
-        clauses = [text[label.end() :], text] if label else [text]
         first_words = slice(conventions.leading_word_count)
-        windows += [
-            _slice_words(_get_opening(clause, conventions), first_words, conventions)
-            for clause in clauses
-        ]
+        label = LABEL.match(text)
+        labelled_text = [text[label.end() :]] if label else []
+        for sentence in labelled_text + SENTENCE_END.split(text, maxsplit=MAX_CLAUSE_COUNT):
+            yield _slice_words(_get_opening(sentence, conventions), first_words, conventions)
     if conventions.trailing_word_count:
-        windows += _list_sentence_endings(text, conventions)
-    return windows
+        for clause in reversed(CLAUSE_END.split(text, maxsplit=MAX_CLAUSE_COUNT)):
+            yield _get_ending(clause, conventions)
 
 
 def _get_opening(text: str, conventions: Conventions) -> str:
     """Return the first words of text, after any pronouns and adverbs."""
-    words = " ".join(split_words(text[:MAX_OPENING_LENGTH]))
+    words = " ".join(split_words(text[:MAX_WINDOW_LENGTH]))
     while prefix := conventions.ignored_prefixes.find_prefix(words):
         words = words.removeprefix(prefix).lstrip()
     return words
 
 
-def _list_sentence_endings(text: str, conventions: Conventions) -> list[str]:
-    last_words = slice(-conventions.trailing_word_count, None)
-    return [
-        _slice_words(" ".join(split_words(sentence)), last_words, conventions)
-        for sentence in SENTENCE_END.split(PARENTHESES.sub("", text))
-    ]
+def _get_ending(text: str, conventions: Conventions) -> str:
+    words = " ".join(split_words(PARENTHESES.sub("", text)[-MAX_WINDOW_LENGTH:]))
+    return _slice_words(words, slice(-conventions.trailing_word_count, None), conventions)
 
 
 def _slice_words(words: str, word_slice: slice, conventions: Conventions) -> str:

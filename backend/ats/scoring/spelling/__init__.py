@@ -1,6 +1,7 @@
 """The spelling score."""
 
 from collections.abc import Sequence
+from itertools import islice
 
 from ats.document import Cv, LineKind
 from ats.keywords import Keyword, get_catalog_words
@@ -18,6 +19,7 @@ from ats.scoring.spelling.korean import load_korean_spell_checker
 from ats.scoring.spelling.words import Passage, collect_words, list_passages
 
 MISSPELLING_POINTS = 10
+MAX_MISSPELLING_COUNT = 200
 LATIN_ONLY_LANGUAGES = ("zh", "ja")
 
 
@@ -34,13 +36,13 @@ def check_spelling(cv: Cv, keywords: Sequence[Keyword]) -> SectionResult:
     names = [line.text for _, line in cv.iterate_lines() if line.kind == LineKind.NAME]
     terms = [keyword.term for keyword in keywords]
     checker = SpellChecker(cv.language, accepted_words=collect_words(" ".join(names + terms)))
-    findings = [
+    findings = (
         _create_finding(passage, misspelling)
         for passage in list_passages(cv)
         for misspelling in checker.find_misspellings(passage)
-    ]
+    )
     result = SectionResult()
-    result.add_check(MessageKey.PASSED_SPELLING, findings)
+    result.add_check(MessageKey.PASSED_SPELLING, list(islice(findings, MAX_MISSPELLING_COUNT)))
     if cv.language in LATIN_ONLY_LANGUAGES:
         result.notices.append(Message(MessageKey.LATIN_SPELLING_ONLY))
     return result
@@ -56,9 +58,10 @@ def _create_finding(passage: Passage, misspelling: Misspelling) -> Finding:
 
 
 def _create_replacement(text: str, misspelling: Misspelling) -> Replacement:
-    """Include preceding text until the first occurrence in text is the misspelled one."""
     word = misspelling.word
-    start, end = word.start, word.start + len(word.text)
-    while text.index(text[start:end]) != start:
-        start -= 1
-    return Replacement(text[start:end], text[start : word.start] + misspelling.correction)
+    if text.index(word.text) == word.start:
+        return Replacement(word.text, misspelling.correction)
+    # The adjacent characters keep the replacement out of an earlier word: "sadness adn joy".
+    end = word.start + len(word.text)
+    before, after = text[word.start - 1], text[end : end + 1]
+    return Replacement(before + word.text + after, before + misspelling.correction + after)

@@ -14,10 +14,11 @@ from ats.scoring.spelling.korean import load_korean_spell_checker
 from ats.scoring.spelling.words import Passage, Word, iterate_words
 from ats.scoring.word_count import count_words
 
-LATIN = regex.compile(r"\p{Latin}")
 HANGUL = regex.compile(r"\p{Hangul}")
 SCRIPT_BY_LANGUAGE = {
-    **dict.fromkeys(("en", "es", "fr", "de", "pt"), LATIN),
+    # An accented word in English is a foreign name or a loanword, such as "résumé".
+    "en": regex.compile(r"[a-z]+$"),
+    **dict.fromkeys(("es", "fr", "de", "pt"), regex.compile(r"\p{Latin}")),
     "ru": regex.compile(r"\p{Cyrillic}"),
     "ar": regex.compile(r"\p{Arabic}"),
     "hi": regex.compile(r"\p{Devanagari}"),
@@ -26,7 +27,8 @@ MIN_WORD_LENGTH = 3
 # A passage with this many unknown words, making up this share, is in another language.
 MIN_FOREIGN_WORD_COUNT = 5
 MIN_FOREIGN_WORD_SHARE = 0.4
-# Bounds the time for a CV of unknown words. A real CV has a few dozen.
+# These bound the time for a CV of unknown words. A real CV has a few dozen.
+MAX_UNKNOWN_WORD_COUNT = 300
 MAX_SEARCH_COUNT = 150
 
 
@@ -46,17 +48,16 @@ class SpellChecker:
 
     def __init__(self, language: str, accepted_words: set[str]) -> None:
         self._language = language
-        self._accepted_words = accepted_words
+        self._known_words = set(accepted_words)
         # English terms are correct in a CV of any language.
         languages = [code for code in dict.fromkeys((language, "en")) if code in SCRIPT_BY_LANGUAGE]
         self._dictionaries = {code: load_dictionary(code) for code in languages}
         self._common_words = self._dictionaries[languages[0]].common_words
-        self._is_known_by_word: dict[str, bool] = {}
+        self._unknown_words: set[str] = set()
         self._corrections: dict[tuple[str, bool], str | None] = {}
 
     def find_misspellings(self, passage: Passage) -> Iterator[Misspelling]:
-        words = iterate_words(passage, self._common_words)
-        unknown_words = [word for word in words if not self._is_known(word.normalized)]
+        unknown_words = list(self._iterate_unknown_words(passage))
         if _is_foreign(passage, len(unknown_words)):
             return
         for word in unknown_words:
@@ -67,13 +68,21 @@ class SpellChecker:
                 is_capitalized = word.text[0].isupper()
                 yield Misspelling(word, correction.capitalize() if is_capitalized else correction)
 
+    def _iterate_unknown_words(self, passage: Passage) -> Iterator[Word]:
+        for word in iterate_words(passage, self._common_words):
+            if len(self._unknown_words) >= MAX_UNKNOWN_WORD_COUNT:
+                return
+            if not self._is_known(word.normalized):
+                yield word
+
     def _is_known(self, word: str) -> bool:
-        if word not in self._is_known_by_word:
-            self._is_known_by_word[word] = self._look_up_word(word)
-        return self._is_known_by_word[word]
+        if word not in self._known_words and word not in self._unknown_words:
+            words = self._known_words if self._look_up_word(word) else self._unknown_words
+            words.add(word)
+        return word in self._known_words
 
     def _look_up_word(self, word: str) -> bool:
-        if word in self._accepted_words or word.casefold() in get_catalog_words():
+        if word.casefold() in get_catalog_words():
             return True
         if self._is_korean(word):
             return load_korean_spell_checker().contains(word)

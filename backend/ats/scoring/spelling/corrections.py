@@ -6,6 +6,9 @@ must also be more frequent than the word itself, by its edit cost and a margin i
 
 from dataclasses import dataclass
 
+from rapidfuzz.distance import OSA
+
+from ats.keywords import get_catalog_words
 from ats.scoring.spelling.dictionary import Dictionary
 from ats.scoring.spelling.edit_cost import calculate_edit_cost
 
@@ -26,26 +29,39 @@ MIN_ZIPF_DIFFERENCE = 0.9
 # A short word resembles another by chance far more often than a long one.
 REFERENCE_LENGTH = 6
 MARGIN_PER_LETTER = 0.4
+MIN_SEPARATED_LENGTH = 4
 MIN_NAME_LENGTH = 7
 MIN_TRANSPOSED_NAME_LENGTH = 5
-MIN_NAME_CORRECTION_ZIPF = 3.3
+MIN_NAME_CORRECTION_ZIPF = 4.3
+MIN_NOUN_CORRECTION_ZIPF = 3.3
 
 
 def find_correction(word: str, dictionary: Dictionary, *, may_be_name: bool) -> str | None:
     """Return the correction of a lowercase word that dictionary lacks, or None to accept it."""
     if (may_be_name and len(word) < MIN_TRANSPOSED_NAME_LENGTH) or dictionary.is_compound(word):
         return None
-    if dictionary.is_derived(word):
-        thresholds = DERIVED_WORD_THRESHOLDS
-    else:
-        thresholds = NAME_THRESHOLDS if may_be_name else PLAIN_WORD_THRESHOLDS
-    for candidate in _rank_candidates(word.casefold(), dictionary, thresholds):
+    thresholds = _select_thresholds(word, dictionary, may_be_name=may_be_name)
+    candidates = _rank_candidates(word.casefold(), dictionary, thresholds)
+    has_close_candidate = any(OSA.distance(word, candidate) == 1 for candidate in candidates)
+    if not (may_be_name or has_close_candidate) and (words := _insert_space(word, dictionary)):
+        return words
+    for candidate in candidates:
         form = dictionary.find_listed_form(candidate)
+        if form and form[0].isupper() and not dictionary.has_capitalized_nouns:
+            if may_be_name:
+                return None  # It resembles a name, as "Jonson" does.
+            continue
         if may_be_name and (form is None or _is_plausible_name(word, form, dictionary)):
             return None
         if form or candidate in dictionary.common_words:
             return form.lower() if form else candidate
     return _correct_compound_tail(word, dictionary)
+
+
+def _select_thresholds(word: str, dictionary: Dictionary, *, may_be_name: bool) -> Thresholds:
+    if dictionary.is_derived(word):
+        return DERIVED_WORD_THRESHOLDS
+    return NAME_THRESHOLDS if may_be_name else PLAIN_WORD_THRESHOLDS
 
 
 def _rank_candidates(word: str, dictionary: Dictionary, thresholds: Thresholds) -> list[str]:
@@ -71,15 +87,26 @@ def _rank_candidates(word: str, dictionary: Dictionary, thresholds: Thresholds) 
 
 
 def _is_plausible_name(word: str, correction: str, dictionary: Dictionary) -> bool:
-    """Tell "Analytix" and "Jonson" from "Managment", a common word with a typo inside it."""
-    is_correction_a_name = not (correction.islower() or dictionary.has_capitalized_nouns)
+    """Tell "Analytix" from "Managment", which is a usual word of a CV with a typo inside it."""
     correction = correction.lower()
-    return (
-        is_correction_a_name
-        or (word[0], word[-1]) != (correction[0], correction[-1])
-        or (len(word) < MIN_NAME_LENGTH and sorted(word) != sorted(correction))
-        or dictionary.get_zipf(correction) < MIN_NAME_CORRECTION_ZIPF
+    min_zipf = (
+        MIN_NOUN_CORRECTION_ZIPF if dictionary.has_capitalized_nouns else MIN_NAME_CORRECTION_ZIPF
     )
+    return (
+        (word[0], word[-1]) != (correction[0], correction[-1])
+        or (len(word) < MIN_NAME_LENGTH and sorted(word) != sorted(correction))
+        or (dictionary.get_zipf(correction) < min_zipf and correction not in get_catalog_words())
+    )
+
+
+def _insert_space(word: str, dictionary: Dictionary) -> str | None:
+    """Separate a function word from a common word: "toimplement", "completedthe"."""
+    for function_word in dictionary.function_words:
+        if (rest := word.removeprefix(function_word)) in dictionary.common_words:
+            return f"{function_word} {rest}" if len(rest) >= MIN_SEPARATED_LENGTH else None
+        if (rest := word.removesuffix(function_word)) in dictionary.common_words:
+            return f"{rest} {function_word}" if len(rest) >= MIN_SEPARATED_LENGTH else None
+    return None
 
 
 def _correct_compound_tail(word: str, dictionary: Dictionary) -> str | None:

@@ -30,6 +30,7 @@ class Dictionary:
         self.has_capitalized_nouns: bool = table.get("has_capitalized_nouns", False)
         self.max_edit_count: int = table.get("max_edit_count", 1)
         self.unlisted_word_zipf: float = table.get("unlisted_word_zipf", 0)
+        self.function_words = get_values(table, "function_words")
         self._min_trusted_zipf: float = table.get("min_trusted_zipf", COMMON_WORD_ZIPF)
         self._stemmer_name: str | None = table.get("stemmer")
         self._prefixes = get_values(table, "prefixes")

@@ -13,9 +13,9 @@ ISE_SUFFIX = re.compile(r"(?<!pr)is(?=(?:e[dsr]?|ers|ing|ations?)$)")
 
 
 class EnglishDictionary(Dictionary):
-    """simplemma lists frequent errors, such as "occured", so it supplies only names here.
+    """simplemma lists frequent errors, such as "occured", so pyspellchecker's list comes first.
 
-    Other words come from pyspellchecker's stricter list, which is American.
+    That list is American. simplemma adds only names and British spellings.
     """
 
     def __init__(self) -> None:

@@ -30,8 +30,11 @@ CODE = re.compile(
 )
 IGNORED_CHARACTERS = re.compile(r"[\u00ad\u200b-\u200d\u0640\u064b-\u065f]")
 CHUNK = re.compile(r"\S{1,200}")
-SENTENCE_START = re.compile(r"(?:^\W*|[.!?]\s+)$")
-MAX_SENTENCE_GAP_LENGTH = 4
+# The full stop of "Dr." or "Prof." starts no sentence.
+SENTENCE_START = re.compile(r"(?:^\W*|[^\sA-Z]{4}[.!?]\s+)$")
+MAX_SENTENCE_GAP_LENGTH = 8
+# What follows a name at the start of a sentence: "Finly: a budget app", "Finly's users".
+NAME_SUFFIX = re.compile(r"[:('’]| [(|–—-]")
 MAX_WORD_LENGTH = 40
 
 
@@ -40,6 +43,7 @@ class Passage:
     id: str  # A line id, or a section id for a heading.
     text: str
     is_prose: bool
+    is_contact: bool = False
 
 
 @dataclass(frozen=True)
@@ -61,9 +65,10 @@ def list_passages(cv: Cv) -> list[Passage]:
                 line.id,
                 line.text,
                 is_prose=section.kind in PROSE_SECTION_KINDS and line.kind != LineKind.ENTRY,
+                is_contact=section.kind == SectionKind.CONTACT,
             )
             for line in section.items
-            if line.kind != LineKind.NAME and TEMPLATE_TEXT not in line.text.lower()
+            if line.kind != LineKind.NAME and not TEMPLATE_TEXT.search(line.text)
         ]
     return passages
 
@@ -92,9 +97,11 @@ def iterate_words(passage: Passage, common_words: frozenset[str]) -> Iterator[Wo
 
 def _may_be_name(word: str, start: int, passage: Passage) -> bool:
     if word.islower():
-        return False
+        return passage.is_contact  # A user name.
     if not passage.is_prose:
         return True
     if not word[0].isupper():  # The script has no capitals.
         return False
+    if NAME_SUFFIX.match(passage.text, start + len(word)):
+        return True
     return not SENTENCE_START.search(passage.text, max(0, start - MAX_SENTENCE_GAP_LENGTH), start)

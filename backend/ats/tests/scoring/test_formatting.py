@@ -58,10 +58,11 @@ def test_missing_section_names_its_heading_in_the_cv_language():
     assert fix.message.params == {"heading": "Berufserfahrung"}
 
 
-def test_projects_count_as_experience():
-    projects = create_section(SectionKind.PROJECTS, [(LineKind.BULLET, text) for text in BULLETS])
+@pytest.mark.parametrize("kind", [SectionKind.PROJECTS, SectionKind.VOLUNTEERING])
+def test_unpaid_work_counts_as_experience(kind):
+    section = create_section(kind, [(LineKind.BULLET, text) for text in BULLETS])
 
-    cv = add_section(remove_section(create_cv(), SectionKind.EXPERIENCE), projects)
+    cv = add_section(remove_section(create_cv(), SectionKind.EXPERIENCE), section)
 
     assert list_fix_keys(cv) == []
 

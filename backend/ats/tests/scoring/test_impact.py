@@ -1,7 +1,16 @@
 import pytest
 
+from ats.document import LineKind, SectionKind
 from ats.scoring.impact.numbers import contains_quantity
-from ats.tests.scoring.factories import BULLETS, create_cv, create_report, find_fixes, list_fix_keys
+from ats.tests.scoring.factories import (
+    BULLETS,
+    add_section,
+    create_cv,
+    create_report,
+    create_section,
+    find_fixes,
+    list_fix_keys,
+)
 
 VERB_KEYS = {"weak_phrase", "no_opening_verb", "no_closing_verb"}
 
@@ -30,6 +39,8 @@ def list_passed_keys(language, bullet):
         ("de", "Kosten im gesamten Lager deutlich gesenkt"),
         ("pt", "Desenvolvi um sistema de cobrança"),
         ("ru", "Внедрила систему учёта заявок"),
+        ("ru", "Python, Redis. Сократил время ответа сервиса"),
+        ("hi", "विज्ञान क्लब शुरू किया, जिसमें अब कई सदस्य हैं"),
         ("ar", "طوّرت نظام التقارير المالية"),
         ("hi", "नए पाठ्यक्रम का विकास किया।"),
         ("zh", "使用Python搭建数据平台"),
@@ -149,9 +160,31 @@ def test_repeated_verb_is_quoted_with_its_count():
     assert fix.message.params == {"verb": "Managed", "count": 4}
 
 
-@pytest.mark.parametrize("line", ["", "Key achievements:", "Stack: Python, Django, Redis"])
+@pytest.mark.parametrize(
+    "line", ["", "Key achievements:", "Stack: Python, Django, Redis", "Leeds, England"]
+)
 def test_line_that_describes_no_work_is_ignored(line):
     assert list_fix_keys(create_cv(bullets=[*BULLETS, line])) == []
+
+
+def test_light_verb_is_not_a_repetition():
+    bullets = [f"動画を{count}本撮影しました" for count in range(2, 7)]
+
+    assert find_fixes(create_cv(language="ja", bullets=bullets), "repeated_verb") == []
+
+
+def test_description_of_a_project_beside_bullets_needs_no_verb():
+    line = (LineKind.TEXT, "A small library for tracing requests between services")
+
+    assert (
+        list_fix_keys(add_section(create_cv(), create_section(SectionKind.PROJECTS, [line]))) == []
+    )
+
+
+def test_each_sentence_of_a_paragraph_counts_as_an_achievement():
+    paragraph = ". ".join(BULLETS)
+
+    assert find_fixes(create_cv(bullets=[paragraph]), "few_achievements") == []
 
 
 def test_jobs_without_descriptions_score_zero():

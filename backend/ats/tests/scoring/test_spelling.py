@@ -15,6 +15,7 @@ def find_corrections(**overrides):
         ("en", "Recieved an award", "Received"),
         ("en", "Fixed errors that occured daily", "occurred"),
         ("en", "Led teh team", "the"),
+        ("en", "Hired a team toimplement the plan", "to implement"),
         ("es", "Dirigí el desarollo del producto", "desarrollo"),
         ("fr", "Pilotage du dévelopement commercial", "développement"),
         ("de", "Leitung der Entwiklung", "Entwicklung"),
@@ -44,6 +45,7 @@ def test_typo_is_corrected(language, bullet, expected_correction):
         ("en", "Published example.com/managment and wrote to recieve@example.com"),
         ("en", "Replatformed automations that weren’t monitored"),
         ("en", "Led ofﬁce man\u00adagement"),
+        ("en", "Earned a diploma in langue française"),
         ("fr", "Pilotage du de\u0301veloppement et mise en oeuvre"),
         ("de", "Aufbau der Lieferantenbewertungsdatenbank"),
         ("de", "Planung von Massnahmen in der Schweiz"),
@@ -61,6 +63,18 @@ def test_correct_text_has_no_fix(language, bullet):
 
 def test_typo_in_job_title_is_corrected():
     assert find_corrections(entry="Senior Enginer | Northwind | 2021") == ["Engineer"]
+
+
+@pytest.mark.parametrize(
+    "overrides",
+    [
+        {"entry": "Engineer | Luminious | 2021"},
+        {"contact": "Skype: kmartin"},
+        {"bullets": ["Budgit: built a savings app"]},
+    ],
+)
+def test_name_that_resembles_a_word_has_no_fix(overrides):
+    assert find_corrections(**overrides) == []
 
 
 def test_own_name_is_accepted_in_other_lines():
