@@ -17,7 +17,12 @@ def get_latest_report(cv: CvDocument) -> AtsReport:
 
 
 def calculate_report(cv: CvDocument) -> Report:
-    return score_cv(cv.get_content(), keywords=get_target_keywords(cv), today=timezone.now().date())
+    return score_cv(
+        cv.get_content(),
+        keywords=get_target_keywords(cv),
+        is_job_linked=cv.job_description is not None,
+        today=timezone.now().date(),
+    )
 
 
 def get_target_keywords(cv: CvDocument) -> list[Keyword]:
