@@ -124,7 +124,10 @@ export class Autosaver<Document extends RevisionedDocument, Content> {
       this.store.updateDraft(documentId, { error });
       this.scheduleFlush(RETRY_DELAY_MS);
     } else {
+      const draft = this.store.getDraft(documentId);
       this.store.updateDraft(documentId, { error, sentContent: undefined });
+      // The server refused older content, and may accept the current one.
+      if (draft?.content !== draft?.sentContent) this.scheduleFlush(DEBOUNCE_DELAY_MS);
     }
   }
 }

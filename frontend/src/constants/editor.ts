@@ -1,0 +1,2 @@
+export const MAX_REWRITE_PROMPT_LENGTH = 300;
+export const MAX_REWRITABLE_LINE_LENGTH = 3000;

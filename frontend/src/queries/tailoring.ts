@@ -1,0 +1,64 @@
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import {
+  createTailoredCv,
+  fetchTailoring,
+  revertTailoredLine,
+  type TailoredCvRequest,
+} from "@/api/tailoring";
+import { useRequestId } from "@/hooks/useRequestId";
+import { useFlushCvDraft } from "@/queries/cvDrafts";
+import { cacheCv, cvKeys, useCvQuery } from "@/queries/cvs";
+
+export const tailoringKeys = {
+  detail: (cvId: string) => [...cvKeys.item(cvId), "tailoring"] as const,
+};
+
+/** Returns the changes and the match of a tailored CV, and refetches them when the CV is edited. */
+export function useTailoringQuery(cvId: string) {
+  const queryClient = useQueryClient();
+  const cv = useCvQuery(cvId).data;
+  const query = useQuery({
+    queryKey: tailoringKeys.detail(cvId),
+    queryFn: () => fetchTailoring(cvId),
+  });
+  const newerRevision = cv && query.data && cv.revision > query.data.cv.revision && cv.revision;
+
+  useEffect(() => {
+    if (newerRevision) void queryClient.invalidateQueries({ queryKey: tailoringKeys.detail(cvId) });
+  }, [queryClient, cvId, newerRevision]);
+  return query;
+}
+
+export function useCreateTailoredCvMutation() {
+  const queryClient = useQueryClient();
+  const flushCvDraft = useFlushCvDraft();
+  const withRequestId = useRequestId();
+  return useMutation({
+    async mutationFn(input: Omit<TailoredCvRequest, "id">) {
+      await flushCvDraft(input.cvId);
+      return withRequestId(input, (id) => createTailoredCv({ id, ...input }));
+    },
+    onSuccess: (version) => cacheCv(queryClient, version),
+  });
+}
+
+export function useRevertLineMutation(cvId: string) {
+  const queryClient = useQueryClient();
+  const flushCvDraft = useFlushCvDraft();
+  return useMutation({
+    // Mutations of one scope run in order, so an older response cannot replace a newer one.
+    scope: { id: `revert/${cvId}` },
+    async mutationFn(lineId: string) {
+      await flushCvDraft(cvId);
+      return revertTailoredLine(cvId, lineId);
+    },
+    async onSuccess(tailoring) {
+      await queryClient.cancelQueries({ queryKey: tailoringKeys.detail(cvId) });
+      queryClient.setQueryData(tailoringKeys.detail(cvId), tailoring);
+      cacheCv(queryClient, tailoring.cv);
+    },
+    onError: () => void queryClient.invalidateQueries({ queryKey: cvKeys.item(cvId) }),
+  });
+}
