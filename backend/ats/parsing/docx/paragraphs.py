@@ -79,6 +79,8 @@ def read_paragraph(
     styles: list[TextStyle] = []
     for run in iterate_content(element, [f"{W}r"]):
         run_text = read_run_text(run)
+        if not run_text:
+            continue
         check_content_size(len(text) + len(hidden_text) + len(run_text), MAX_CHARACTER_COUNT)
         run_properties = style_sheet.resolve_run(run, properties)
         style = build_text_style(run_properties)

@@ -17,6 +17,8 @@ from ats.parsing.pdf.model import PlacedObject, Token
 from ats.parsing.pdf.words import MIN_SPACE_WIDTH_EM
 
 COMPLEX_SCRIPT = re.compile(r"[\u0590-\u0dff\ufb1d-\ufdff\ufe70-\ufefc]")
+VOWEL_SIGN_I = "\u093f"
+VIRAMA = "\u094d"
 MAX_CLUSTER_GAP_EM = 1.5
 MAX_MARK_OFFSET_EM = 0.7
 MAX_LETTER_GAP_EM = 0.35
@@ -92,6 +94,12 @@ def is_duplicate(cluster: Token, other: Token, baseline: float) -> bool:
     return overlap > min(width, other_width) / 2 and rank > other_rank
 
 
+def attach_vowel_sign(consonants: str) -> str:
+    """Devanagari draws this sign before its consonants, but encodes it after the last one."""
+    is_complete = not consonants.endswith(VIRAMA)
+    return consonants + VOWEL_SIGN_I if is_complete else VOWEL_SIGN_I + consonants
+
+
 def merge_marks(line: list[Token]) -> list[Token]:
     """Return the base clusters of line from left to right, each with its combining marks."""
     baseline = line[0].baseline
@@ -106,6 +114,9 @@ def merge_marks(line: list[Token]) -> list[Token]:
             continue
         if bases and is_mark(cluster):
             bases[-1].text += cluster.text
+        elif bases and bases[-1].text.startswith(VOWEL_SIGN_I):
+            bases[-1].text = attach_vowel_sign(bases[-1].text[1:] + cluster.text)
+            bases[-1].right = cluster.right
         else:
             bases.append(cluster)
     for base in bases:

@@ -16,6 +16,7 @@ from ats.parsing.pdf.words import build_token
 MAX_ACTUAL_TEXT_BYTES = 256
 MAX_BLANK_WIDTH = 0.01
 HALF_SPACE_WIDTH = 1.0
+ALEF_LETTERS = "اأإآ"
 
 Point = tuple[float, float]
 
@@ -53,6 +54,8 @@ def is_reversed(reader: CharacterReader, indices: list[int]) -> bool:
     first, last = indices[0], indices[-1]
     if unicodedata.combining(text[first]) or unicodedata.combining(text[last]):
         return unicodedata.combining(text[first]) > 0
+    if len(indices) == 2 and (text[first] in ALEF_LETTERS or text[last] in ALEF_LETTERS):
+        return text[first] in ALEF_LETTERS  # Alef never joins the letter after it.
     if RTL_LETTER.match(text, last + 1):
         return lefts[last + 1] < lefts[last]
     return not (first and RTL_LETTER.match(text, first - 1)) or lefts[first - 1] > lefts[first]

@@ -17,16 +17,18 @@ MAX_NAME_WORD_COUNT = 6
 MAX_MONOGRAM_LENGTH = 3
 MAX_LINE_LENGTH = 160
 MIN_NAME_SCORE = 1.0
+EMAIL_MATCH_SCORE = 2.0
 NON_NAME_WORDS = get_words("non_name_words")
-NAME = regex.compile(r"\[?(?:\p{L}\p{M}*|(?<=.)[ .'’·・\"“”()\u200c\u200d-]){2,60}\]?")
+NAME = regex.compile(r"\[?(?:\p{L}\p{M}*|(?<=.)[ .,'’·・\"“”()\u200c\u200d-]){2,60}\]?")
 NAME_LABEL = re.compile(
-    rf"{build_pattern('name_labels')}(?: ?[:：] ?|$|(?<![a-z]) )", re.IGNORECASE
+    rf"{build_pattern('name_labels')}(?: ?[:：] ?|$|(?<=[\u3400-\ud7af]) )", re.IGNORECASE
 )
 TITLE_PREFIX = re.compile(
     rf"{DOCUMENT_TITLE.pattern}(?: of | de | von |[ :：|–—-]*)", re.IGNORECASE
 )
-SEPARATOR = re.compile(
-    rf" ?[|｜•,，] ?| ?(?=（)| [–—·/-]+ | (?=\S*[@/\d]|(?i:{DOCUMENT_TITLE.pattern}))"
+# The comma in "Reid, Maya" is part of the name; the one in "Maya Reid, RN" is not.
+SEPARATOR = regex.compile(
+    rf" ?[|｜•，]|(?<=\w \S+),| ?(?=（)| [–—·/-]+ | (?=\S*[@/\d]|(?i:{DOCUMENT_TITLE.pattern}))"
 )
 LEADING_COLON = re.compile(r"[:：] ?")
 EDGE_PUNCTUATION = " |｜•,，–—·/-:："
@@ -34,7 +36,7 @@ EDGE_PUNCTUATION = " |｜•,，–—·/-:："
 
 class Candidate(NamedTuple):
     score: float
-    position: int
+    paragraph_index: int
     span: tuple[int, int]
 
 
@@ -54,7 +56,7 @@ def score_wording(name: str, email: str) -> float:
     words = normalize_words(name).split()
     mailbox = email.partition("@")[0].lower()
     return (
-        2.0 * any(len(word) > 2 and word in mailbox for word in words)
+        EMAIL_MATCH_SCORE * any(len(word) > 2 and word in mailbox for word in words)
         - 4.0 * any(word in NON_NAME_WORDS for word in name.lower().split())
         - 4.0 * (name.isascii() and len("".join(words)) <= MAX_MONOGRAM_LENGTH)
         - 1.0 * sum(len(word) > 3 and word.islower() for word in name.split())
@@ -68,28 +70,33 @@ def has_name_label(paragraphs: list[Paragraph], index: int) -> bool:
     return is_after_label or (label is not None and label.end() < len(label.string))
 
 
+def score_appearance(paragraph: Paragraph, body_size: float) -> float:
+    """Return 1 point for each 25% of extra size, up to 5, adjusted for weight and a bullet."""
+    size_score = min(5.0, 4 * (paragraph.style.size / body_size - 1))
+    return size_score + 0.5 * paragraph.style.is_bold - 2.0 * paragraph.is_bullet
+
+
+def score_position(paragraphs: list[Paragraph], index: int, heading_count: int) -> float:
+    """heading_count is the number of headings from the top of the column to this line."""
+    label_score = 5.0 * (heading_count < 2 and has_name_label(paragraphs, index))
+    return label_score + (4 / (2 + index) if heading_count == 0 else -2.0)
+
+
 def find_best_candidate(
     paragraphs: list[Paragraph], headings: set[Paragraph], body_size: float
 ) -> Candidate:
-    """Rank lines by size, by position, by a "Name:" label and by the e-mail address."""
     email = next((found for item in paragraphs for found in find_emails(item.text)), "")
     candidates = [Candidate(0.0, 0, (0, 0))]
     heading_count = 0
     for index, paragraph in enumerate(paragraphs):
-        is_heading = paragraph in headings
-        heading_count = 0 if paragraph.starts_column else heading_count
-        heading_count += is_heading and index > 0
-        score = min(5.0, 4 * (paragraph.style.size / body_size - 1)) + paragraph.style.is_bold / 2
-        score += 2 / (1 + index / 2) if heading_count == 0 else -2.0 - 2 * is_heading
-        if heading_count < 2 and has_name_label(paragraphs, index):
-            score += 5.0
-        if (
-            score <= -1
-            or (paragraph.is_bullet and score < 2)
-            or len(paragraph.text) > MAX_LINE_LENGTH
-        ):
-            continue
-        if span := find_name_span(paragraph.text):
+        is_heading = paragraph in headings and index > 0  # A name on top can look like a heading.
+        heading_count = is_heading + (0 if paragraph.starts_column else heading_count)
+        score = score_appearance(paragraph, body_size) - 2.0 * is_heading
+        score += score_position(paragraphs, index, heading_count)
+        is_viable = (
+            score + EMAIL_MATCH_SCORE > MIN_NAME_SCORE and len(paragraph.text) <= MAX_LINE_LENGTH
+        )
+        if is_viable and (span := find_name_span(paragraph.text)):
             score += score_wording(paragraph.text[span[0] : span[1]], email)
             candidates.append(Candidate(score, index, span))
     return max(candidates, key=lambda candidate: candidate.score)

@@ -40,6 +40,10 @@ def test_finds_name(lines):
     assert list_names(cv) == ["Maya Reid"]
 
 
+def test_keeps_surname_first_name_whole():
+    assert list_names(parse_lines("Reid, Maya", "# Summary", SUMMARY)) == ["Reid, Maya"]
+
+
 def test_finds_name_after_padded_label():
     cv = parse_lines("# 基本信息", "姓    名：张小雨", "# 自我评价", SUMMARY)
 
