@@ -2,7 +2,12 @@ import { type QueryClient, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import type { CoverLetter } from "@/api/coverLetters";
-import { coverLetterKeys, useCoverLetterListQuery } from "@/queries/coverLetters";
+import {
+  coverLetterKeys,
+  letterDraftSource,
+  useCoverLetterListQuery,
+} from "@/queries/coverLetters";
+import { useDraftSync } from "@/queries/drafts";
 
 function cacheIfNewer(queryClient: QueryClient, letter: CoverLetter): void {
   const queryKey = coverLetterKeys.detail(letter.id);
@@ -12,10 +17,11 @@ function cacheIfNewer(queryClient: QueryClient, letter: CoverLetter): void {
   }
 }
 
-/** Keeps a copy of every letter on the device, for offline reading. */
+/** Keeps a copy of every letter on the device for offline reading, and sends unsaved edits. */
 export function useCoverLetterSync(): void {
   const queryClient = useQueryClient();
   const { data: letters } = useCoverLetterListQuery();
+  useDraftSync(letterDraftSource);
 
   useEffect(() => {
     if (!letters) return;

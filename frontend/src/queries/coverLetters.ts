@@ -1,10 +1,4 @@
-import {
-  type QueryClient,
-  queryOptions,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from "@tanstack/react-query";
+import { type QueryClient, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import {
   type CoverLetter,
@@ -15,10 +9,15 @@ import {
   fetchCoverLetters,
   regenerateCoverLetter,
   type RegenerateLetterRequest,
+  updateCoverLetter,
 } from "@/api/coverLetters";
 import { hasErrorCode } from "@/api/errors";
 import { useRequestId } from "@/hooks/useRequestId";
+import { useFlushCvDraft } from "@/queries/cvDrafts";
+import type { DraftSource } from "@/queries/drafts";
 import { PERSISTED } from "@/queries/persistence";
+
+export type LetterContent = Pick<CoverLetter, "body" | "senderName" | "contactLines">;
 
 export const coverLetterKeys = {
   all: [PERSISTED, "coverLetters"] as const,
@@ -32,8 +31,8 @@ export function useCoverLetterListQuery() {
   return useQuery({ queryKey: coverLetterKeys.list(), queryFn: fetchCoverLetters });
 }
 
-export function getCoverLetterQueryOptions(letterId: string) {
-  return queryOptions({
+export function useCoverLetterQuery(letterId: string) {
+  return useQuery({
     queryKey: coverLetterKeys.detail(letterId),
     queryFn: () => fetchCoverLetter(letterId),
   });
@@ -50,7 +49,7 @@ function updateCachedList(
 }
 
 /** Caches a created or changed letter. */
-export function cacheCoverLetter(queryClient: QueryClient, letter: CoverLetter): void {
+function cacheCoverLetter(queryClient: QueryClient, letter: CoverLetter): void {
   void queryClient.cancelQueries({ queryKey: coverLetterKeys.detail(letter.id) });
   queryClient.setQueryData(coverLetterKeys.detail(letter.id), letter);
   updateCachedList(queryClient, (letters) =>
@@ -60,12 +59,24 @@ export function cacheCoverLetter(queryClient: QueryClient, letter: CoverLetter):
   );
 }
 
+export const letterDraftSource: DraftSource<CoverLetter, LetterContent> = {
+  name: "coverLetters",
+  selectContent: ({ body, senderName, contactLines }) => ({ body, senderName, contactLines }),
+  fetchDocument: fetchCoverLetter,
+  saveContent: (id, content, baseRevision) => updateCoverLetter(id, { ...content, baseRevision }),
+  getQueryKey: coverLetterKeys.detail,
+  cacheDocument: cacheCoverLetter,
+};
+
 export function useCreateCoverLetterMutation() {
   const queryClient = useQueryClient();
   const withRequestId = useRequestId();
+  const flushCvDraft = useFlushCvDraft();
   return useMutation({
-    mutationFn: (input: Omit<CreateLetterRequest, "id">) =>
-      withRequestId(input, (id) => createCoverLetter({ id, ...input })),
+    async mutationFn(input: Omit<CreateLetterRequest, "id">) {
+      await flushCvDraft(input.cvId);
+      return withRequestId(input, (id) => createCoverLetter({ id, ...input }));
+    },
     onSuccess: (letter) => cacheCoverLetter(queryClient, letter),
   });
 }
@@ -73,9 +84,15 @@ export function useCreateCoverLetterMutation() {
 export function useRegenerateCoverLetterMutation(letterId: string) {
   const queryClient = useQueryClient();
   const withRequestId = useRequestId();
+  const flushCvDraft = useFlushCvDraft();
   return useMutation({
-    mutationFn: (input: Omit<RegenerateLetterRequest, "id">) =>
-      withRequestId(input, (id) => regenerateCoverLetter(letterId, { id, ...input })),
+    async mutationFn({ baseRevision, ...options }: Required<Omit<RegenerateLetterRequest, "id">>) {
+      await flushCvDraft(options.cvId);
+      // A refetch after a lost response changes `baseRevision`, but Retry must keep its id.
+      return withRequestId(options, (id) =>
+        regenerateCoverLetter(letterId, { id, baseRevision, ...options }),
+      );
+    },
     onSuccess: (letter) => cacheCoverLetter(queryClient, letter),
     onError(error) {
       if (!hasErrorCode(error, "edit_conflict")) return;

@@ -7,15 +7,14 @@ import { buildCv, buildThreePageCv, readSampleCv } from "./sampleCvs";
 
 const PRINT_TIMEOUT_MS = 180_000;
 
-/** Two of every three lines would be orphans at a page end. */
-const SHORT_SECTIONS_CV = buildCv(
-  `# Ada Byron\n${"## Projects\n### Difference engine | 2020\n- Wrote the first program\n".repeat(40)}`,
-);
+const BULLET_TEXT = "Wrote the first published program, which calculated the Bernoulli numbers";
+const SHORT_SECTION = `## Projects\n### Analytical engine | 2020\n- ${BULLET_TEXT}\n`;
 
 const CVS = {
   ...Object.fromEntries(SUPPORTED_LANGUAGES.map((language) => [language, readSampleCv(language)])),
   threePages: buildThreePageCv(),
-  shortSections: SHORT_SECTIONS_CV,
+  // Two of every three lines would be orphans at a page end.
+  shortSections: buildCv(`# Ada Byron\n${SHORT_SECTION.repeat(40)}`),
 };
 
 function listTexts(cv) {
@@ -62,6 +61,6 @@ describe.each(TEMPLATE_IDS)("the %s template's PDF", (templateId) => {
   it("ends no page with a heading or an entry", () => {
     const lastLines = getResult("shortSections").page_texts.map((text) => text.split("\n").at(-1));
 
-    expect(new Set(lastLines)).toEqual(new Set(["• Wrote the first program"]));
+    expect(new Set(lastLines)).toEqual(new Set([`• ${BULLET_TEXT}`]));
   });
 });

@@ -1,0 +1,206 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+
+import {
+  anonymousApi,
+  createCv,
+  createTestUser,
+  device,
+  pressControl,
+  renderApp,
+  restartApp,
+  setOnline,
+} from "../support";
+import {
+  cancelDirectoryPicker,
+  pickDirectory,
+  waitForSavedFile,
+  waitForSharedFile,
+} from "./support";
+
+async function arrangeCv() {
+  const user = await createTestUser();
+  const cv = await createCv(user);
+  return { user, cv, route: `/cv/${cv.id}/export` };
+}
+
+async function openExport({ user, route }) {
+  await renderApp({ user, route });
+  await screen.findByRole("radio", { name: "Classic" });
+}
+
+async function arrangeCvWithPlaceholder() {
+  const arrangement = await arrangeCv();
+  const { user, cv } = arrangement;
+  cv.sections.at(-1).items[0].text = "Cut costs by [?]%";
+  await user.api.patch(`/cvs/${cv.id}`, { sections: cv.sections, baseRevision: cv.revision });
+  return arrangement;
+}
+
+async function sharePdf() {
+  await pressControl("Share PDF");
+  const file = await waitForSharedFile();
+  return { ...file, printOptions: jest.mocked(printToFileAsync).mock.lastCall[0] };
+}
+
+function waitForStoredTemplate({ user, cv }, expectedId: string) {
+  return waitFor(async () => {
+    expect((await user.api.get(`/cvs/${cv.id}`)).data.templateId).toBe(expectedId);
+  });
+}
+
+it("acceptance 7: downloads the PDF of a saved CV for an expired user", async () => {
+  const { user, route } = await arrangeCv();
+  await anonymousApi.post("/dev/test-login", { email: user.email, tier: "pro", status: "expired" });
+  const directory = pickDirectory();
+  await openExport({ user, route });
+
+  await pressControl("Download PDF");
+
+  const { name, content } = await waitForSavedFile(directory);
+  expect((await user.api.get("/entitlements/current")).data.status).toBe("expired");
+  expect(name).toBe("Maya Lindqvist - CV.pdf");
+  expect(content.toString()).toContain("Cut checkout latency by 38%");
+  expect(await screen.findByText("Saved as Maya Lindqvist - CV.pdf")).toBeOnTheScreen();
+});
+
+it("shares the PDF offline after a restart", async () => {
+  const arrangement = await arrangeCv();
+  await openExport(arrangement);
+  await setOnline(false);
+  await restartApp({ route: arrangement.route });
+
+  const file = await sharePdf();
+
+  expect(file).toMatchObject({ name: "Maya Lindqvist - CV.pdf", mimeType: "application/pdf" });
+});
+
+it("leaves the page margins to CSS on Android only", async () => {
+  await openExport(await arrangeCv());
+
+  const { printOptions } = await sharePdf();
+
+  expect(printOptions.margins).toEqual({ top: 48, right: 52, bottom: 48, left: 52 });
+  expect(printOptions.html.includes("@page")).toBe(Platform.OS === "android");
+});
+
+it("opens the whole CV in the preview", async () => {
+  await openExport(await arrangeCv());
+
+  await pressControl("Open the full preview");
+
+  expect((await screen.findByTestId("web-view")).props.source.html).toContain("Swedish (native)");
+});
+
+describe("template choice", () => {
+  it("applies to the PDF", async () => {
+    await openExport(await arrangeCv());
+    await pressControl("Modern", "radio");
+    await screen.findByRole("radio", { name: "Modern", checked: true });
+
+    const { printOptions } = await sharePdf();
+
+    expect(printOptions.html).toContain("--accent: #1d4fb8");
+  });
+
+  it("survives a restart while offline", async () => {
+    const arrangement = await arrangeCv();
+    await openExport(arrangement);
+    await setOnline(false);
+    await pressControl("Compact", "radio");
+    await screen.findByRole("radio", { name: "Compact", checked: true });
+
+    await restartApp({ route: arrangement.route });
+
+    expect(await screen.findByRole("radio", { name: "Compact" })).toBeChecked();
+  });
+
+  it("is stored on the CV after reconnecting", async () => {
+    const arrangement = await arrangeCv();
+    await openExport(arrangement);
+    await setOnline(false);
+    await pressControl("Executive", "radio");
+
+    await setOnline(true);
+
+    await waitForStoredTemplate(arrangement, "executive");
+  });
+});
+
+describe("paper size", () => {
+  it("is US Letter on a device in the United States", async () => {
+    device.languageTags = ["en-US"];
+    await openExport(await arrangeCv());
+
+    const { printOptions } = await sharePdf();
+
+    expect(printOptions).toMatchObject({ width: 612, height: 792 });
+  });
+
+  it("follows the user's choice", async () => {
+    device.languageTags = ["en-US"];
+    await openExport(await arrangeCv());
+    await pressControl("Paper size: US Letter");
+    await pressControl(/^A4/, "radio");
+    await screen.findByRole("button", { name: "Paper size: A4" });
+
+    const { printOptions } = await sharePdf();
+
+    expect(printOptions).toMatchObject({ width: 595, height: 842 });
+  });
+});
+
+describe("an unfilled placeholder", () => {
+  it("shows a warning", async () => {
+    await openExport(await arrangeCvWithPlaceholder());
+
+    expect(screen.getByText("1 line still has [?] in place of your own figure.")).toBeOnTheScreen();
+  });
+
+  it("is exported only after confirmation", async () => {
+    await openExport(await arrangeCvWithPlaceholder());
+    await pressControl("Share PDF");
+    await screen.findByText("A figure is missing");
+    expect(shareAsync).not.toHaveBeenCalled();
+
+    await pressControl("Export anyway");
+
+    expect((await waitForSharedFile()).content.toString()).toContain("Cut costs by [?]%");
+  });
+});
+
+describe("downloading", () => {
+  it("keeps an existing file of the same name", async () => {
+    const existingFile = new File(pickDirectory(), "Maya Lindqvist - CV.pdf");
+    existingFile.write("earlier");
+    await openExport(await arrangeCv());
+
+    await pressControl("Download PDF");
+
+    expect(await screen.findByText("Saved as Maya Lindqvist - CV (2).pdf")).toBeOnTheScreen();
+    expect(String(await existingFile.bytes())).toBe("earlier");
+  });
+
+  it("shows no message when the picker is cancelled", async () => {
+    cancelDirectoryPicker();
+    await openExport(await arrangeCv());
+
+    await pressControl("Download PDF");
+
+    // Sharing is enabled again once the download has ended.
+    await sharePdf();
+    expect(screen.queryByText(/Saved as|couldn't/)).toBeNull();
+  });
+
+  it("reports a printing failure", async () => {
+    jest.mocked(printToFileAsync).mockRejectedValueOnce(new Error("No space left on device"));
+    await openExport(await arrangeCv());
+
+    await pressControl("Download PDF");
+
+    expect(await screen.findByText(/We couldn't save the file/)).toBeOnTheScreen();
+  });
+});
