@@ -1,9 +1,11 @@
+import { useApplicationSync } from "@/queries/applications";
 import { useCoverLetterSync } from "@/queries/coverLetterSync";
 import { useCvDraftSync } from "@/queries/cvDrafts";
 import { useCvSync } from "@/queries/cvSync";
 import { useEventConnection } from "@/queries/events";
 import { useInterviewEvents } from "@/queries/interviews";
 import { useReceiptSync } from "@/queries/receipts";
+import { useShortlistSync } from "@/queries/savedJobs";
 
 /** Runs the background work that lasts while an account is signed in. */
 export function AccountSync() {
@@ -12,6 +14,8 @@ export function AccountSync() {
   useCvSync();
   useCvDraftSync();
   useCoverLetterSync();
+  useShortlistSync();
+  useApplicationSync();
   useInterviewEvents();
   return null;
 }

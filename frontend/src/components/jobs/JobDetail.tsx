@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+
+import { Banner, Button, DocumentText, ListRow, Screen, Section } from "@/components/ui";
+import { colors } from "@/constants/theme";
+import { useIsOnline } from "@/hooks/useIsOnline";
+
+import { JobHeading } from "./JobHeading";
+import { JobLinkRow } from "./JobLinkRow";
+import { JobMatchCard } from "./JobMatchCard";
+import { type ListedJobProps, StarButton } from "./StarButton";
+import { useJobMetadata } from "./useJobMetadata";
+import { useJobShortcuts } from "./useJobShortcuts";
+
+const SHORTCUTS = [
+  { path: "/letter/new", icon: "mail-outline", titleKey: "match.shortcuts.letter" },
+  { path: "/interview/new", icon: "mic-outline", titleKey: "match.shortcuts.interview" },
+] as const;
+
+export function JobDetail({ job, isSaved, isExpired }: ListedJobProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const metadata = useJobMetadata(job);
+  const { openForm, pendingPath } = useJobShortcuts(job);
+  const footer = (
+    <>
+      <Button
+        label={t("jobs.detail.match")}
+        icon="locate-outline"
+        isDisabled={!isOnline}
+        isLoading={pendingPath === "/match"}
+        onPress={() => openForm("/match")}
+      />
+      <Button
+        label={t("jobs.detail.addToTracker")}
+        icon="albums-outline"
+        variant="secondary"
+        size="compact"
+        isLoading={pendingPath === "/application/new"}
+        onPress={() => openForm("/application/new")}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={t("jobs.detail.title")}
+      actions={<StarButton job={job} isSaved={isSaved} isExpired={isExpired} />}
+      footer={footer}
+    >
+      <JobHeading title={job.title} company={job.company} metadata={metadata} />
+      {isExpired && <Banner tone="warning" message={t("jobs.detail.expiredMessage")} />}
+      <JobMatchCard job={job} />
+      <Section title={t("jobs.detail.description")}>
+        <DocumentText selectable tone="secondary">
+          {job.description}
+        </DocumentText>
+      </Section>
+      <View className="gap-row">
+        {job.url !== "" && <JobLinkRow url={job.url} />}
+        {SHORTCUTS.map(({ path, icon, titleKey }) => (
+          <ListRow
+            key={path}
+            icon={icon}
+            title={t(titleKey)}
+            subtitle={isOnline ? undefined : t("common.offline")}
+            trailing={pendingPath === path && <ActivityIndicator color={colors.accent.text} />}
+            isDisabled={!isOnline}
+            onPress={() => openForm(path)}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { View } from "react-native";
+
+import { DocumentText, Icon, type IconName, type Tone } from "@/components/ui";
+
+export interface Metadata {
+  icon: IconName;
+  text: string;
+  tone?: Tone;
+}
+
+export function MetadataItem({ icon, text, tone = "tertiary" }: Metadata) {
+  return (
+    <View className="max-w-full flex-row items-center gap-1">
+      <Icon name={icon} size={14} tone={tone} />
+      <DocumentText variant="small" tone={tone} className="shrink">
+        {text}
+      </DocumentText>
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from "react-i18next";
+
+import type { JobPosting } from "@/api/jobs";
+import { useFormatters } from "@/hooks/useFormatters";
+
+import type { Metadata } from "./MetadataItem";
+
+export function useJobMetadata(job: JobPosting): Metadata[] {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const items: Metadata[] = [
+    { icon: "location-outline", text: job.location },
+    { icon: "globe-outline", text: job.remote ? t("jobs.remote") : "" },
+    {
+      icon: "briefcase-outline",
+      text: job.seniority ? t(`common.seniority.${job.seniority}`) : "",
+    },
+    { icon: "time-outline", text: t("jobs.posted", { date: formatShortDate(job.postedAt) }) },
+  ];
+  return items.filter(({ text }) => text !== "");
+}

@@ -1,0 +1,12 @@
+export const STAGES = [
+  "applied",
+  "screening",
+  "interview",
+  "offer",
+  "rejected",
+  "withdrawn",
+] as const;
+
+/** These limits mirror the server's, so that an edit made offline is not rejected later. */
+export const MAX_NOTES_LENGTH = 2_000;
+export const MAX_JOB_URL_LENGTH = 2_000;
