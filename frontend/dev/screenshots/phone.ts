@@ -49,6 +49,8 @@ export async function openPhonePage(
   await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
   await page.addInitScript(
     ({ css, direction }) => {
+      // Marks the app's reload for this direction as done: `I18nManager` has no effect on the web.
+      localStorage.setItem("language/reloadDirection", direction);
       document.addEventListener("DOMContentLoaded", () => {
         document.documentElement.dir = direction;
         document.head.append(Object.assign(document.createElement("style"), { textContent: css }));

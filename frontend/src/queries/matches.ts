@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { createMatch, fetchMatch, type MatchRequest } from "@/api/matches";
 import { useRequestId } from "@/hooks/useRequestId";
+import { useFlushCvDraft } from "@/queries/cvDrafts";
 import { jobDescriptionKeys } from "@/queries/jobDescriptions";
 
 export const matchKeys = {
@@ -16,9 +17,12 @@ export function useMatchQuery(matchId: string) {
 export function useCreateMatchMutation() {
   const queryClient = useQueryClient();
   const withRequestId = useRequestId();
+  const flushCvDraft = useFlushCvDraft();
   return useMutation({
-    mutationFn: (input: Omit<MatchRequest, "id">) =>
-      withRequestId(input, (id) => createMatch({ id, ...input })),
+    async mutationFn(input: Omit<MatchRequest, "id">) {
+      await flushCvDraft(input.cvId);
+      return withRequestId(input, (id) => createMatch({ id, ...input }));
+    },
     onSuccess(match) {
       queryClient.setQueryData(matchKeys.detail(match.id), match);
       void queryClient.invalidateQueries({ queryKey: jobDescriptionKeys.list() });

@@ -2,6 +2,7 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/r
 
 import { createReport, fetchLatestReport } from "@/api/reports";
 import { useRequestId } from "@/hooks/useRequestId";
+import { useFlushCvDraft } from "@/queries/cvDrafts";
 import { cvKeys } from "@/queries/cvs";
 
 export function getReportQueryOptions(cvId: string) {
@@ -15,8 +16,12 @@ export function useCvReportQuery(cvId: string) {
 export function useScoreCvMutation(cvId: string) {
   const queryClient = useQueryClient();
   const withRequestId = useRequestId();
+  const flushCvDraft = useFlushCvDraft();
   return useMutation({
-    mutationFn: () => withRequestId(cvId, (id) => createReport(cvId, id)),
+    async mutationFn() {
+      await flushCvDraft(cvId);
+      return withRequestId(cvId, (id) => createReport(cvId, id));
+    },
     async onSuccess(report) {
       await queryClient.cancelQueries({ queryKey: cvKeys.report(cvId) });
       queryClient.setQueryData(cvKeys.report(cvId), report);

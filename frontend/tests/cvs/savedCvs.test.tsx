@@ -14,7 +14,7 @@ import {
   restartApp,
   setOnline,
 } from "../support";
-import { createMatch, createUserWithCv, findScore } from "./support";
+import { createMatch, createUserWithCv, findPriorities, findScore } from "./support";
 
 let user;
 let cv;
@@ -91,6 +91,26 @@ describe("CV list", () => {
 });
 
 describe("score report", () => {
+  it("lists High fixes before the others", async () => {
+    const sections = cv.sections.filter((section) => section.kind === "experience");
+    await user.api.patch(`/cvs/${cv.id}`, { sections });
+    await user.api.post(`/cvs/${cv.id}/reports`, { id: randomUUID() });
+
+    await openReport();
+
+    expect(await findPriorities()).toMatch(/^High( High)*( Medium)+( Low)*$/);
+  });
+
+  it("returns to the list after its CV is deleted", async () => {
+    await openReport();
+    await pressControl("Options for My CV");
+    await pressControl("Delete");
+
+    await pressControl("Delete CV");
+
+    expect(await screen.findByRole("button", { name: "Upload your first CV" })).toBeOnTheScreen();
+  });
+
   it("opens offline after a restart, although it was never opened online", async () => {
     await renderApp({ user });
     await waitFor(async () => expect(String(await AsyncStorage.getAllKeys())).toContain("report"));

@@ -22,3 +22,9 @@ export async function findScore(name: string) {
   const indicator = await screen.findByRole("progressbar", { name });
   return indicator.props.accessibilityValue;
 }
+
+/** Returns the priority of each listed fix, separated by spaces. */
+export async function findPriorities() {
+  const badges = await screen.findAllByText(/^(High|Medium|Low)$/);
+  return badges.map((badge) => badge.props.children).join(" ");
+}

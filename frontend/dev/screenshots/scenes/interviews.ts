@@ -69,6 +69,10 @@ export const scenes: Scenes = {
     await pressControl(t("interviews.record.start"));
     await waitForText(/0:0[3-9]/);
     await captureScreen("recording");
+    // A browser has no expo-file-system, so saving the recording fails.
+    await pressControl(t("interviews.record.stop"));
+    await waitForText(t("interviews.record.failures.failed"));
+    await captureScreen("failure");
     await uploadAnswer(api, id);
     await openRoute(`/interview/${id}`);
     await waitForText(t("interviews.review.hint"));

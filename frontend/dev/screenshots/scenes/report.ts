@@ -12,13 +12,18 @@ export const scenes: Scenes = {
     await captureScreen("roles");
   },
 
-  async outdated({ api, t, signIn, openRoute, waitForText, captureScreen }) {
+  async outdated({ api, t, signIn, openRoute, pressControl, waitForText, captureScreen }) {
     await signIn();
     const { id, sections } = await createSampleCv(api);
-    await api.patch(`/cvs/${id}`, { sections: sections.slice(0, 3) });
+    await api.patch(`/cvs/${id}`, {
+      sections: sections.filter(({ kind }) => kind === "experience"),
+    });
     await openRoute(`/cv/${id}`);
     await waitForText(t("report.outdated.title"));
     await captureScreen();
+    await pressControl(t("report.outdated.action"));
+    await waitForText(t("fixes.missing_email"));
+    await captureScreen("rescored");
   },
 
   async text({ api, t, signIn, openRoute, waitForText, captureScreen }) {

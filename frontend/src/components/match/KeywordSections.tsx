@@ -10,7 +10,12 @@ export function KeywordSections({ match }: { match: MatchResult }) {
     .filter((keyword) => keyword.isMatched)
     .map((keyword) => keyword.term);
   const groups = [
-    { name: "missing", terms: match.missingKeywords, icon: "close", tone: "warning" },
+    {
+      name: "missing",
+      terms: match.missingKeywords,
+      icon: "alert-circle-outline",
+      tone: "warning",
+    },
     { name: "matched", terms: matchedTerms, icon: "checkmark", tone: "success" },
   ] as const;
 

@@ -4,7 +4,11 @@ import { useTranslation } from "react-i18next";
 import type { MatchResult } from "@/api/matches";
 import { ListRow, Section } from "@/components/ui";
 
-export function MatchShortcuts({ match }: { match: MatchResult }) {
+interface MatchShortcutsProps {
+  match: Pick<MatchResult, "cvId" | "jobDescriptionId" | "title" | "company">;
+}
+
+export function MatchShortcuts({ match }: MatchShortcutsProps) {
   const { t } = useTranslation();
   const { cvId, jobDescriptionId, title, company } = match;
 

@@ -1,12 +1,10 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { ParserRiskList } from "@/components/cvs/ParserRiskList";
-import { Button, List, QueryView, Screen, Text } from "@/components/ui";
+import { Button, QueryView, Screen } from "@/components/ui";
 import { useCvQuery } from "@/queries/cvs";
 
-import { ExtractedSection } from "./ExtractedSection";
+import { ExtractedText } from "./ExtractedText";
 
 export function AtsTextScreen({ cvId }: { cvId: string }) {
   const { t } = useTranslation();
@@ -26,20 +24,7 @@ export function AtsTextScreen({ cvId }: { cvId: string }) {
       }
     >
       <QueryView query={cvQuery}>
-        {(cv) => (
-          <List
-            data={cv.sections}
-            keyExtractor={(section) => section.id}
-            renderItem={({ item }) => <ExtractedSection section={item} language={cv.language} />}
-            onRefresh={cvQuery.refetch}
-            ListHeaderComponent={
-              <View className="gap-4">
-                <Text tone="tertiary">{t("report.atsText.introduction")}</Text>
-                <ParserRiskList risks={cv.parserRisks} />
-              </View>
-            }
-          />
-        )}
+        {(cv) => <ExtractedText cv={cv} onRefresh={cvQuery.refetch} />}
       </QueryView>
     </Screen>
   );

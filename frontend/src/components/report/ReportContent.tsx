@@ -5,6 +5,7 @@ import { View } from "react-native";
 import type { Cv } from "@/api/cvs";
 import type { AtsReport } from "@/api/reports";
 import { ActionTiles, Banner, Card, ListRow, ScoreBar, Text } from "@/components/ui";
+import { useCvDraft } from "@/queries/cvDrafts";
 
 import { FixList } from "./FixList";
 import { OutdatedReportCard } from "./OutdatedReportCard";
@@ -18,13 +19,16 @@ const SCORE_SECTIONS = ["formatting", "keywords", "spelling", "impact"] as const
 export function ReportContent({ cv, report }: { cv: Cv; report: AtsReport }) {
   const { t } = useTranslation();
   const translateMessage = useAtsMessage();
+  const hasUnsavedEdits = useCvDraft(cv).status !== "saved";
   const letterParams = {
     cvId: cv.id,
     ...(cv.jobDescriptionId && { jobDescriptionId: cv.jobDescriptionId }),
   };
   return (
     <>
-      {report.isOutdated && <OutdatedReportCard cvId={cv.id} reportId={report.id} />}
+      {(report.isOutdated || hasUnsavedEdits) && (
+        <OutdatedReportCard cvId={cv.id} reportId={report.id} />
+      )}
       <ScoreSummary report={report} />
       <View className="gap-row">
         <Card>
@@ -68,14 +72,14 @@ export function ReportContent({ cv, report }: { cv: Cv; report: AtsReport }) {
             onPress={() => router.push(`/cv/${cv.id}/changes`)}
           />
         )}
-        <ListRow
-          icon="eye-outline"
-          title={t("report.atsText.title")}
-          subtitle={t("report.atsText.subtitle")}
-          onPress={() => router.push(`/cv/${cv.id}/text`)}
-        />
       </View>
       <FixList cvId={cv.id} fixes={report.fixes} />
+      <ListRow
+        icon="eye-outline"
+        title={t("report.atsText.title")}
+        subtitle={t("report.atsText.subtitle")}
+        onPress={() => router.push(`/cv/${cv.id}/text`)}
+      />
       <PassedCheckList checks={report.passedChecks} />
       <Text variant="caption" tone="hint" align="center">
         {t("report.disclaimer")}

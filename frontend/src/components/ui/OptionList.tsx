@@ -4,18 +4,14 @@ import { useWindowDimensions, View } from "react-native";
 
 import { ListRow } from "./ListRow";
 import type { ChoiceProps, OptionValue } from "./option";
+import { searchOptions } from "./searchOptions";
 import { Text } from "./Text";
 import { TextField } from "./TextField";
 
 const MAX_SEARCH_RESULT_COUNT = 30;
-const COMBINING_ACCENT_PATTERN = /[\u0300-\u036F]/g;
 
 export interface OptionListProps<Value extends OptionValue> extends ChoiceProps<Value> {
   isSearchable?: boolean;
-}
-
-function normalizeSearchText(text: string): string {
-  return text.normalize("NFKD").replace(COMBINING_ACCENT_PATTERN, "").toLowerCase().trim();
 }
 
 export function OptionList<Value extends OptionValue>({
@@ -27,10 +23,7 @@ export function OptionList<Value extends OptionValue>({
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const [query, setQuery] = useState("");
-  const normalizedQuery = normalizeSearchText(query);
-  const matches = options.filter(({ label, description = "" }) =>
-    normalizeSearchText(`${label} ${description}`).includes(normalizedQuery),
-  );
+  const matches = isSearchable ? searchOptions(options, query, value) : options;
   const visibleOptions = isSearchable ? matches.slice(0, MAX_SEARCH_RESULT_COUNT) : matches;
   return (
     // The minimum height stops the sheet from resizing on each keystroke.

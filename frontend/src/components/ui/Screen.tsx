@@ -1,11 +1,12 @@
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type Ref, useContext } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing, TAB_BAR_HEIGHT } from "@/constants/theme";
 
 import { OfflineBanner } from "./OfflineBanner";
-import { BottomInsetContext, getScrollContentStyle } from "./screenContent";
+import { BottomInsetContext, getScrollContentStyle, TabNoticeContext } from "./screenContent";
+import { ScreenFooter } from "./ScreenFooter";
 import { ScreenHeader } from "./ScreenHeader";
 import { useRefreshControl } from "./useRefreshControl";
 
@@ -33,6 +34,7 @@ export function Screen({
   ...headerProps
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const tabNotice = useContext(TabNoticeContext);
   const refreshControl = useRefreshControl(onRefresh);
   const bottomInset = insets.bottom + (variant === "tab" ? TAB_BAR_HEIGHT : 0);
   const contentBottomInset = footer ? 0 : bottomInset;
@@ -40,6 +42,7 @@ export function Screen({
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       {variant !== "plain" && <ScreenHeader variant={variant} {...headerProps} />}
       <OfflineBanner />
+      {variant === "tab" && tabNotice}
       {/* The keyboard covers the bottom inset, so the negative offset removes that padding. */}
       <KeyboardAvoidingView
         behavior="padding"
@@ -61,14 +64,7 @@ export function Screen({
             <View className="flex-1">{children}</View>
           )}
         </BottomInsetContext>
-        {footer ? (
-          <View
-            className="gap-2 px-gutter pt-row"
-            style={{ paddingBottom: bottomInset + spacing.row }}
-          >
-            {footer}
-          </View>
-        ) : null}
+        {footer ? <ScreenFooter bottomInset={bottomInset}>{footer}</ScreenFooter> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -35,9 +35,9 @@ const SheetTextInput = BottomSheetTextInput as ComponentType<InputProps>;
 
 const SINGLE_LINE_STYLE: TextStyle = { minHeight: 54 };
 const MULTILINE_STYLE: TextStyle = {
-  minHeight: 120,
-  maxHeight: 280,
-  paddingVertical: 14,
+  minHeight: 96,
+  maxHeight: 264,
+  paddingVertical: 0,
   textAlignVertical: "top",
 };
 
@@ -101,7 +101,7 @@ export function TextField({
         <View
           className={clsx(
             "flex-row items-center gap-2.5 border bg-surface-icon ps-4",
-            multiline ? "rounded-card" : "rounded-row",
+            multiline ? "rounded-card py-3" : "rounded-row",
             action ? "pe-1.5" : "pe-4",
             getBorderClass(Boolean(error), isFocused),
           )}

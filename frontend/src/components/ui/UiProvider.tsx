@@ -18,7 +18,13 @@ export function UiProvider({ children }: PropsWithChildren) {
   const [confirmRequest, setConfirmRequest] = useState<ConfirmRequest | null>(null);
   const dismissToast = useCallback(() => setToast(null), []);
   const confirm = useCallback<Confirm>(
-    (options) => new Promise((resolve) => setConfirmRequest({ options, resolve })),
+    (options) =>
+      new Promise((resolve) =>
+        setConfirmRequest((replacedRequest) => {
+          replacedRequest?.resolve(false);
+          return { options, resolve };
+        }),
+      ),
     [],
   );
 

@@ -29,6 +29,7 @@ export { RingValue } from "./RingValue";
 export { ScoreBar } from "./ScoreBar";
 export { ScoreRing } from "./ScoreRing";
 export { Screen } from "./Screen";
+export { TabNoticeContext } from "./screenContent";
 export { Section } from "./Section";
 export { SectionTitle } from "./SectionTitle";
 export { SegmentedControl } from "./SegmentedControl";
