@@ -112,3 +112,22 @@ it("explains a parser risk", async () => {
 
   expect(await screen.findByText(/Older systems read straight across the page/)).toBeOnTheScreen();
 });
+
+describe("result actions", () => {
+  beforeEach(async () => {
+    const match = await createMatch(user, cv);
+    await renderApp({ user, route: `/match/${match.id}` });
+  });
+
+  it("opens tailoring for the match", async () => {
+    await pressControl("Make tailored CV");
+
+    expect(await screen.findByText("Which of these do you really have?")).toBeOnTheScreen();
+  });
+
+  it("prefills the interview's role with the job title", async () => {
+    await pressControl("Practise the interview");
+
+    expect(await screen.findByLabelText("Role title")).toHaveDisplayValue("Platform Engineer");
+  });
+});

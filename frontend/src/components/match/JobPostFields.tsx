@@ -16,7 +16,7 @@ export function JobPostFields() {
         multiline
         autoCorrect={false}
         characterLimit={MAX_JOB_TEXT_LENGTH}
-        style={{ minHeight: 168 }}
+        style={{ minHeight: 144 }}
       />
       <FormTextField
         name="title"

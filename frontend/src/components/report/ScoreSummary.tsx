@@ -1,9 +1,16 @@
+import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { AtsReport } from "@/api/reports";
+import type { AtsFix, AtsReport } from "@/api/reports";
 import { Badge, ScoreRing, Text } from "@/components/ui";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+
+function summarizeFixes(t: TFunction, fixes: readonly AtsFix[]): string {
+  const highPriorityCount = fixes.filter((fix) => fix.priority === "high").length;
+  if (highPriorityCount > 0) return t("report.highFixCount", { count: highPriorityCount });
+  return fixes.length > 0 ? t("report.fixCount", { count: fixes.length }) : t("report.noFixes");
+}
 
 export function ScoreSummary({ report }: { report: AtsReport }) {
   const { t } = useTranslation();
@@ -25,7 +32,7 @@ export function ScoreSummary({ report }: { report: AtsReport }) {
           {t(`report.verdicts.${grade}`)}
         </Text>
         <Text variant="small" tone="tertiary" align="center">
-          {fixes.length > 0 ? t("report.fixCount", { count: fixes.length }) : t("report.noFixes")}
+          {summarizeFixes(t, fixes)}
         </Text>
       </View>
       {change > 0 && (
