@@ -6,6 +6,7 @@ from typing import Any
 from celery import Celery, signals
 
 from config.preload import preload_application
+from core.task_logging import connect_task_logging
 
 WORKER_MEMORY_LIMIT_BYTES = 2 * 1024**3
 
@@ -14,6 +15,7 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 app = Celery("hirelight")
 app.config_from_object("django.conf:settings", namespace="CELERY")
 app.autodiscover_tasks()
+connect_task_logging()
 
 
 @signals.worker_init.connect

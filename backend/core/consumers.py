@@ -1,3 +1,4 @@
+import logging
 import time
 from typing import Any
 from uuid import UUID
@@ -8,6 +9,9 @@ from rest_framework.exceptions import AuthenticationFailed
 from rest_framework_simplejwt.authentication import JWTAuthentication
 
 from core.events import get_group_name
+from core.log_format import assign_request_id
+
+logger = logging.getLogger(__name__)
 
 UNAUTHENTICATED_CLOSE_CODE = 4401
 
@@ -24,6 +28,7 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
     """Forwards core.events messages to one client while its access token is valid."""
 
     async def connect(self) -> None:
+        assign_request_id()
         header = dict(self.scope["headers"]).get(b"authorization", b"")
         try:
             user_id, self.expiry_timestamp = await authenticate_header(header)
@@ -34,6 +39,10 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
         self.groups = [group_name]  # The base class leaves these groups on disconnect.
         await self.channel_layer.group_add(group_name, self.channel_name)
         await self.accept()
+        logger.info("WebSocket /events opened")
+
+    async def disconnect(self, code: int) -> None:
+        logger.info("WebSocket /events closed with code=%s", code)
 
     async def receive(self, *args: Any, **kwargs: Any) -> None:
         """Ignore client messages: the socket is one-way."""

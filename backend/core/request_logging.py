@@ -1,11 +1,10 @@
 import logging
 import time
-import uuid
 from collections.abc import Callable
 
 from django.http import HttpRequest, HttpResponse
 
-from core.log_format import current_request_id
+from core.log_format import assign_request_id
 
 logger = logging.getLogger(__name__)
 
@@ -17,8 +16,7 @@ class RequestLoggingMiddleware:
         self.get_response = get_response
 
     def __call__(self, request: HttpRequest) -> HttpResponse:
-        request_id = uuid.uuid4().hex
-        current_request_id.set(request_id)
+        request_id = assign_request_id()
         start_time = time.perf_counter()
         response = self.get_response(request)
         response["X-Request-Id"] = request_id

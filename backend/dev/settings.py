@@ -1,6 +1,7 @@
 """Development settings: the production settings, with local defaults and fakes."""
 
 import os
+from copy import deepcopy
 
 from dev.environment import CONSOLE_EMAIL_URL, FAKE_PROVIDER_URL, get_dev_environment
 
@@ -11,7 +12,11 @@ from config.settings import *
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 ROOT_URLCONF = "dev.urls"
 SECURE_SSL_REDIRECT = False
+
+LOGGING = deepcopy(LOGGING)
 LOGGING["formatters"]["default"]["class"] = "logging.Formatter"
+# Scheduled tasks would scroll Expo's QR code out of the terminal.
+LOGGING["loggers"]["core.task_logging"] = {"level": "WARNING"}
 
 # Screen tests sign in many users from one address.
 RATE_LIMITS = RATE_LIMITS | dict.fromkeys(

@@ -1,6 +1,12 @@
+import logging
+from unittest.mock import patch
+
 import pytest
 
 from core.log_format import RedactingFormatter, RequestIdFilter
+from cvs.tasks import recover_overdue_cvs
+
+CV_TEXT = "Maya Lindqvist"
 
 
 def test_request_log_carries_the_request_id(client, caplog):
@@ -19,11 +25,26 @@ def test_request_log_omits_the_query_string(client, caplog):
 
 
 def test_exception_log_omits_the_exception_message():
-    cv_text = "Maya Lindqvist"
-    with pytest.raises(ValueError, match=cv_text) as error:
-        int(cv_text)
+    with pytest.raises(ValueError, match=CV_TEXT) as error:
+        int(CV_TEXT)
 
     output = RedactingFormatter().formatException((error.type, error.value, error.tb))
 
     assert "builtins.ValueError" in output
-    assert cv_text not in output
+    assert CV_TEXT not in output
+
+
+def test_exception_in_a_log_argument_is_reduced_to_its_type(caplog):
+    logging.getLogger("library").error("Handler raised %s", ValueError(CV_TEXT))
+
+    assert RedactingFormatter().format(caplog.records[0]) == "Handler raised builtins.ValueError"
+
+
+def test_task_failure_log_omits_the_exception_message(caplog):
+    with patch("cvs.tasks.retry_or_fail_cvs", side_effect=ValueError(CV_TEXT)):
+        recover_overdue_cvs.apply(throw=False)
+
+    output = "".join(map(RedactingFormatter().format, caplog.records))
+
+    assert "builtins.ValueError" in output
+    assert CV_TEXT not in output
