@@ -19,14 +19,25 @@ FAILED_CV_LIFETIME = timedelta(days=1)
 
 
 @shared_task(time_limit=PROCESSING_TIMEOUT_SECONDS)
-def process_cv(cv_id: str) -> None:
+def process_cv(cv_id: str, attempt_number: int) -> None:
+    """attempt_number is read by enqueue_failure_handling."""
     parse_and_score_cv(UUID(cv_id))
 
 
 @signals.task_failure.connect(sender=process_cv)
-def retry_failed_processing(args: list[str], **kwargs: Any) -> None:
-    """After an unexpected exception, retry at once instead of waiting for the deadline."""
-    retry_or_fail_cvs(filter_pending_cvs().filter(id=args[0]))
+def enqueue_failure_handling(args: tuple[str, int], **kwargs: Any) -> None:
+    """After an exception or a killed process, retry at once instead of at the deadline.
+
+    For a killed process this runs in the worker's parent, which must not open a connection pool
+    that its next child would inherit.
+    """
+    end_failed_attempt.delay(*args)
+
+
+@shared_task
+def end_failed_attempt(cv_id: str, attempt_number: int) -> None:
+    """Do nothing if the deadline has already started a later attempt."""
+    retry_or_fail_cvs(filter_pending_cvs().filter(id=cv_id, attempt_count=attempt_number))
 
 
 @shared_task

@@ -46,6 +46,7 @@ def get_file(*, user: User, file_id: UUID) -> StoredFile:
 
 
 def read_file(file: StoredFile) -> bytes:
+    release_database_connection()
     with convert_storage_errors(), default_storage.open(file.storage_path) as stream:
         return bytes(stream.read())
 
@@ -58,13 +59,21 @@ def release_files(file_ids: Iterable[UUID | None]) -> None:
 
 def delete_unreferenced_files(files: QuerySet[StoredFile]) -> None:
     """Delete those of files that no row refers to. A failed deletion keeps its row for a retry."""
-    for file in filter_unreferenced(files):
+    for file_id in filter_unreferenced(files).values_list("id", flat=True):
         try:
-            default_storage.delete(file.storage_path)
+            delete_if_unreferenced(file_id)
         except STORAGE_ERRORS:
-            logger.exception("Storage did not delete file_id=%s", file.id)
-        else:
-            file.delete()
+            logger.exception("Storage did not delete file_id=%s", file_id)
+
+
+@transaction.atomic
+def delete_if_unreferenced(file_id: UUID) -> None:
+    # The lock blocks new references, so the check after it holds until the deletion commits.
+    files = StoredFile.objects.filter(id=file_id)
+    file = files.select_for_update().first()
+    if file and filter_unreferenced(files).exists():
+        default_storage.delete(file.storage_path)
+        file.delete()
 
 
 def filter_unreferenced(files: QuerySet[StoredFile]) -> QuerySet[StoredFile]:

@@ -9,7 +9,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from accounts.models import OwnedModel, User
-from accounts.ownership import find_owned, get_owned
+from accounts.ownership import build_not_found_error, find_owned, get_owned
 from core.errors import ApiError, ErrorCode
 from cover_letters.models import CoverLetter
 from cvs.models import CvDocument, JobDescription
@@ -34,12 +34,13 @@ def get_application(*, user: User, application_id: UUID) -> Application:
 def create_application(
     *, user: User, application_id: UUID, edited_at: datetime, **values: Any
 ) -> Application:
-    if DeletedApplication.objects.filter(id=application_id).exists():
-        raise ApiError(ErrorCode.NOT_FOUND, f"The application with id={application_id} was deleted")
     values = resolve_links(user, values)
     application, is_created = Application.objects.get_or_create(
         id=application_id, defaults={"user": user, **values}
     )
+    # Checked after the insert, so that it also sees a deletion that committed just before it.
+    if DeletedApplication.objects.filter(id=application_id).exists():
+        raise ApiError(ErrorCode.NOT_FOUND, f"The application with id={application_id} was deleted")
     if is_created:
         apply_edit(application, values, edited_at)
     return get_application(user=user, application_id=application_id)
@@ -58,12 +59,12 @@ def update_application(
 
 @transaction.atomic
 def delete_application(*, user: User, application_id: UUID) -> None:
-    if DeletedApplication.objects.filter(id=application_id, user=user).exists():
-        return
-    get_owned(
-        Application.objects.select_for_update(), user=user, resource_id=application_id
-    ).delete()
-    DeletedApplication.objects.create(id=application_id, user=user)
+    applications = Application.objects.select_for_update()
+    if application := find_owned(applications, user=user, resource_id=application_id):
+        application.delete()
+        DeletedApplication.objects.create(id=application_id, user=user)
+    elif not DeletedApplication.objects.filter(id=application_id, user=user).exists():
+        raise build_not_found_error(applications, application_id)
 
 
 def apply_edit(application: Application, values: dict[str, Any], edited_at: datetime) -> None:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from typing import TypeVar
 
-from django.db import IntegrityError, transaction
+from django.db import IntegrityError, connection, transaction
 from django.db.models import F
 from django.utils import timezone
 
@@ -84,6 +84,9 @@ def check_usage(*, user: User, counter: Counter) -> None:
 
 def increment_usage(*, user: User, counter: Counter) -> str:
     """Count one use, or raise as check_usage does. Return the key of the month charged."""
+    # Deferred foreign-key checks lock the referenced rows. Running them now makes the counter
+    # the last row that every transaction locks, which prevents deadlocks.
+    connection.check_constraints()
     limit = get_entitled_limit(user, counter)
     row, _ = UsageCounter.objects.get_or_create(user=user, month_key=get_month_key())
     column = counter.field_name

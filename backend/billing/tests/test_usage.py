@@ -10,7 +10,9 @@ from billing.services.usage import check_usage, increment_usage, run_metered_act
 from billing.tests.usage import get_used_count, set_used_count
 from core.choices import Counter
 from core.errors import ApiError, ErrorCode
-from core.tests.concurrency import run_concurrently
+from core.tests.concurrency import run_concurrently, run_during_transaction
+from cvs.services.documents import lock_ready_cv
+from cvs.tests.factories import CvFactory
 from dev.logins import prepare_test_user
 
 
@@ -106,3 +108,26 @@ def test_concurrent_increments_stop_at_the_limit(user):
 
     assert sum(outcomes) == 10
     assert get_used_count(user, Counter.INTERVIEWS) == 10
+
+
+@pytest.mark.django_db(transaction=True)
+def test_metered_actions_on_one_cv_do_not_deadlock(user):
+    cv = CvFactory(user=user)
+
+    def create_version():
+        run_metered_action(
+            user=user,
+            counter=Counter.TAILORED_CVS,
+            find_existing=lambda: None,
+            produce_result=lambda: None,
+            store_result=lambda _: CvFactory(user=user, parent_cv=cv),
+        )
+
+    run_during_transaction(
+        create_version,
+        begin=lambda: lock_ready_cv(user=user, cv_id=cv.id),
+        finish=lambda: increment_usage(user=user, counter=Counter.ATS_SCORES),
+    )
+
+    assert get_used_count(user, Counter.ATS_SCORES) == 1
+    assert get_used_count(user, Counter.TAILORED_CVS) == 1

@@ -31,9 +31,10 @@ def calculate_attempt_deadline() -> datetime:
     return timezone.now() + timedelta(seconds=PROCESSING_TIMEOUT_SECONDS + QUEUE_ALLOWANCE_SECONDS)
 
 
-def enqueue_processing(cv_id: UUID) -> None:
+def enqueue_processing(cv: CvDocument) -> None:
     """Queue the task on commit. If the broker is unreachable, the deadline causes the retry."""
-    transaction.on_commit(lambda: signature("cvs.tasks.process_cv").delay(str(cv_id)), robust=True)
+    task = signature("cvs.tasks.process_cv", args=(str(cv.id), cv.attempt_count))
+    transaction.on_commit(task.delay, robust=True)
 
 
 def filter_pending_cvs() -> QuerySet[CvDocument]:
@@ -95,7 +96,7 @@ def retry_or_fail_cvs(cvs: QuerySet[CvDocument]) -> None:
         cv.attempt_count += 1
         cv.attempt_deadline = calculate_attempt_deadline()
         cv.save()
-        enqueue_processing(cv.id)
+        enqueue_processing(cv)
 
 
 def filter_overdue_cvs() -> QuerySet[CvDocument]:

@@ -1,15 +1,16 @@
 from uuid import UUID, uuid4
 
+from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
 from accounts.ownership import find_owned
 from ats.keywords import Keyword, get_role, get_role_keywords
 from ats.scoring import Report, score_cv
-from billing.services.usage import run_metered_action
+from billing.services.usage import increment_usage
 from core.choices import Counter
 from cvs.models import REPORT_ADAPTER, AtsReport, CvDocument
-from cvs.services.documents import get_ready_cv
+from cvs.services.documents import lock_ready_cv
 
 
 def get_latest_report(cv: CvDocument) -> AtsReport:
@@ -48,9 +49,12 @@ def store_report(*, cv: CvDocument, result: Report, report_id: UUID | None = Non
     return report
 
 
+@transaction.atomic
 def rescore_cv(*, user: User, cv_id: UUID, report_id: UUID) -> AtsReport:
     """Score the CV again. A result equal to the latest report returns that report, uncounted."""
-    cv = get_ready_cv(user=user, cv_id=cv_id)
+    cv = lock_ready_cv(user=user, cv_id=cv_id)
+    if existing := find_owned(AtsReport.objects.all(), user=user, resource_id=report_id):
+        return existing
     latest_report = get_latest_report(cv)
     result = calculate_report(cv)
     if latest_report.has_result(result):
@@ -58,10 +62,6 @@ def rescore_cv(*, user: User, cv_id: UUID, report_id: UUID) -> AtsReport:
             cv_revision=cv.revision, target_role=cv.target_role
         )
         return get_latest_report(cv)
-    return run_metered_action(
-        user=user,
-        counter=Counter.ATS_SCORES,
-        find_existing=lambda: find_owned(AtsReport.objects.all(), user=user, resource_id=report_id),
-        produce_result=lambda: result,
-        store_result=lambda result: store_report(cv=cv, result=result, report_id=report_id),
-    )
+    report = store_report(cv=cv, result=result, report_id=report_id)
+    increment_usage(user=user, counter=Counter.ATS_SCORES)
+    return report

@@ -53,7 +53,7 @@ def create_cv(*, user: User, cv_id: UUID, file_key: UUID, title: str = "") -> Cv
         raise ApiError(ErrorCode.UNSUPPORTED_FILE_TYPE, f"fileKey={file_key} is not a PDF or DOCX")
     check_usage(user=user, counter=Counter.ATS_SCORES)
 
-    _, is_created = CvDocument.objects.get_or_create(
+    cv, is_created = CvDocument.objects.get_or_create(
         id=cv_id,
         defaults={
             "user": user,
@@ -65,7 +65,7 @@ def create_cv(*, user: User, cv_id: UUID, file_key: UUID, title: str = "") -> Cv
         },
     )
     if is_created:
-        enqueue_processing(cv_id)
+        enqueue_processing(cv)
     return get_owned(CvDocument.objects.all(), user=user, resource_id=cv_id)
 
 

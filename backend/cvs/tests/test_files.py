@@ -3,11 +3,15 @@ from unittest.mock import patch
 
 import pytest
 from django.core.files.storage import FileSystemStorage
+from django.db import connection
 from django.utils import timezone
 
+from core.tests.concurrency import run_during_transaction
+from cvs.tests.factories import CvFactory
 from cvs.tests.uploads import start_import, upload_file
 from dev.sample_cvs import build_sample_docx, build_sample_pdf
 from files.models import StoredFile
+from files.services import release_files
 from files.tasks import delete_orphaned_files
 
 
@@ -67,3 +71,16 @@ def test_cleanup_deletes_a_file_that_no_cv_uses(
     delete_orphaned_files()
 
     assert len(list_stored_files()) == expected_file_count
+
+
+@pytest.mark.django_db(transaction=True)
+def test_deletion_keeps_a_file_that_a_concurrent_request_uses(api_client, user, list_stored_files):
+    file_key = upload_file(api_client, build_sample_docx()).json()["fileKey"]
+
+    def reference_file():
+        CvFactory(user=user, source_file_id=file_key)
+        connection.check_constraints()
+
+    run_during_transaction(lambda: release_files([file_key]), begin=reference_file)
+
+    assert len(list_stored_files()) == 1

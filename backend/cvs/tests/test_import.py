@@ -9,7 +9,7 @@ from billing.plans import Tier
 from billing.tests.usage import get_used_count, set_used_count
 from core.choices import Counter
 from cvs.models import CvDocument
-from cvs.tasks import delete_failed_cvs, process_cv, recover_overdue_cvs
+from cvs.tasks import delete_failed_cvs, end_failed_attempt, process_cv, recover_overdue_cvs
 from cvs.tests.uploads import import_cv, start_import, upload_file
 from dev.logins import prepare_test_user
 from dev.sample_cvs import (
@@ -103,16 +103,16 @@ def test_import_requires_an_entitlement(api_client, user):
 def test_limit_reached_during_processing_fails_the_cv(api_client, user, pending_cv_id):
     set_used_count(user, Counter.ATS_SCORES, 40)
 
-    process_cv(pending_cv_id)
+    process_cv(pending_cv_id, 1)
 
     assert api_client.get(f"/cvs/{pending_cv_id}").json()["errorCode"] == "limit_reached"
     assert get_used_count(user, Counter.ATS_SCORES) == 40
 
 
 def test_duplicate_task_counts_once(user, pending_cv_id):
-    process_cv(pending_cv_id)
+    process_cv(pending_cv_id, 1)
 
-    process_cv(pending_cv_id)
+    process_cv(pending_cv_id, 1)
 
     assert get_used_count(user, Counter.ATS_SCORES) == 1
 
@@ -143,10 +143,20 @@ def test_crashing_parser_is_retried_once(api_client, pending_cv_id, settings):
     settings.CELERY_TASK_EAGER_PROPAGATES = False
 
     with patch("cvs.services.processing.parse_cv", side_effect=RuntimeError) as parse_cv:
-        process_cv.delay(pending_cv_id)
+        process_cv.delay(pending_cv_id, 1)
 
     assert parse_cv.call_count == 2
     assert api_client.get(f"/cvs/{pending_cv_id}").json()["errorCode"] == "processing_failed"
+
+
+def test_late_failure_of_the_first_attempt_leaves_the_retry_running(pending_cv_id, time_machine):
+    time_machine.move_to(timezone.now() + timedelta(seconds=70))
+    with drop_queued_tasks():
+        recover_overdue_cvs()
+
+    end_failed_attempt(pending_cv_id, 1)
+
+    assert CvDocument.objects.get(id=pending_cv_id).status == "parsing"
 
 
 def test_pending_cv_has_no_report(api_client, pending_cv_id):

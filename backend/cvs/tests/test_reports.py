@@ -1,7 +1,11 @@
 import uuid
 
+import pytest
+
+from accounts.tests.clients import build_api_client
 from billing.tests.usage import get_used_count, set_used_count
 from core.choices import Counter
+from core.tests.concurrency import run_concurrently
 from cvs.tests.factories import build_edited_sections, create_scored_cv
 
 
@@ -44,6 +48,15 @@ def test_repeated_request_for_the_last_use_returns_the_stored_report(api_client,
     first_report = score_again(api_client, cv)
 
     assert score_again(api_client, cv, first_report["id"]) == first_report
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_requests_to_score_one_edit_count_once(api_client, user, cv):
+    improve_bullet(api_client, cv)
+
+    run_concurrently(lambda: score_again(build_api_client(user), cv), 4)
+
+    assert get_used_count(user, Counter.ATS_SCORES) == 1
 
 
 def test_edited_cv_is_scored_without_the_risks_of_its_file(api_client, user):

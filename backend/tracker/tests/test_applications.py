@@ -3,7 +3,9 @@ import uuid
 import pytest
 from django.utils import timezone
 
+from core.tests.concurrency import run_during_transaction
 from cvs.tests.factories import CvFactory
+from tracker.services import delete_application
 
 APPLICATION_ID = uuid.UUID(int=1)
 APPLICATION_PATH = f"/applications/{APPLICATION_ID}"
@@ -160,3 +162,15 @@ def test_list_has_a_constant_query_count(api_client, django_assert_num_queries):
 
     with django_assert_num_queries(3):
         api_client.get("/applications")
+
+
+@pytest.mark.django_db(transaction=True)
+def test_deletion_replayed_during_the_first_one_succeeds(api_client, user):
+    create_application(api_client)
+
+    response = run_during_transaction(
+        lambda: api_client.delete(APPLICATION_PATH),
+        begin=lambda: delete_application(user=user, application_id=APPLICATION_ID),
+    )
+
+    assert response.status_code == 204
