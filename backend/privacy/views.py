@@ -1,4 +1,4 @@
-from django.http import HttpResponse
+from django.http import FileResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -7,6 +7,7 @@ from rest_framework.views import APIView
 
 from accounts.ownership import get_request_user
 from accounts.views import ProfileView
+from core.downloads import build_download_response
 from core.openapi import describe_errors
 from core.rate_limits import enforce_rate_limit
 from privacy.erasure import request_erasure
@@ -25,12 +26,9 @@ class DataExportView(APIView):
     @extend_schema(
         responses={(200, "application/zip"): OpenApiTypes.BINARY, **describe_errors(429)}
     )
-    def get(self, request: Request) -> HttpResponse:
+    def get(self, request: Request) -> FileResponse:
         """Download all of the user's records and files."""
         user = get_request_user(request)
         enforce_rate_limit(scope="data_export", identity=user.id)
-        return HttpResponse(
-            build_export_archive(user=user),
-            content_type="application/zip",
-            headers={"Content-Disposition": 'attachment; filename="hirelight-data.zip"'},
-        )
+        archive = build_export_archive(user=user)
+        return build_download_response(archive, file_name="hirelight-data.zip")
