@@ -7,6 +7,7 @@ from typing import Any
 from urllib.parse import urlsplit
 
 import environ
+from botocore.config import Config
 from django.core.exceptions import ImproperlyConfigured
 
 env = environ.Env()
@@ -116,6 +117,12 @@ if bucket_name := env.str("S3_BUCKET", default=""):
             "OPTIONS": {
                 "bucket_name": bucket_name,
                 "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+                # The defaults would wait for minutes, long after the app has timed out.
+                "client_config": Config(
+                    connect_timeout=3,
+                    read_timeout=10,
+                    retries={"mode": "standard", "total_max_attempts": 2},
+                ),
             },
         }
     }
@@ -153,7 +160,8 @@ REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_THROTTLE_CLASSES": ["core.rate_limits.WriteThrottle"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["core.media_types.CamelCaseJsonParser"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "core.media_types.IgnoreAcceptNegotiation",
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
     "DEFAULT_PAGINATION_CLASS": "core.pagination.NewestFirstPagination",
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
@@ -196,8 +204,10 @@ LOGGING: dict[str, Any] = {
     },
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {
-        "core.request_logging": {"level": env.str("LOG_LEVEL", default="INFO")},
+        "core": {"level": env.str("LOG_LEVEL", default="INFO")},
         "django": {"handlers": [], "level": "ERROR"},
+        # Its own handler would print exception messages.
+        "uvicorn": {"handlers": [], "propagate": True},
         # uvicorn logs query strings, and the login page's holds a token.
         "uvicorn.access": {"handlers": [], "propagate": False},
     },

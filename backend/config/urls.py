@@ -1,6 +1,7 @@
 from typing import Any
 
-from django.urls import include, path
+from channels.security.websocket import WebsocketDenier
+from django.urls import include, path, re_path
 
 from core.consumers import EventConsumer
 from core.views import HealthView
@@ -20,7 +21,8 @@ urlpatterns = [
 
 # Typed as Any because django-stubs accepts only HTTP views in path().
 event_application: Any = EventConsumer.as_asgi()
-websocket_urlpatterns = [path("events", event_application)]
+denier_application: Any = WebsocketDenier.as_asgi()
+websocket_urlpatterns = [path("events", event_application), re_path("", denier_application)]
 
 handler400 = "core.views.handle_bad_request"
 handler404 = "core.views.handle_not_found"

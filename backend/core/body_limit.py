@@ -23,13 +23,17 @@ class BodyLimitMiddleware:
         self.application = application
 
     async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
-        content_type = dict(scope["headers"]).get(b"content-type", b"")
-        if content_type.startswith(b"multipart/"):
-            receive = limit_body(receive, MAX_MULTIPART_BYTES, ErrorCode.FILE_TOO_LARGE)
+        headers = dict(scope["headers"])
+        if headers.get(b"content-type", b"").startswith(b"multipart/"):
+            max_bytes, code = MAX_MULTIPART_BYTES, ErrorCode.FILE_TOO_LARGE
         else:
-            receive = limit_body(receive, MAX_JSON_BYTES, ErrorCode.REQUEST_TOO_LARGE)
+            max_bytes, code = MAX_JSON_BYTES, ErrorCode.REQUEST_TOO_LARGE
+        receive = limit_body(receive, max_bytes, code)
         try:
-            await self.application(scope, receive, send)
+            if int(headers.get(b"content-length", 0)) > max_bytes:
+                await discard_body(receive)  # Ends with the ApiError of limit_body.
+            else:
+                await self.application(scope, receive, send)
         except ApiError as error:
             await send_error(send, error)
 
@@ -49,6 +53,11 @@ def limit_body(receive: Receive, max_bytes: int, code: ErrorCode) -> Receive:
                 raise ApiError(code, f"The request body exceeds max_bytes={max_bytes}")
 
     return receive_within_limit
+
+
+async def discard_body(receive: Receive) -> None:
+    while (await receive()).get("more_body"):
+        pass
 
 
 async def send_error(send: Send, error: ApiError) -> None:

@@ -13,6 +13,7 @@ from rest_framework import exceptions
 from rest_framework.response import Response
 
 from ai.errors import AiError, AiTimeoutError
+from core.connections import replace_broken_connections
 from core.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
@@ -40,6 +41,8 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
         return None
     if error.status >= 500:
         logger.warning("Request failed with code=%s", error.code, exc_info=exception)
+    if isinstance(exception, db.OperationalError):
+        replace_broken_connections()
 
     response = Response(error.body, status=error.status)
     if error.code == ErrorCode.NOT_AUTHENTICATED:

@@ -16,21 +16,32 @@ from core.errors import ApiError, ErrorCode
 def enforce_rate_limit(*, scope: str, identity: object) -> None:
     """Count one request by identity, and raise rate_limited above settings.RATE_LIMITS[scope]."""
     max_request_count, window = settings.RATE_LIMITS[scope]
-    identity_hash = hashlib.sha256(str(identity).encode()).hexdigest()
-    key = f"{settings.REDIS_KEY_PREFIX}rate:{scope}:{identity_hash}"
-
-    pipeline = get_redis_client().pipeline()
-    pipeline.set(key, 0, ex=window, nx=True)
-    pipeline.incr(key)
-    pipeline.ttl(key)
-    _, request_count, remaining_seconds = pipeline.execute()
-
+    request_count, remaining_seconds = add_request_count(scope, identity, 1)
     if request_count > max_request_count:
         raise ApiError(
             ErrorCode.RATE_LIMITED,
             f"scope={scope} allows {max_request_count} requests in {window}",
             retry_after_seconds=max(remaining_seconds, 1),
         )
+
+
+def refund_rate_limit(*, scope: str, identity: object) -> None:
+    """Undo one enforce_rate_limit, for a request that failed because of the server."""
+    add_request_count(scope, identity, -1)
+
+
+def add_request_count(scope: str, identity: object, amount: int) -> tuple[int, int]:
+    """Return the new request count of the current window, and the window's remaining seconds."""
+    _, window = settings.RATE_LIMITS[scope]
+    identity_hash = hashlib.sha256(str(identity).encode()).hexdigest()
+    key = f"{settings.REDIS_KEY_PREFIX}rate:{scope}:{identity_hash}"
+
+    pipeline = get_redis_client().pipeline()
+    pipeline.set(key, 0, ex=window, nx=True)
+    pipeline.incrby(key, amount)
+    pipeline.ttl(key)
+    _, request_count, remaining_seconds = pipeline.execute()
+    return request_count, remaining_seconds
 
 
 class WriteThrottle(BaseThrottle):

@@ -13,6 +13,9 @@ from core.errors import ErrorCode
 class EnumField(serializers.ChoiceField):
     """A choice of one member of a string enumeration."""
 
+    # DRF's message quotes the input, which may be a surrogate that UTF-8 cannot encode.
+    default_error_messages = {"invalid_choice": "Not a valid choice."}
+
     def __init__(self, enum_type: type[Enum], **kwargs: Any) -> None:
         self.enum_type = enum_type
         super().__init__(choices=[(member, member.name) for member in enum_type], **kwargs)

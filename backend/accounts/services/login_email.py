@@ -45,3 +45,6 @@ def send_login_email(*, email: str, language: str, token: str, code: str) -> Non
         raise ApiError(
             ErrorCode.EMAIL_UNAVAILABLE, "The SMTP server did not accept the message"
         ) from error
+    except ValueError as error:  # EmailValidator accepts some domains that IDNA cannot encode.
+        message = "Not an address that SMTP can encode."
+        raise ApiError(ErrorCode.VALIDATION_ERROR, message, fields={"email": [message]}) from error

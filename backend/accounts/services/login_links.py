@@ -11,20 +11,27 @@ from django.utils.crypto import constant_time_compare, get_random_string, salted
 
 from accounts.models import LoginLink, User
 from accounts.services.login_email import send_login_email
-from core.connections import release_database_connection
 from core.errors import ApiError, ErrorCode
-from core.rate_limits import enforce_rate_limit
+from core.rate_limits import enforce_rate_limit, refund_rate_limit
 
 LINK_LIFETIME = timedelta(minutes=15)
 CODE_LENGTH = 6
 MAX_CODE_ATTEMPTS = 5
+EMAIL_RATE_SCOPES = ("login_link_by_email", "login_link_by_email_daily")
 
 
 def send_login_link(*, email: str, language: str) -> None:
-    enforce_rate_limit(scope="login_link_by_email", identity=email)
-    enforce_rate_limit(scope="login_link_by_email_daily", identity=email)
+    """An unsent link is neither stored nor counted, so retries in an outage lock nobody out."""
+    for scope in EMAIL_RATE_SCOPES:
+        enforce_rate_limit(scope=scope, identity=email)
     token = secrets.token_urlsafe(32)
     code = get_random_string(CODE_LENGTH, allowed_chars="0123456789")
+    try:
+        send_login_email(email=email, language=language, token=token, code=code)
+    except ApiError:
+        for scope in EMAIL_RATE_SCOPES:
+            refund_rate_limit(scope=scope, identity=email)
+        raise
     LoginLink.objects.create(
         email=email,
         language=language,
@@ -32,8 +39,6 @@ def send_login_link(*, email: str, language: str) -> None:
         code_hash=hash_secret(code),
         expires_at=timezone.now() + LINK_LIFETIME,
     )
-    release_database_connection()
-    send_login_email(email=email, language=language, token=token, code=code)
 
 
 def verify_login_token(*, token: str) -> tuple[User, bool]:

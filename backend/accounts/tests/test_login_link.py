@@ -54,6 +54,26 @@ def test_unreachable_smtp_server_gives_email_unavailable(anonymous_client, smtp_
     assert (response.status_code, response.json()["code"]) == (503, "email_unavailable")
 
 
+def test_unsent_links_do_not_count_against_the_rate_limit(anonymous_client, smtp_port):
+    responses = [
+        anonymous_client.post("/auth/link", {"email": "maya@example.com"}) for _ in range(6)
+    ]
+
+    assert [response.status_code for response in responses] == [503] * 6
+
+
+def test_unsent_link_is_not_stored(anonymous_client, smtp_port):
+    anonymous_client.post("/auth/link", {"email": "maya@example.com"})
+
+    assert LoginLink.objects.count() == 0
+
+
+def test_domain_that_smtp_cannot_encode_names_the_field(anonymous_client, smtp_messages):
+    response = anonymous_client.post("/auth/link", {"email": f"maya@{'ü' * 63}.example"})
+
+    assert (response.status_code, list(response.json()["fields"])) == (400, ["email"])
+
+
 @pytest.mark.parametrize("address", ["maya@example.com", "unknown@example.com"])
 def test_response_does_not_reveal_whether_account_exists(anonymous_client, user, address):
     response = anonymous_client.post("/auth/link", {"email": address})

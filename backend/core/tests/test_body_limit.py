@@ -1,3 +1,5 @@
+from unittest.mock import AsyncMock
+
 import httpx
 import pytest
 from django.core.asgi import get_asgi_application
@@ -32,3 +34,14 @@ async def test_only_a_body_within_the_limit_reaches_the_view(
     response = await post_chunks(content_type, mebibyte_count)
 
     assert response.json()["code"] == expected_code
+
+
+async def test_no_part_of_a_body_with_an_oversized_length_reaches_django():
+    application = AsyncMock()
+    transport = httpx.ASGITransport(BodyLimitMiddleware(application))
+
+    async with httpx.AsyncClient(transport=transport) as client:
+        response = await client.post("http://localhost/matches", content=bytes(2 * 1024**2))
+
+    assert response.status_code == 413
+    application.assert_not_called()

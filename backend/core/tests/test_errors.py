@@ -35,5 +35,19 @@ def test_framework_errors_use_the_api_error_shape(
     assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
 
 
+@pytest.mark.parametrize(
+    ("body", "content_type"),
+    [
+        pytest.param("[" * 100_000, "application/json", id="deep nesting"),
+        pytest.param(r'{"language": "\ud800"}', "application/json", id="lone surrogate"),
+        pytest.param("{", "application/json; charset=zlib", id="binary codec"),
+    ],
+)
+def test_unusable_json_is_a_validation_error(api_client, body, content_type):
+    response = api_client.generic("PATCH", "/me", body, content_type=content_type)
+
+    assert response.json()["code"] == "validation_error"
+
+
 def test_interface_languages_equal_the_document_languages():
     assert tuple(Language.values) == SUPPORTED_LANGUAGES

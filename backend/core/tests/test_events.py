@@ -3,11 +3,12 @@ from datetime import timedelta
 
 import pytest
 from channels.db import database_sync_to_async
+from channels.routing import URLRouter
 from channels.testing import WebsocketCommunicator
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken
 
-from core.consumers import EventConsumer
+from config.urls import websocket_urlpatterns
 from core.events import publish_status
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -15,9 +16,9 @@ pytestmark = pytest.mark.django_db(transaction=True)
 CV_ID = uuid.UUID(int=1)
 
 
-def build_socket(token):
+def build_socket(token, path="/events"):
     headers = [(b"authorization", f"Bearer {token}".encode())]
-    return WebsocketCommunicator(EventConsumer.as_asgi(), "/events", headers)
+    return WebsocketCommunicator(URLRouter(websocket_urlpatterns), path, headers)
 
 
 @database_sync_to_async
@@ -52,6 +53,12 @@ async def test_socket_does_not_receive_events_of_other_users(socket, user, other
 
 async def test_invalid_token_is_refused():
     assert await build_socket("invalid").connect(timeout=10) == (False, 4401)
+
+
+async def test_unknown_path_is_refused(user):
+    socket = build_socket(AccessToken.for_user(user), "/unknown")
+
+    assert await socket.connect(timeout=10) == (False, 1000)
 
 
 async def test_socket_closes_once_its_token_has_expired(socket, user, time_machine):
