@@ -9,6 +9,7 @@ from av.container import InputContainer
 from numpy.typing import NDArray
 
 from interviews.delivery.errors import AudioError, AudioErrorCode
+from interviews.delivery.mp4 import count_declared_packets
 
 SAMPLE_RATE = 8_000
 MAX_ANSWER_SECONDS = 180
@@ -19,6 +20,8 @@ DURATION_TOLERANCE_SECONDS = 3
 MAX_SOURCE_SAMPLE_RATE = 48_000
 MAX_CHANNEL_COUNT = 2
 MAX_PACKET_COUNT = 20_000
+# Hours of audio, so that a valid but overlong file gets the error about its duration.
+MAX_DECLARED_PACKET_COUNT = 500_000
 
 # Also the allowlist of FFmpeg demuxers: playlist formats would open other files and URLs.
 EXTENSIONS_BY_DEMUXER = {"mov": "m4a", "mp3": "mp3", "wav": "wav"}
@@ -38,6 +41,9 @@ class DecodedAudio:
 
 def decode_audio(content: bytes) -> DecodedAudio:
     """Decode the first audio stream of content, or raise AudioError."""
+    if count_declared_packets(content) > MAX_DECLARED_PACKET_COUNT:
+        message = f"the header exceeds MAX_DECLARED_PACKET_COUNT={MAX_DECLARED_PACKET_COUNT}"
+        raise AudioError(AudioErrorCode.INVALID_AUDIO, message)
     options = {"format_whitelist": ",".join(EXTENSIONS_BY_DEMUXER)}
     try:
         with av.open(io.BytesIO(content), "r", container_options=options) as container:

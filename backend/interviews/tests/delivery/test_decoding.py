@@ -63,6 +63,15 @@ def test_rejects_an_unfinalized_recording():
     assert get_error_code(build_sample_audio(2)[:3000]) == "invalid_audio"
 
 
+def test_rejects_a_header_that_declares_millions_of_packets():
+    content = bytearray(build_sample_audio(2))
+    count_offset = content.rindex(b"stsz") + 12
+    content[count_offset : count_offset + 4] = (10_000_000).to_bytes(4)
+
+    with pytest.raises(AudioError, match="MAX_DECLARED_PACKET_COUNT"):
+        decode_audio(bytes(content))
+
+
 def test_rejects_a_playlist_that_names_another_file(tmp_path, monkeypatch):
     (tmp_path / "other.wav").write_bytes(encode_wav(synthesize_phrase(2)))
     monkeypatch.chdir(tmp_path)
