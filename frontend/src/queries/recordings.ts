@@ -45,15 +45,20 @@ export function useSaveRecordingMutation(interviewId: string) {
   });
 }
 
+export function useDeleteRecording(interviewId: string): () => Promise<void> {
+  const queryClient = useQueryClient();
+  const store = new RecordingStore(useAccount(), interviewId);
+  return async () => {
+    await store.deleteUnsent();
+    queryClient.setQueryData(recordingKeys.unsent(interviewId), null);
+  };
+}
+
 export function useUploadRecordingMutation(interviewId: string) {
   const queryClient = useQueryClient();
   const store = new RecordingStore(useAccount(), interviewId);
+  const deleteRecording = useDeleteRecording(interviewId);
   const interviewKey = interviewKeys.detail(interviewId);
-
-  async function deleteRecording(): Promise<void> {
-    await store.deleteUnsent();
-    queryClient.setQueryData(recordingKeys.unsent(interviewId), null);
-  }
 
   return useMutation({
     mutationKey: recordingKeys.unsent(interviewId),

@@ -21,6 +21,11 @@ function deleteIfExists(entry: File | Directory): void {
   }
 }
 
+export function hasUnsentRecordings(accountId: string): boolean {
+  const directory = getAccountDirectory(accountId);
+  return directory.exists && directory.list().length > 0;
+}
+
 export async function deleteAccountRecordings(accountId: string): Promise<void> {
   deleteIfExists(getAccountDirectory(accountId));
 }

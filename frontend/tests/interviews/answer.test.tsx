@@ -234,6 +234,19 @@ describe("review", () => {
     expect(await screen.findByText("Discard your corrections?")).toBeOnTheScreen();
   });
 
+  it("can return to the draft after an interrupted second recording", async () => {
+    await renderSession();
+    await recordAnswer();
+    await pressControl("Record again (2 tries left)");
+    await startRecording();
+    await setAppState("background");
+    await screen.findByText(SAVED_TITLE);
+
+    await pressControl("Keep my previous answer");
+
+    expect(await findTranscriptField()).toBeVisible();
+  });
+
   it("counts down the attempts when the user records again", async () => {
     await renderSession();
     await recordAnswer();

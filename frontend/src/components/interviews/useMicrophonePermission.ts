@@ -13,7 +13,9 @@ export function useMicrophonePermission(): MicrophonePermission {
       setPermission(granted ? "granted" : "denied");
     }
 
-    void requestRecordingPermissionsAsync().then(storeResponse);
+    void getRecordingPermissionsAsync()
+      .then((response) => (response.granted ? response : requestRecordingPermissionsAsync()))
+      .then(storeResponse);
     const subscription = AppState.addEventListener("change", (status) => {
       // On Android a request itself changes the app state, so requesting here would loop.
       if (status === "active") {

@@ -1,8 +1,9 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { InterviewProgress } from "@/api/interviews";
-import { openInterviewSetup } from "@/components/interviews/openInterviewSetup";
+import { buildSetupHref } from "@/components/interviews/buildSetupHref";
 import { Button, Card, IconCircle, Text } from "@/components/ui";
 
 /** The weakest dimension of the recent interviews, with a way to practise it. */
@@ -32,7 +33,7 @@ export function FocusCard({ focus }: { focus: NonNullable<InterviewProgress["foc
         size="compact"
         icon="refresh"
         label={t("interviews.practiseAgain")}
-        onPress={() => openInterviewSetup(focus.latestInterview)}
+        onPress={() => router.push(buildSetupHref(focus.latestInterview))}
       />
     </Card>
   );

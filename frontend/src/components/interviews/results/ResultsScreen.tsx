@@ -1,6 +1,7 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { openInterviewSetup } from "@/components/interviews/openInterviewSetup";
+import { buildSetupHref } from "@/components/interviews/buildSetupHref";
 import { DeleteInterviewButton } from "@/components/interviews/results/DeleteInterviewButton";
 import { InterviewResults } from "@/components/interviews/results/InterviewResults";
 import { Button, QueryView, Screen } from "@/components/ui";
@@ -19,7 +20,7 @@ export function ResultsScreen({ interviewId }: { interviewId: string }) {
           <Button
             label={t("interviews.practiseAgain")}
             icon="refresh"
-            onPress={() => openInterviewSetup(query.data)}
+            onPress={() => router.replace(buildSetupHref(query.data))}
           />
         )
       }

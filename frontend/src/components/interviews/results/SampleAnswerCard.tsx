@@ -3,8 +3,7 @@ import { View } from "react-native";
 
 import type { InterviewAnswer } from "@/api/interviews";
 import { Card, DocumentText, Icon, Text } from "@/components/ui";
-
-const FIGURE_PLACEHOLDER = "[?]";
+import { hasPlaceholder } from "@/utils/placeholder";
 
 export function SampleAnswerCard({
   answer,
@@ -28,7 +27,7 @@ export function SampleAnswerCard({
       <DocumentText selectable tone="secondary" language={language}>
         {answer.sampleAnswer}
       </DocumentText>
-      {answer.sampleAnswer.includes(FIGURE_PLACEHOLDER) && (
+      {hasPlaceholder(answer.sampleAnswer) && (
         <Text variant="caption" tone="hint">
           {t("interviews.results.placeholderHint")}
         </Text>

@@ -18,6 +18,7 @@ export function ScoreSummary({ interview, overall }: { interview: Interview; ove
           score={overall}
           grade={interview.grades?.overall}
           label={t("interviews.scores.overall")}
+          caption={t("interviews.scores.overall")}
         />
         <View className="gap-1">
           <DocumentText variant="section" align="center">

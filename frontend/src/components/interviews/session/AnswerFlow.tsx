@@ -10,6 +10,7 @@ import type { FinishedRecording } from "@/components/interviews/session/useAnswe
 import { useQuestionSpeech } from "@/components/interviews/session/useQuestionSpeech";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import {
+  useDeleteRecording,
   useIsUploadingRecording,
   useSaveRecordingMutation,
   useUploadRecordingMutation,
@@ -26,6 +27,7 @@ export function AnswerFlow({ unsentRecording, ...stage }: AnswerFlowProps) {
   const draft = interview.draftAnswer;
   const getErrorMessage = useErrorMessage();
   const saveRecording = useSaveRecordingMutation(interview.id);
+  const deleteRecording = useDeleteRecording(interview.id);
   const upload = useUploadRecordingMutation(interview.id);
   const isUploading = useIsUploadingRecording(interview.id);
   const [isRecordingAgain, setIsRecordingAgain] = useState(false);
@@ -67,6 +69,7 @@ export function AnswerFlow({ unsentRecording, ...stage }: AnswerFlowProps) {
         errorMessage={errorMessage}
         onSend={() => upload.mutate(unsentRecording)}
         onRecordAgain={recordAgain}
+        onDiscard={draft ? () => deleteRecording().then(upload.reset) : undefined}
       />
     );
   }

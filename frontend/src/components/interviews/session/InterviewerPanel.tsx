@@ -7,6 +7,7 @@ import type { StageProps } from "@/components/interviews/session/StageLayout";
 import { DocumentText, Text } from "@/components/ui";
 
 const COMPACT_WINDOW_HEIGHT = 700;
+const LONG_QUESTION_LENGTH = 150;
 
 interface InterviewerPanelProps extends StageProps {
   activity: "speaking" | "waiting" | "listening" | "analysing";
@@ -20,16 +21,19 @@ export function InterviewerPanel({
   children,
 }: InterviewerPanelProps) {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { height } = useWindowDimensions();
+  const isCompact = height < COMPACT_WINDOW_HEIGHT || question.text.length > LONG_QUESTION_LENGTH;
   return (
-    <View className="grow items-center justify-center gap-4">
-      <InterviewerAvatar
-        size={isCompact ? 64 : 128}
-        isActive={activity === "speaking" || activity === "analysing"}
-      />
-      <Text variant="label" tone="accent" align="center">
-        {t(`interviews.session.activities.${activity}`)}
-      </Text>
+    <View className="grow items-center justify-center gap-row">
+      <View className={isCompact ? "max-w-full flex-row items-center gap-2" : "items-center gap-4"}>
+        <InterviewerAvatar
+          size={isCompact ? 48 : 128}
+          isActive={activity === "speaking" || activity === "analysing"}
+        />
+        <Text variant="label" tone="accent" align="center" className="shrink">
+          {t(`interviews.session.activities.${activity}`)}
+        </Text>
+      </View>
       <DocumentText
         variant={isCompact ? "heading" : "section"}
         align="center"

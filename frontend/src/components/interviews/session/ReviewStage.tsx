@@ -14,6 +14,8 @@ import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSubmitAnswerMutation } from "@/queries/interviews";
 
+const TRANSCRIPT_MIN_HEIGHT = 152;
+
 interface ReviewStageProps extends StageProps {
   draft: InterviewAnswer;
   onRecordAgain(): void;
@@ -93,6 +95,7 @@ export function ReviewStage({ draft, onRecordAgain, ...stage }: ReviewStageProps
       </DocumentText>
       <TextField
         multiline
+        style={{ minHeight: TRANSCRIPT_MIN_HEIGHT }}
         label={t("interviews.transcript")}
         hint={t("interviews.review.hint")}
         error={transcriptError ? t(`interviews.review.errors.${transcriptError}`) : undefined}

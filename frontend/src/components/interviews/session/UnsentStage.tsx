@@ -12,6 +12,8 @@ interface UnsentStageProps extends StageProps {
   errorMessage: string | null;
   onSend(): void;
   onRecordAgain(): void;
+  /** Defined when the server has an earlier draft to return to. */
+  onDiscard?(): void;
 }
 
 /** A recording that is only on the phone, after a failed upload, an interruption or a restart. */
@@ -20,6 +22,7 @@ export function UnsentStage({
   errorMessage,
   onSend,
   onRecordAgain,
+  onDiscard,
   ...stage
 }: UnsentStageProps) {
   const { t } = useTranslation();
@@ -43,6 +46,14 @@ export function UnsentStage({
             label={t("interviews.record.again")}
             onPress={onRecordAgain}
           />
+          {onDiscard && (
+            <Button
+              variant="text"
+              size="compact"
+              label={t("interviews.record.keepPrevious")}
+              onPress={onDiscard}
+            />
+          )}
         </>
       }
     >

@@ -1,11 +1,11 @@
-import { router } from "expo-router";
+import type { Href } from "expo-router";
 
 import type { InterviewSummary } from "@/api/interviews";
 
-/** Opens the setup screen with the choices of an earlier interview. */
-export function openInterviewSetup(interview: InterviewSummary): void {
+/** Links to the setup screen, prefilled with the choices of an earlier interview. */
+export function buildSetupHref(interview: InterviewSummary): Href {
   const { role, seniority, style, questionCount, language, cvId, jobDescriptionId } = interview;
-  router.push({
+  return {
     pathname: "/interview/new",
     params: {
       role,
@@ -16,5 +16,5 @@ export function openInterviewSetup(interview: InterviewSummary): void {
       cvId: cvId ?? undefined,
       jobDescriptionId: jobDescriptionId ?? undefined,
     },
-  });
+  };
 }
