@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const i18next = require("eslint-plugin-i18next");
 
-/** JSX props whose value the user reads or hears. */
+/** Props and options whose value the user reads or hears. */
 const TEXT_PROPS = [
   ".*[lL]abel",
   ".*[hH]int",
@@ -56,6 +56,13 @@ module.exports = defineConfig([
         {
           mode: "jsx-only",
           "jsx-attributes": { include: TEXT_PROPS },
+        },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: `Property[key.name=/^(${TEXT_PROPS.join("|")})$/] > Literal[value=/^[A-Z]/]`,
+          message: "Translate text that users see with t().",
         },
       ],
       "@typescript-eslint/no-restricted-imports": [

@@ -64,17 +64,12 @@ export class FakeBilling implements BillingService {
     return OFFERS;
   }
 
-  async startTrial(tier: PaidTier, period: BillingPeriod): Promise<StoreReceipt> {
-    await this.simulateRequest();
-    const { subscription: previous, outcome } = this.store.getState();
-    if (outcome !== "success") {
-      throw new BillingError(outcome);
-    }
-    const state = previous === null || previous.state === "trial" ? "trial" : "active";
-    // A change of plan does not extend the trial.
-    const expiresAt =
-      previous?.state === "trial" ? previous.expiresAt : calculateExpiry(state, period);
-    return this.saveSubscription({ transactionId: randomUUID(), tier, period, state, expiresAt });
+  startTrial(tier: PaidTier, period: BillingPeriod): Promise<StoreReceipt> {
+    return this.purchasePlan(tier, period, "trial");
+  }
+
+  startSubscription(tier: PaidTier, period: BillingPeriod): Promise<StoreReceipt> {
+    return this.purchasePlan(tier, period, "active");
   }
 
   async restore(): Promise<StoreReceipt | null> {
@@ -109,6 +104,21 @@ export class FakeBilling implements BillingService {
 
   setDelay(delayMs: number): void {
     this.store.setState({ delayMs });
+  }
+
+  private async purchasePlan(
+    tier: PaidTier,
+    period: BillingPeriod,
+    state: "trial" | "active",
+  ): Promise<StoreReceipt> {
+    await this.simulateRequest();
+    const { subscription: previous, outcome } = this.store.getState();
+    if (outcome !== "success") {
+      throw new BillingError(outcome);
+    }
+    const isTrialChange = state === "trial" && previous?.state === "trial";
+    const expiresAt = isTrialChange ? previous.expiresAt : calculateExpiry(state, period);
+    return this.saveSubscription({ transactionId: randomUUID(), tier, period, state, expiresAt });
   }
 
   private saveSubscription(fields: Omit<Subscription, "issuedAt">): StoreReceipt {

@@ -16,7 +16,6 @@ const config: ExpoConfig = {
   orientation,
   userInterfaceStyle,
   backgroundColor,
-  icon: "../assets/icon.png",
   platforms: ["ios", "android", "web"],
 };
 

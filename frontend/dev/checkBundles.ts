@@ -9,7 +9,7 @@ const PLATFORMS = ["ios", "android"];
 const ENTRY_MODULE = "/frontend/index.tsx";
 const DEV_MODULE_PREFIX = "/frontend/dev/";
 
-function exportBundles(outputDirectory: string): void {
+function exportBundles(outputDirectory: string, cacheDirectory: string): void {
   const platformArguments = PLATFORMS.flatMap((platform) => ["--platform", platform]);
   execFileSync(
     "npx",
@@ -25,7 +25,12 @@ function exportBundles(outputDirectory: string): void {
     ],
     {
       cwd: path.join(__dirname, ".."),
-      env: { EXPO_PUBLIC_API_URL: "https://api.example.com", ...process.env },
+      // TMPDIR gives Metro a separate cache, so that no later build reuses the example address.
+      env: {
+        ...process.env,
+        EXPO_PUBLIC_API_URL: "https://api.example.com",
+        TMPDIR: cacheDirectory,
+      },
       stdio: "inherit",
     },
   );
@@ -50,12 +55,13 @@ function checkModules(platform: string, modules: string[]): void {
   console.log(`${platform}: ${modules.length} modules, none from dev/`);
 }
 
-const outputDirectory = mkdtempSync(path.join(tmpdir(), "hirelight-bundles-"));
+const temporaryDirectory = mkdtempSync(path.join(tmpdir(), "hirelight-bundles-"));
+const outputDirectory = path.join(temporaryDirectory, "dist");
 try {
-  exportBundles(outputDirectory);
+  exportBundles(outputDirectory, temporaryDirectory);
   for (const platform of PLATFORMS) {
     checkModules(platform, listModules(outputDirectory, platform));
   }
 } finally {
-  rmSync(outputDirectory, { recursive: true, force: true });
+  rmSync(temporaryDirectory, { recursive: true, force: true });
 }

@@ -2,6 +2,7 @@ import { device } from "../../tests/support/device";
 
 export default {
   configure: jest.fn(),
+  refresh: async () => device.events.emit("network"),
   addEventListener(listener) {
     const reportState = () => listener({ isConnected: device.hasNetwork });
     reportState();

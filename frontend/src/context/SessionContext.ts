@@ -9,6 +9,7 @@ export interface Session {
   isNewUser: boolean;
   /** True when the server, not the user, ended the previous session. */
   hasExpired: boolean;
+  /** Requires that no account is signed in. */
   signIn(login: Login): Promise<void>;
   /** Revokes the session and removes all of the account's data from the device. */
   signOut(): Promise<void>;

@@ -34,7 +34,6 @@ export function createSessionStore(tokenStore: TokenStore): StoreApi<SessionStat
   }
 
   async function signIn({ user, accessToken, refreshToken, isNewUser }: Login): Promise<void> {
-    await signOut();
     const session = { accountId: user.id, accessToken, refreshToken };
     await tokenStore.saveSession(session);
     const account = await openAccount({ session, tokenStore, onExpire: expireSession });

@@ -43,8 +43,14 @@ export function monitorConnectivity(): () => void {
     void updateOnlineState();
   });
 
+  // iOS reports no network change that happens while the app is in the background.
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (isFocused) void NetInfo.refresh();
+  });
+
   return () => {
     unsubscribeFromFailures();
+    unsubscribeFromFocus();
     unsubscribeFromNetInfo();
     cancelProbe();
   };

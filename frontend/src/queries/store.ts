@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
+import type { Entitlement } from "@/api/billing";
 import { useServices } from "@/context/ServicesContext";
 import { useAccount } from "@/context/SessionContext";
 import { submitPendingReceipt, submitReceipt } from "@/queries/receipts";
@@ -16,7 +17,7 @@ export function useOffersQuery() {
 }
 
 /** Buys an offer. A Retry after a failed sync submits that receipt again and buys nothing. */
-export function usePurchaseMutation() {
+export function usePurchaseMutation({ isTrialAvailable, status }: Entitlement) {
   const account = useAccount();
   const { billing } = useServices();
   return useMutation({
@@ -25,7 +26,11 @@ export function usePurchaseMutation() {
       if (entitlement && isSubscribedTo(entitlement, offer)) {
         return entitlement;
       }
-      return submitReceipt(account, await billing.startTrial(offer.tier, offer.period));
+      const receipt =
+        isTrialAvailable || status === "trial"
+          ? await billing.startTrial(offer.tier, offer.period)
+          : await billing.startSubscription(offer.tier, offer.period);
+      return submitReceipt(account, receipt);
     },
   });
 }

@@ -23,8 +23,10 @@ export class BillingError extends Error {
 /** The app store's billing. Every asynchronous method rejects with a `BillingError`. */
 export interface BillingService {
   getOffers(): Promise<Offer[]>;
-  /** Subscribes to a plan. The store decides whether the buyer still gets the free trial. */
+  /** Subscribes with the free trial, or changes the plan of a running trial. */
   startTrial(tier: PaidTier, period: BillingPeriod): Promise<StoreReceipt>;
+  /** Subscribes without a trial, for an account that has already had one. */
+  startSubscription(tier: PaidTier, period: BillingPeriod): Promise<StoreReceipt>;
   /** Resolves to null when the store account has no subscription. */
   restore(): Promise<StoreReceipt | null>;
   /** Opens the store's subscription settings. */

@@ -8,6 +8,7 @@ function rejectRequest(): Promise<never> {
 export const unavailableBilling: BillingService = {
   getOffers: rejectRequest,
   startTrial: rejectRequest,
+  startSubscription: rejectRequest,
   restore: rejectRequest,
   manage: rejectRequest,
   onEntitlementChanged: () => () => {},

@@ -97,13 +97,21 @@ describe("plans", () => {
     expect(await screen.findByRole("button", { name: "Your current plan" })).toBeDisabled();
   });
 
-  it("changes the tier of a subscriber", async () => {
-    const { user } = await openPicker({ tier: "starter" });
+  it.each(["trial", "active"])("changes the tier and keeps the status %s", async (status) => {
+    const { user } = await openPicker({ tier: "starter", status });
     await pressControl(/^Premium/, "radio");
 
     await pressControl("Change plan");
 
-    await expectEntitlement(user, { tier: "premium" });
+    await expectEntitlement(user, { tier: "premium", status });
+  });
+
+  it("subscribes an expired account without a trial", async () => {
+    const { user } = await openPicker({ tier: "pro", status: "expired" });
+
+    await pressControl("Subscribe");
+
+    await expectEntitlement(user, { tier: "pro", status: "active" });
   });
 
   it("promises no second trial", async () => {

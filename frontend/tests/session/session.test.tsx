@@ -10,12 +10,15 @@ import { useServerEvent } from "@/queries/events";
 import { AccountStorage } from "@/services/AccountStorage";
 import { secureTokenStore } from "@/services/secureTokenStore";
 
+import { FakeBilling } from "../../dev/FakeBilling";
+import { DevMenu } from "../../dev/menu/DevMenu";
 import {
   addTestRoute,
   anonymousApi,
   countOpenSockets,
   createCv,
   createTestUser,
+  device,
   dropSockets,
   failNextRequest,
   fetchLoginEmail,
@@ -29,6 +32,12 @@ import {
   setOnline,
   setServerReachable,
 } from "../support";
+
+// The dev menu's SafeAreaProvider renders nothing until the native view reports its insets.
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
 
 const ROUTE = "/session";
 const onServerEvent = jest.fn();
@@ -133,6 +142,17 @@ describe("offline", () => {
     expect(await screen.findByText("Limit: 150")).toBeVisible();
   });
 
+  it("detects a network that returned while the app was in the background", async () => {
+    await openSession();
+    await setOnline(false);
+    await setAppState("background");
+    device.hasNetwork = true;
+
+    await setAppState("active");
+
+    expect(await screen.findByText("Online")).toBeVisible();
+  });
+
   it("detects an unreachable server on a connected network", async () => {
     await openSession();
     setServerReachable(false);
@@ -192,6 +212,19 @@ describe("sign-out", () => {
   });
 });
 
+describe("dev menu", () => {
+  it("switches to a test login", async () => {
+    const children = <DevMenu billing={new FakeBilling()} />;
+    await renderApp({ user: await createTestUser({ tier: "pro" }), route: ROUTE, children });
+    await pressControl("Open dev menu");
+    await pressControl("Sign out to use a test login");
+
+    await pressControl(/^Premium trial/);
+
+    expect(await screen.findByText("150 ATS scores left this month")).toBeVisible();
+  });
+});
+
 describe("events", () => {
   it("delivers status changes after the socket has dropped", async () => {
     const user = await openSession();
@@ -209,7 +242,7 @@ describe("events", () => {
   it("connects after a handshake with an expired access token", async () => {
     await openSession({ accessToken: "expired" });
 
-    await waitForSocketCount(1);
+    await waitFor(() => expect(countOpenSockets()).toBe(1));
   });
 
   it("closes the socket in the background", async () => {

@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { act, renderAsync, screen } from "@testing-library/react-native";
+import type { ReactNode } from "react";
 import { AppState } from "react-native";
 
 import { App } from "@/App";
@@ -16,9 +17,12 @@ interface RenderOptions {
   /** The deep link that launches the app, such as `/cv/123/edit?lineId=4`. */
   route?: string;
   billing?: FakeBilling;
+  /** Rendered above the screens, as the dev entry renders its menu. */
+  children?: ReactNode;
 }
 
 let services;
+let overlay;
 
 const createAppUrl = (route: string) => `hirelight:/${route}`;
 
@@ -28,17 +32,23 @@ async function launchApp(route: string | undefined) {
   AppState.currentState = "active";
   focusManager.setFocused(undefined);
   onlineManager.setOnline(true);
-  await renderAsync(<App services={services} />);
+  await renderAsync(<App services={services}>{overlay}</App>);
 }
 
 /** Launches the whole app against the test server. Returns the services that it received. */
-export async function renderApp({ user, route, billing = new FakeBilling() }: RenderOptions = {}) {
+export async function renderApp({
+  user,
+  route,
+  billing = new FakeBilling(),
+  children,
+}: RenderOptions = {}) {
   if (user) {
     const { id: accountId, accessToken, refreshToken } = user;
     await secureTokenStore.saveSession({ accountId, accessToken, refreshToken });
   }
   const clipboard = { copyText: jest.fn(async () => {}) };
   services = { apiUrl: process.env.TEST_API_URL, tokenStore: secureTokenStore, billing, clipboard };
+  overlay = children;
   await launchApp(route);
   return { billing, clipboard };
 }

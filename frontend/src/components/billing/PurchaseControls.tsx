@@ -27,7 +27,7 @@ export function PurchaseControls({ offer, entitlement }: PurchaseControlsProps) 
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const purchase = usePurchaseMutation();
+  const purchase = usePurchaseMutation(entitlement);
 
   const kind = getPurchaseKind({ offer, entitlement });
   const terms = kind === "trial" ? "trialTerms" : "terms";
