@@ -1,7 +1,7 @@
-import type { Cv, CvLine, CvSection } from "@/api/cvs";
+import type { Cv, CvSection } from "@/api/cvs";
 import { getLanguageDirection, type TextDirection } from "@/utils/textDirection";
 
-import { type PrintedLine, renderLine } from "./cvLine";
+import { markHeadline, type PrintedLine, renderLine } from "./cvLine";
 import { type PageSetup, renderPage } from "./page";
 import { getTemplateCss, type TemplateId } from "./styles";
 import { renderText } from "./text";
@@ -10,15 +10,6 @@ export type PrintableCv = Pick<Cv, "title" | "language" | "sections">;
 
 /** Bounds a group, so that a long list of entry lines can still break between pages. */
 const MAX_GROUP_LINE_COUNT = 4;
-/** A short line with none of the characters that mark an address, phone number or URL. */
-const HEADLINE_PATTERN = /^[^\p{N}@:.,،]{1,70}$/u;
-
-function markHeadline(lines: CvLine[]): PrintedLine[] {
-  return lines.map((line, index) => {
-    const followsName = line.kind === "text" && lines[index - 1]?.kind === "name";
-    return followsName && HEADLINE_PATTERN.test(line.text) ? { ...line, kind: "headline" } : line;
-  });
-}
 
 /** Groups entry lines with the line that follows them; any other line ends its group. */
 function groupLines(lines: PrintedLine[]): PrintedLine[][] {

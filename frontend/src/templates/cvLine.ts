@@ -6,11 +6,20 @@ import { PART_SEPARATOR, renderText } from "./text";
 /** The longest entry line, in Latin characters, that fits one row in every template. */
 const MAX_ROW_WIDTH = 80;
 const FULL_WIDTH_CHARACTER_PATTERN = /[\u2E80-\uD7AF\uFF00-\uFF60]/g;
+/** A short line with none of the characters that mark an address, phone number or URL. */
+const HEADLINE_PATTERN = /^[^\p{N}@:.,،]{1,70}$/u;
 
 export interface PrintedLine {
   /** `headline` is the job title under the name. */
   kind: CvLine["kind"] | "headline";
   text: string;
+}
+
+export function markHeadline(lines: PrintedLine[]): PrintedLine[] {
+  return lines.map((line, index) => {
+    const followsName = line.kind === "text" && lines[index - 1]?.kind === "name";
+    return followsName && HEADLINE_PATTERN.test(line.text) ? { ...line, kind: "headline" } : line;
+  });
 }
 
 function estimateWidth(text: string): number {

@@ -1,6 +1,7 @@
 import type { CoverLetter } from "@/api/coverLetters";
 import { getLanguageDirection, type TextDirection } from "@/utils/textDirection";
 
+import { markHeadline, type PrintedLine, renderLine } from "./cvLine";
 import { formatLetterSubject } from "./letterSubject";
 import { type PageSetup, renderPage } from "./page";
 import { getTemplateCss, type TemplateId } from "./styles";
@@ -31,11 +32,13 @@ function renderParagraph(text: string, direction: TextDirection, className = "te
 }
 
 function renderSender(letter: PrintableLetter, direction: TextDirection): string {
-  const name = letter.senderName.trim();
-  const senderHtml = [
-    name && `<h1>${renderText(name, direction)}</h1>`,
-    ...letter.contactLines.map((line) => renderParagraph(line, direction)),
-  ].join("");
+  const lines: PrintedLine[] = [letter.senderName, ...letter.contactLines].map((text, index) => ({
+    kind: index === 0 ? "name" : "text",
+    text,
+  }));
+  const senderHtml = markHeadline(lines.filter((line) => line.text.trim()))
+    .map((line) => renderLine(line, direction))
+    .join("");
   return senderHtml && `<header>${senderHtml}</header>`;
 }
 

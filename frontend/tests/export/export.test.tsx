@@ -4,6 +4,7 @@ import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
+import { editJobTitle, openEditor } from "../editor/support";
 import {
   anonymousApi,
   createCv,
@@ -76,6 +77,18 @@ it("shares the PDF offline after a restart", async () => {
   const file = await sharePdf();
 
   expect(file).toMatchObject({ name: "Maya Lindqvist - CV.pdf", mimeType: "application/pdf" });
+});
+
+it("prints edits that have not reached the server", async () => {
+  const { user, cv, route } = await arrangeCv();
+  await openEditor(user, cv);
+  await setOnline(false);
+  await editJobTitle("Staff Platform Engineer");
+  await restartApp({ route });
+
+  const { content } = await sharePdf();
+
+  expect(content.toString()).toContain("Staff Platform Engineer");
 });
 
 it("leaves the page margins to CSS on Android only", async () => {

@@ -68,7 +68,7 @@ it("lists a letter generated from a saved job", async () => {
   await screen.findByText("No cover letters yet");
   await pressControl("New cover letter");
   await pressControl("Saved jobs", "tab");
-  await pressControl("Saved job");
+  await pressControl("Job");
   await pressControl(/^Platform Engineer/, "radio");
   await pressControl("Generate");
   await screen.findByLabelText("Your letter");

@@ -74,7 +74,7 @@ describe("editing", () => {
 
     await setOnline(true);
 
-    expect(await screen.findByRole("button", { name: "Keep my version" })).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: "Choose a version" })).toBeOnTheScreen();
     expect(await fetchLetters(user)).toMatchObject([{ body: "From the tablet" }]);
   });
 

@@ -65,7 +65,7 @@ export const scenes: Scenes = {
     await pressControl(t("common.done"));
     await api.patch(`/cover-letters/${letter.id}`, { body: "Edited on another device" });
     await fillField(t("letters.body"), letter.body.replace("\n\n", "\n\nI cut costs by [?]%. "));
-    await waitForText(t("editor.conflict.local"));
+    await waitForText(t("editor.conflict.choose"));
     await captureScreen();
     await pressControl(t("letters.menu"));
     await captureScreen("menu");

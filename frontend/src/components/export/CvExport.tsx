@@ -26,6 +26,7 @@ function PaperSizeButton() {
       <Button
         variant="secondary"
         size="compact"
+        className="me-2"
         icon="document-outline"
         label={size}
         accessibilityLabel={t("export.currentPaperSize", { size })}

@@ -9,6 +9,7 @@ export function DocumentView({ html }: { html: string }) {
       originWhitelist={["*"]}
       javaScriptEnabled={false}
       dataDetectorTypes={["none"]}
+      automaticallyAdjustContentInsets={false}
       textZoom={100}
     />
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { Modal } from "react-native";
+import { Modal, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Screen } from "@/components/ui";
 
@@ -13,10 +14,13 @@ interface PreviewModalProps {
 
 export function PreviewModal({ html, isOpen, onClose }: PreviewModalProps) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   return (
     <Modal visible={isOpen} animationType="fade" onRequestClose={onClose}>
       <Screen title={t("export.preview.title")} isScrollable={false} onBack={onClose}>
-        <DocumentView html={html} />
+        <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
+          <DocumentView html={html} />
+        </View>
       </Screen>
     </Modal>
   );

@@ -18,6 +18,10 @@ import { LetterMenu } from "./LetterMenu";
 import { SenderRow } from "./SenderRow";
 import { useLetterPdf } from "./useLetterPdf";
 
+function listLetterLines({ senderName, contactLines, body }: CoverLetter): string[] {
+  return [senderName, ...contactLines, ...body.split("\n")].filter(Boolean);
+}
+
 export function LetterEditor({ savedLetter }: { savedLetter: CoverLetter }) {
   const { t } = useTranslation();
   const draft = useDraft(letterDraftSource, savedLetter);
@@ -41,7 +45,7 @@ export function LetterEditor({ savedLetter }: { savedLetter: CoverLetter }) {
     >
       <View className="gap-4">
         <LetterHeading letter={letter} status={<SaveStatus status={draft.status} />} />
-        <SaveProblemBanner draft={draft} />
+        <SaveProblemBanner draft={draft} listLines={listLetterLines} />
         <LetterActions letter={letter} previewHtml={previewHtml} flushDraft={draft.flush} />
         <FactWarnings warnings={letter.warnings} />
         {isUnfilled && !hasFigureWarning && (
@@ -57,7 +61,7 @@ export function LetterEditor({ savedLetter }: { savedLetter: CoverLetter }) {
           onChangeText={(body) => editLetter({ body })}
           error={isTooLong ? t("ui.tooLong", { limit: MAX_LETTER_BODY_LENGTH }) : undefined}
           // The field grows with its text, and the screen scrolls.
-          style={{ minHeight: 240, maxHeight: undefined }}
+          style={{ minHeight: 340, maxHeight: undefined }}
         />
         <SenderRow sender={letter} onChange={editLetter} />
       </View>

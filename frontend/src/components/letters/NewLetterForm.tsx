@@ -70,13 +70,13 @@ export function NewLetterForm({ initialValues, saveDraft }: NewLetterFormProps) 
   return (
     <Screen title={t("letters.new.title")} footer={footer}>
       <CvPicker value={cvId} onChange={(id) => void form.setFieldValue("cvId", id)} />
-      <FormikProvider value={form}>
-        <JobSourceFields />
-      </FormikProvider>
       <LetterStyleFields
         value={form.values}
         onChange={(changes) => void form.setValues((values) => ({ ...values, ...changes }))}
       />
+      <FormikProvider value={form}>
+        <JobSourceFields />
+      </FormikProvider>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import type { CoverLetter } from "@/api/coverLetters";
 import { isTransientError } from "@/api/errors";
@@ -63,10 +64,12 @@ export function RegenerateSheet({ letter, flushDraft, isOpen, onClose }: Regener
             hint={t("letters.regenerate.cvDeleted")}
           />
         )}
-        <LetterStyleFields
-          value={style}
-          onChange={(changes) => setStyle({ ...style, ...changes })}
-        />
+        <View className="pb-row">
+          <LetterStyleFields
+            value={style}
+            onChange={(changes) => setStyle({ ...style, ...changes })}
+          />
+        </View>
         <MeteredActionButton
           counter="coverLetters"
           isAiAction
