@@ -4,6 +4,8 @@ import { createSampleCv } from "../sampleData";
 import type { SceneContext, Scenes } from "../sceneContext";
 
 const WEAK_BULLET = "Worked on internal tools for the support team";
+/** A phone's multi-line input grows with its text. */
+const GROWING_INPUT_CSS = "textarea { field-sizing: content; }";
 
 async function openEditor(
   { page, api, t, signIn, openRoute, waitForText }: SceneContext,
@@ -14,8 +16,7 @@ async function openEditor(
   const lines = cv.sections.flatMap((section) => section.items);
   const line = lines.find(({ text }) => selectedText && text.includes(selectedText));
   await openRoute(`/cv/${cv.id}/edit${line ? `?lineId=${line.id}` : ""}`);
-  // A phone's multi-line input grows with its text.
-  await page.addStyleTag({ content: "textarea { field-sizing: content; }" });
+  await page.addStyleTag({ content: GROWING_INPUT_CSS });
   await waitForText(t("editor.status.saved"));
   return cv;
 }
@@ -48,6 +49,29 @@ export const scenes: Scenes = {
     await pressControl(t("report.outdated.action"));
     await waitForText(t("report.actions.export"));
     await captureScreen("scored");
+  },
+
+  async arabic({ page, api, t, signIn, openRoute, pressControl, waitForText, captureScreen }) {
+    await signIn();
+    const cv = await createSampleCv(api);
+    const items = Array.from({ length: 300 }, (_, index) => ({
+      id: `line-${index}`,
+      kind: "bullet",
+      text: `طوّرت ${index} خدمة بلغة Python`,
+    }));
+    const section = { id: "section", heading: "الخبرة", kind: "experience", items };
+    await api.patch(`/cvs/${cv.id}`, { sections: [section] });
+    const { data: arabicCv } = await api.get<Cv>(`/cvs/${cv.id}`);
+    // An edit does not change the language that was detected at upload.
+    await page.route(`**/cvs/${cv.id}`, (route) =>
+      route.fulfill({ json: { ...arabicCv, language: "ar" } }),
+    );
+    await openRoute(`/cv/${cv.id}/edit?lineId=line-297`);
+    await page.addStyleTag({ content: GROWING_INPUT_CSS });
+    await waitForText(t("editor.rewrite.open"));
+    await captureScreen("selected");
+    await pressControl(t("editor.section.add"));
+    await captureScreen("sections");
   },
 
   async conflict(context) {

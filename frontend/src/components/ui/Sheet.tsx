@@ -1,4 +1,5 @@
 import { Portal } from "@gorhom/portal";
+import { useId } from "react";
 
 import { SheetOverlay, type SheetOverlayProps } from "./SheetOverlay";
 
@@ -11,10 +12,12 @@ export interface SheetProps extends SheetOverlayProps {
  * the screen's React contexts, and they are mounted only while the sheet is open.
  */
 export function Sheet({ isOpen, ...overlayProps }: SheetProps) {
+  // The portal host renders an array; without a key, one sheet would inherit another's state.
+  const key = useId();
   if (!isOpen) return null;
   return (
     <Portal>
-      <SheetOverlay {...overlayProps} />
+      <SheetOverlay key={key} {...overlayProps} />
     </Portal>
   );
 }

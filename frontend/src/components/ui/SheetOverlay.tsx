@@ -36,7 +36,7 @@ export function SheetOverlay({ title, onClose, children }: SheetOverlayProps) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
-  useModalBehavior(onClose);
+  const { isTopmost } = useModalBehavior(onClose);
   useAnnouncement(title);
 
   // Still mounted after a swipe means that `onClose` kept the sheet open, e.g. to ask for confirmation.
@@ -51,7 +51,8 @@ export function SheetOverlay({ title, onClose, children }: SheetOverlayProps) {
 
   return (
     <Animated.View
-      accessibilityViewIsModal
+      accessibilityViewIsModal={isTopmost}
+      aria-hidden={!isTopmost}
       onAccessibilityEscape={onClose}
       entering={FadeIn.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}

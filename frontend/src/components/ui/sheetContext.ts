@@ -1,8 +1,11 @@
-import { createContext } from "react";
+import { createContext, type Dispatch, type SetStateAction } from "react";
+
+interface SheetStack {
+  /** The ids of the open sheets, with the topmost last. */
+  sheetIds: string[];
+  setSheetIds: Dispatch<SetStateAction<string[]>>;
+}
+
+export const SheetStackContext = createContext<SheetStack | null>(null);
 
 export const IsInsideSheetContext = createContext(false);
-
-/** Adds its argument to the number of open sheets, which `SheetHost` tracks. */
-export const AdjustSheetCountContext = createContext<(delta: number) => void>(() => {
-  throw new Error("Sheet must be rendered inside UiProvider");
-});

@@ -1,18 +1,21 @@
-import { useContext, useEffect, useEffectEvent } from "react";
+import { useContext, useEffect, useEffectEvent, useId, useLayoutEffect } from "react";
 import { BackHandler, Keyboard } from "react-native";
 
-import { AdjustSheetCountContext } from "./sheetContext";
+import { SheetStackContext } from "./sheetContext";
 
-/** While mounted, hides the screen from TalkBack and routes Android's back button to `onClose`. */
-export function useModalBehavior(onClose: () => void): void {
-  const adjustSheetCount = useContext(AdjustSheetCountContext);
+/** While mounted, keeps the caller on the sheet stack and routes Android's back button to `onClose`. */
+export function useModalBehavior(onClose: () => void): { isTopmost: boolean } {
+  const sheetId = useId();
   const handleBackPress = useEffectEvent(onClose);
+  const sheetStack = useContext(SheetStackContext);
+  if (!sheetStack) throw new Error("Sheet must be rendered inside UiProvider");
+  const { sheetIds, setSheetIds } = sheetStack;
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    adjustSheetCount(1);
-    return () => adjustSheetCount(-1);
-  }, [adjustSheetCount]);
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, [sheetId, setSheetIds]);
 
   // BackHandler calls the newest listener first, so subscribing once keeps stacked sheets in order.
   useEffect(() => {
@@ -22,4 +25,6 @@ export function useModalBehavior(onClose: () => void): void {
     });
     return () => subscription.remove();
   }, []);
+
+  return { isTopmost: sheetIds.at(-1) === sheetId };
 }
