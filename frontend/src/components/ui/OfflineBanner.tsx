@@ -10,7 +10,7 @@ export function OfflineBanner() {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
   return (
-    <View className="flex-row items-center justify-center gap-2 bg-warning-soft px-gutter py-2">
+    <View className="mb-2 flex-row items-center justify-center gap-2 bg-warning-soft px-gutter py-2">
       <Icon name="cloud-offline-outline" size={16} tone="warning" />
       <Text
         accessibilityLiveRegion="polite"
