@@ -10,7 +10,9 @@ export interface TextSegment {
 const TOKEN_PATTERN = /(?:(?:(?![\u3040-\u9FFF])[\p{L}\p{M}\p{N}])+|\S)\s*/gu;
 
 function appendSegment(segments: TextSegment[], tokens: string[], isChanged: boolean): void {
-  segments.push({ text: tokens.join(""), isChanged });
+  const text = tokens.join("");
+  const words = text.trimEnd();
+  segments.push({ text: words, isChanged }, { text: text.slice(words.length), isChanged: false });
 }
 
 /** Splits both texts into segments, and marks those that the other text lacks. */

@@ -142,10 +142,6 @@ describe("tailoring", () => {
     await pressControl("Create tailored CV");
   }
 
-  async function waitForMatch(expectedText: string) {
-    await waitFor(async () => expect((await findScore("Match now")).text).toBe(expectedText));
-  }
-
   it("raises the match with a confirmed keyword, for one tailored CV", async () => {
     await tailorCv(["Kubernetes"]);
 
@@ -176,8 +172,8 @@ describe("tailoring", () => {
 
     await pressControl("Back");
 
-    await waitForMatch("67%");
-    expect(screen.getByText("Edited by you")).toBeOnTheScreen();
+    expect(await screen.findByText("Edited by you")).toBeOnTheScreen();
+    expect((await findScore("Match now")).text).toBe("67%");
   });
 
   it("tailors the text of an unsaved edit", async () => {
@@ -192,6 +188,15 @@ describe("tailoring", () => {
     await screen.findByText("What changed");
     const [{ body: version }] = getRequests("POST /tailored-cvs");
     expect(listTexts(await fetchCv(user, version))).toContain("Staff Engineer");
+  });
+
+  it("prefills a tracker application with the job", async () => {
+    await tailorCv([]);
+
+    await pressControl("Add to tracker");
+
+    expect(await screen.findByDisplayValue("Platform Engineer")).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("Acme")).toBeOnTheScreen();
   });
 
   it("writes a cover letter for the version and its job with nothing retyped", async () => {

@@ -100,6 +100,14 @@ it("overwrites nothing when another device has saved first", async () => {
   expect(screen.getByDisplayValue("Phone title")).toBeOnTheScreen();
 });
 
+it("shows the other device's differing line in a conflict", async () => {
+  await createConflict();
+
+  await pressControl("Choose a version");
+
+  expect(await screen.findByText("Tablet title")).toBeOnTheScreen();
+});
+
 it.each([
   ["Keep my version", "Phone title"],
   ["Use the other version", "Tablet title"],

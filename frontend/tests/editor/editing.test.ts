@@ -97,11 +97,11 @@ it.each([
 });
 
 it.each([
-  ["Worked on tools", "Built tools, fast", ["Built ", ", fast"]],
+  ["Worked on tools", "Built tools, fast", ["Built", ", fast"]],
   ["负责Python服务", "主导Python服务", ["主导"]],
   ["チームを担当", "チームを統括", ["統括"]],
-  ["टीम में काम किया", "टीम का नेतृत्व किया", ["का नेतृत्व "]],
-  ["عملت مع الفريق", "قدت الفريق", ["قدت "]],
+  ["टीम में काम किया", "टीम का नेतृत्व किया", ["का नेतृत्व"]],
+  ["عملت مع الفريق", "قدت الفريق", ["قدت"]],
 ])("marks only the changed words of %s", (oldText, newText, expectedTexts) => {
   const { newSegments } = compareWords(oldText, newText);
 

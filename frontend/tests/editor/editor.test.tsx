@@ -132,7 +132,7 @@ describe("fixes", () => {
     const scrollToIndex = jest.spyOn(FlatList.prototype, "scrollToIndex");
     await openLine(JOB_TITLE);
 
-    await fireEventAsync(screen.UNSAFE_getByType(FlatList), "layout", {
+    await fireEventAsync(screen.UNSAFE_getAllByType(FlatList).at(-1), "layout", {
       nativeEvent: { layout: { width: 390, height: 300 } },
     });
 

@@ -74,6 +74,23 @@ export const scenes: Scenes = {
     await captureScreen("sections");
   },
 
+  async offline(context) {
+    const { page, t, pressControl, waitForText, captureScreen } = context;
+    await openEditor(context, "@example.com");
+    await pressControl(t("editor.line.delete"));
+    await captureScreen("deleted");
+    await pressControl(t("report.outdated.action"));
+    await waitForText(t("editor.documentFixes"));
+    await page.context().setOffline(true);
+    await pressControl("Maya Lindqvist");
+    await pressControl(t("editor.line.addLine"));
+    await waitForText(t("ui.offlineBanner"));
+    await captureScreen("new-line");
+    await pressControl(t("common.done"));
+    await page.getByText(t("editor.hint")).scrollIntoViewIfNeeded();
+    await captureScreen("advice");
+  },
+
   async conflict(context) {
     const { api, t, pressControl, fillField, waitForText, captureScreen } = context;
     const cv = await openEditor(context);

@@ -10,6 +10,7 @@ import { useCvReportQuery } from "@/queries/reports";
 
 import { RowList } from "./document/RowList";
 import { groupFixesByRowId } from "./fixes";
+import { listRowTexts } from "./lines";
 import { RewriteSheet } from "./rewrite/RewriteSheet";
 import { RowToolbar } from "./RowToolbar";
 import { SaveProblemBanner } from "./SaveProblemBanner";
@@ -38,7 +39,7 @@ function LoadedEditorScreen({ cv, initialRowId }: { cv: Cv; initialRowId?: strin
         )
       }
     >
-      <SaveProblemBanner draft={draft} className="px-gutter py-2" />
+      <SaveProblemBanner draft={draft} listLines={listRowTexts} className="px-gutter py-2" />
       {draft.isRestored ? (
         <RowList editor={editor} language={cv.language} fixesByRowId={fixesByRowId} />
       ) : (

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 
-import type { CvLine } from "@/api/cvs";
+import type { Cv, CvLine } from "@/api/cvs";
 import { MAX_REWRITABLE_LINE_LENGTH } from "@/constants/editor";
 import type { RowLocation } from "@/utils/cvEdits";
 
@@ -9,6 +9,10 @@ const BULLET_GLYPH_PATTERN = /^(?:[•●▪◦]\s*|[-*–]\s+)/;
 
 export function createLine(kind: CvLine["kind"], text = ""): CvLine {
   return { id: randomUUID(), kind, text };
+}
+
+export function listRowTexts({ sections }: Cv): string[] {
+  return sections.flatMap(({ heading, items }) => [heading, ...items.map(({ text }) => text)]);
 }
 
 /** Returns the kind of line that usually follows `row`. */

@@ -117,9 +117,11 @@ export class Autosaver<Document extends RevisionedDocument, Content> {
   }
 
   private recordFailure(documentId: string, error: unknown): void {
+    if (hasErrorCode(error, "not_found", "edit_conflict")) {
+      void this.queryClient.invalidateQueries({ queryKey: this.source.getQueryKey(documentId) });
+    }
     if (hasErrorCode(error, "not_found")) {
       this.store.removeDraft(documentId);
-      void this.queryClient.invalidateQueries({ queryKey: this.source.getQueryKey(documentId) });
     } else if (isTransientError(error)) {
       this.store.updateDraft(documentId, { error });
       this.scheduleFlush(RETRY_DELAY_MS);

@@ -15,6 +15,8 @@ export type DraftStatus = "saved" | "saving" | "offline" | "failed" | "conflict"
 export interface DocumentDraft<Document, Content> {
   /** The document with its unsaved edits applied. */
   document: Document;
+  /** The server's version; in a conflict, that of the other device. */
+  savedDocument: Document;
   /** False until the stored drafts have been read. `edit` is ignored until then. */
   isRestored: boolean;
   status: DraftStatus;
@@ -60,6 +62,7 @@ export function useDraft<Document extends RevisionedDocument, Content>(
 
   return {
     document,
+    savedDocument,
     isRestored,
     status: getStatus(draft, isOnline),
     error: draft?.error,

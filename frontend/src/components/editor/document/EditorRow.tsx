@@ -81,12 +81,14 @@ function IdleRow({ rowId, kind, text, placeholder, language, ...props }: RowCont
         )}
       </Touchable>
       {kind === "heading" && (
-        <IconButton
-          icon="add"
-          tone="hint"
-          label={t("editor.section.appendLine", { section: label })}
-          onPress={() => props.onAppendLine(rowId)}
-        />
+        <View className="-mx-2.5">
+          <IconButton
+            icon="add"
+            tone="hint"
+            label={t("editor.section.appendLine", { section: label })}
+            onPress={() => props.onAppendLine(rowId)}
+          />
+        </View>
       )}
     </View>
   );
@@ -134,7 +136,7 @@ function SelectedRow({ rowId, kind, text, language, onRewrite, ...props }: RowCo
 export const EditorRow = memo(function EditorRow(props: EditorRowProps) {
   const RowContent = props.isSelected ? SelectedRow : IdleRow;
   return (
-    <View className={props.kind === "heading" ? "pb-1 pt-3" : "py-0"}>
+    <View className={clsx(props.kind === "heading" && "pb-1 pt-3")}>
       <RowContent {...props} openFixes={selectOpenFixes(props.fixes ?? [], props.text)} />
     </View>
   );

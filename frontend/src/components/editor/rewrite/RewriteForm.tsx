@@ -1,7 +1,7 @@
 import { FormikProvider, useFormik } from "formik";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, View } from "react-native";
 import { object, string } from "yup";
 
 import { MeteredActionButton } from "@/components/billing/MeteredActionButton";
@@ -56,13 +56,15 @@ export function RewriteForm({ initialPrompt, onChangePrompt, onClose, ...line }:
         submitBehavior="blurAndSubmit"
         style={{ minHeight: 54, maxHeight: 124 }}
       />
-      <ChipGroup
-        label={t("editor.rewrite.presetsLabel")}
-        isLabelHidden
-        options={presetOptions}
-        value={prompt}
-        onChange={(preset) => void form.setFieldValue("prompt", preset)}
-      />
+      <View className="pb-2">
+        <ChipGroup
+          label={t("editor.rewrite.presetsLabel")}
+          isLabelHidden
+          options={presetOptions}
+          value={prompt}
+          onChange={(preset) => void form.setFieldValue("prompt", preset)}
+        />
+      </View>
       <MeteredActionButton
         counter="optimizations"
         isAiAction

@@ -76,7 +76,7 @@ export function RewriteResult({ rewrite, line, language, onClose }: RewriteResul
               : t("editor.rewrite.numberedFigure", { position: index + 1 })
           }
           hint={index === figures.length - 1 ? t("editor.rewrite.figureHint") : undefined}
-          icon="stats-chart-outline"
+          icon="create-outline"
           keyboardType="numbers-and-punctuation"
           maxLength={MAX_FIGURE_LENGTH}
           value={figure}
