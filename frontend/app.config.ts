@@ -1,9 +1,29 @@
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+
 import type { ExpoConfig } from "expo/config";
 import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
 
 const APPLICATION_ID = "app.hirelight";
 const BACKGROUND_COLOR = "#000000";
 const ASYNC_STORAGE_SIZE_MB = 50;
+const LOCALES_DIRECTORY = path.join(__dirname, "src/locales");
+
+const languages = readdirSync(LOCALES_DIRECTORY, { recursive: true, encoding: "utf8" })
+  .filter((filePath) => path.basename(filePath) === "account.json")
+  .map((filePath) => path.dirname(filePath))
+  .sort();
+
+function readMicrophonePrompt(language: string): string {
+  const json = readFileSync(path.join(LOCALES_DIRECTORY, language, "account.json"), "utf8");
+  return JSON.parse(json).microphonePermission;
+}
+
+function createNativeStrings(language: string) {
+  // Expo writes the value into InfoPlist.strings without escaping it.
+  const prompt = readMicrophonePrompt(language).replaceAll('"', '\\"');
+  return { ios: { NSMicrophoneUsageDescription: prompt } };
+}
 
 const config: ExpoConfig = {
   name: "Hirelight",
@@ -15,6 +35,9 @@ const config: ExpoConfig = {
   userInterfaceStyle: "dark",
   backgroundColor: BACKGROUND_COLOR,
   icon: "./assets/icon.png",
+  locales: Object.fromEntries(
+    languages.map((language) => [language, createNativeStrings(language)]),
+  ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
@@ -41,16 +64,13 @@ const config: ExpoConfig = {
     [
       "expo-audio",
       {
-        microphonePermission: "Hirelight uses the microphone to record your interview answers.",
+        microphonePermission: readMicrophonePrompt("en"),
         enableBackgroundPlayback: false,
       },
     ],
     ["expo-secure-store", { faceIDPermission: false }],
     // `supportsRTL` is omitted: on iOS it overrides the direction that the app sets.
-    [
-      "expo-localization",
-      { supportedLocales: ["en", "es", "fr", "de", "pt", "ar", "hi", "zh", "ja", "ko", "ru"] },
-    ],
+    ["expo-localization", { supportedLocales: languages }],
     "@react-native-community/datetimepicker",
   ],
 };

@@ -3,13 +3,12 @@ import "../global.css";
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactNode } from "react";
-import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { LanguageProvider } from "@/context/LanguageProvider";
 import { ServicesContext } from "@/context/ServicesContext";
 import { SessionProvider } from "@/context/SessionProvider";
 import { useAppFonts } from "@/hooks/useAppFonts";
-import { i18n } from "@/locales/i18n";
 import { routes } from "@/routes";
 import type { Services } from "@/services/types";
 
@@ -27,14 +26,14 @@ export function App({ services, children }: AppProps) {
 
   return (
     <GestureHandlerRootView>
-      <I18nextProvider i18n={i18n}>
+      <LanguageProvider>
         <ServicesContext value={services}>
           <SessionProvider>
             {areFontsReady && <ExpoRoot context={routes} />}
             {areFontsReady && children}
           </SessionProvider>
         </ServicesContext>
-      </I18nextProvider>
+      </LanguageProvider>
     </GestureHandlerRootView>
   );
 }

@@ -13,6 +13,8 @@ export interface Session {
   signIn(login: Login): Promise<void>;
   /** Revokes the session and removes all of the account's data from the device. */
   signOut(): Promise<void>;
+  /** Deletes the account on the server, then signs out. */
+  deleteAccount(): Promise<void>;
 }
 
 export const SessionContext = createContext<Session | null>(null);

@@ -1,11 +1,13 @@
 import { createStore, type StoreApi } from "zustand";
 
 import { type Login, revokeSession } from "@/api/auth";
+import { deleteUser } from "@/api/privacy";
 import { openAccount } from "@/context/account";
 import type { Session } from "@/context/SessionContext";
 import { userKeys } from "@/queries/users";
 import { deleteCachedExports } from "@/services/fileExport";
 import { deleteAccountRecordings } from "@/services/RecordingStore";
+import { deleteTemporaryFiles } from "@/services/temporaryFiles";
 import type { TokenStore } from "@/services/types";
 
 interface SessionState extends Session {
@@ -23,7 +25,9 @@ export function createSessionStore(tokenStore: TokenStore): StoreApi<SessionStat
     restoreSession,
     signIn,
     signOut,
+    deleteAccount,
   }));
+  let isDeletionRequested = false;
 
   async function restoreSession(): Promise<void> {
     // An unreadable keychain entry leads to the sign-in screen, which replaces the entry.
@@ -53,16 +57,25 @@ export function createSessionStore(tokenStore: TokenStore): StoreApi<SessionStat
       endSession({ hasExpired: false }),
       deleteAccountRecordings(account.id),
       deleteCachedExports(),
+      deleteTemporaryFiles(),
     ]);
+  }
+
+  async function deleteAccount(): Promise<void> {
+    isDeletionRequested = true;
+    await deleteUser();
+    await signOut();
   }
 
   /** Keeps `account.storage`, so drafts and queued edits survive until the next sign-in. */
   function expireSession(): Promise<void> {
-    return endSession({ hasExpired: true });
+    // A deletion revokes the session even if its response is lost, and there is no next sign-in.
+    return isDeletionRequested ? signOut() : endSession({ hasExpired: true });
   }
 
   async function endSession({ hasExpired }: Pick<Session, "hasExpired">): Promise<void> {
     const { account } = store.getState();
+    isDeletionRequested = false;
     store.setState({ account: null, isNewUser: false, hasExpired });
     account?.close();
     await Promise.all([tokenStore.clearSession(), account?.cacheStorage.destroy()]);

@@ -1,7 +1,7 @@
 import { type Language, SUPPORTED_LANGUAGES } from "@/locales/languages";
 
 /** Each language's own name, so that its speakers can find it in any interface language. */
-const ENDONYMS: Record<Language, string> = {
+export const ENDONYMS: Record<Language, string> = {
   en: "English",
   es: "Español",
   fr: "Français",

@@ -1,4 +1,4 @@
-import { getLocales } from "expo-localization";
+import { getLocales, type Locale } from "expo-localization";
 
 export const SUPPORTED_LANGUAGES = [
   "en",
@@ -23,12 +23,17 @@ export function isSupportedLanguage(code: unknown): code is Language {
 }
 
 /** Returns the first supported language in the device's order of preference. */
-export function getDeviceLanguage(): Language {
-  const languageCodes = getLocales().map((locale) => locale.languageCode);
+export function getDeviceLanguage(locales: Locale[] = getLocales()): Language {
+  const languageCodes = locales.map((locale) => locale.languageCode);
   return languageCodes.find(isSupportedLanguage) ?? DEFAULT_LANGUAGE;
 }
 
-/** Returns the device's regional variant of `language`, such as `en-GB`, or else `language`. */
+/**
+ * Returns the device's regional variant of `language`, such as `en-GB`, with the Gregorian
+ * calendar and Latin digits in place of the region's or the device's own.
+ */
 export function getFormatLocale(language: Language): string {
-  return getLocales().find((locale) => locale.languageCode === language)?.languageTag ?? language;
+  const locale = getLocales().find(({ languageCode }) => languageCode === language);
+  const baseTag = locale?.languageTag.split("-u-")[0] ?? language;
+  return `${baseTag}-u-ca-gregory-nu-latn`;
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { fetchEntitlement, fetchPlans, fetchUsage } from "@/api/billing";
 import { PERSISTED } from "@/queries/persistence";
@@ -14,8 +14,13 @@ export function usePlansQuery() {
   return useQuery({ queryKey: billingKeys.plans(), queryFn: fetchPlans });
 }
 
+export const entitlementQueryOptions = queryOptions({
+  queryKey: billingKeys.entitlement(),
+  queryFn: fetchEntitlement,
+});
+
 export function useEntitlementQuery() {
-  return useQuery({ queryKey: billingKeys.entitlement(), queryFn: fetchEntitlement });
+  return useQuery(entitlementQueryOptions);
 }
 
 export function useUsageQuery() {

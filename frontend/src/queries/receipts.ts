@@ -7,9 +7,11 @@ import { useServices } from "@/context/ServicesContext";
 import { useAccount } from "@/context/SessionContext";
 import { useIsForeground } from "@/hooks/useIsForeground";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { billingKeys } from "@/queries/billing";
+import { billingKeys, entitlementQueryOptions } from "@/queries/billing";
+import { BillingError, type BillingService } from "@/services/billing";
 
 const PENDING_RECEIPT_KEY = "billing/pendingReceipt";
+const RETRY_INTERVAL_MS = 30_000;
 
 async function removePendingReceipt(
   { storage }: Account,
@@ -45,13 +47,24 @@ export async function submitPendingReceipt(account: Account): Promise<Entitlemen
   return receipt && submitReceipt(account, receipt);
 }
 
+/** Submits a pending receipt, then the store's latest, which reports changes that had no event. */
+async function syncReceipts(account: Account, billing: BillingService): Promise<void> {
+  await submitPendingReceipt(account);
+  const { tier } = await account.queryClient.fetchQuery(entitlementQueryOptions);
+  // An account that never had a plan must not claim this phone's subscription without being asked.
+  const receipt = tier === "none" ? null : await billing.restore();
+  if (receipt) {
+    await submitReceipt(account, receipt);
+  }
+}
+
 function logSyncFailure(error: unknown): void {
-  if (!isTransientError(error)) {
+  if (!isTransientError(error) && !(error instanceof BillingError)) {
     console.warn("Failed to sync a store receipt", error);
   }
 }
 
-/** Submits each receipt that the store emits, and a pending one on launch, resume and reconnect. */
+/** Submits each receipt that the store emits, and syncs on launch, resume and reconnect. */
 export function useReceiptSync(): void {
   const account = useAccount();
   const { billing } = useServices();
@@ -67,8 +80,14 @@ export function useReceiptSync(): void {
   );
 
   useEffect(() => {
-    if (isOnline && isForeground) {
-      submitPendingReceipt(account).catch(logSyncFailure);
+    if (!isOnline || !isForeground) {
+      return;
     }
-  }, [account, isOnline, isForeground]);
+    syncReceipts(account, billing).catch(logSyncFailure);
+    const retryTimer = setInterval(
+      () => submitPendingReceipt(account).catch(logSyncFailure),
+      RETRY_INTERVAL_MS,
+    );
+    return () => clearInterval(retryTimer);
+  }, [account, billing, isOnline, isForeground]);
 }

@@ -19,6 +19,10 @@ export class AccountStorage {
     return rows.flatMap(([, json]) => (json === null ? [] : [JSON.parse(json) as Value]));
   }
 
+  async listKeys(): Promise<string[]> {
+    return (await this.listStorageKeys()).map((key) => key.slice(this.keyPrefix.length));
+  }
+
   async write(key: string, value: unknown): Promise<void> {
     if (!this.isDestroyed) {
       await AsyncStorage.setItem(this.keyPrefix + key, JSON.stringify(value));

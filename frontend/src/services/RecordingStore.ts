@@ -2,6 +2,8 @@ import { Directory, File, Paths } from "expo-file-system";
 
 import type { AccountStorage } from "@/services/AccountStorage";
 
+const STORAGE_KEY_SUFFIX = "/unsentRecording";
+
 /** A recorded answer that the server does not have yet. */
 export interface UnsentRecording {
   id: string;
@@ -21,9 +23,8 @@ function deleteIfExists(entry: File | Directory): void {
   }
 }
 
-export function hasUnsentRecordings(accountId: string): boolean {
-  const directory = getAccountDirectory(accountId);
-  return directory.exists && directory.list().length > 0;
+export async function hasUnsentRecordings(storage: AccountStorage): Promise<boolean> {
+  return (await storage.listKeys()).some((key) => key.endsWith(STORAGE_KEY_SUFFIX));
 }
 
 export async function deleteAccountRecordings(accountId: string): Promise<void> {
@@ -38,7 +39,7 @@ export class RecordingStore {
     private readonly account: { id: string; storage: AccountStorage },
     interviewId: string,
   ) {
-    this.storageKey = `interviews/${interviewId}/unsentRecording`;
+    this.storageKey = `interviews/${interviewId}${STORAGE_KEY_SUFFIX}`;
   }
 
   readUnsent(): Promise<UnsentRecording | null> {

@@ -27,7 +27,10 @@ export interface BillingService {
   startTrial(tier: PaidTier, period: BillingPeriod): Promise<StoreReceipt>;
   /** Subscribes without a trial, for an account that has already had one. */
   startSubscription(tier: PaidTier, period: BillingPeriod): Promise<StoreReceipt>;
-  /** Resolves to null when the store account has no subscription. */
+  /**
+   * Resolves to the latest receipt, or to null when the store account has no subscription.
+   * It runs on every launch and resume, so it must show no prompt.
+   */
   restore(): Promise<StoreReceipt | null>;
   /** Opens the store's subscription settings. */
   manage(): Promise<void>;

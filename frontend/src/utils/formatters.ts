@@ -27,11 +27,11 @@ function createDateFormatter(locale: string, options: Intl.DateTimeFormatOptions
   };
 }
 
-export function createFormatters(locale: string): Formatters {
+export function createFormatters(locale: string, numberLocale = locale): Formatters {
   const shortDate = { day: "numeric", month: "short" } as const;
   const date = { ...shortDate, year: "numeric" } as const;
-  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
-  const percentFormat = new Intl.NumberFormat(locale, { style: "percent" });
+  const numberFormat = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: 1 });
+  const percentFormat = new Intl.NumberFormat(numberLocale, { style: "percent" });
 
   return {
     formatDate: createDateFormatter(locale, date),

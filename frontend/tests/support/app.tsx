@@ -29,6 +29,7 @@ const createAppUrl = (route: string) => `hirelight:/${route}`;
 async function launchApp(route: string | undefined) {
   device.launchUrl = route ? createAppUrl(route) : null;
   // A new process starts with these values.
+  device.isRtl = device.isRtlForced;
   AppState.currentState = "active";
   focusManager.setFocused(undefined);
   onlineManager.setOnline(true);

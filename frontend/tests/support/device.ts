@@ -3,9 +3,13 @@ import { EventEmitter } from "node:events";
 function createDefaultState() {
   return {
     hasNetwork: true,
+    /** The native direction of the running app, and the setting that the next launch reads. */
+    isRtl: false,
+    isRtlForced: false,
     keychain: new Map<string, string>(),
     languageTags: ["en-GB"],
     launchUrl: null as string | null,
+    reloadCount: 0,
   };
 }
 

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
-import { AppState, BackHandler, Linking } from "react-native";
+import { AppState, BackHandler, I18nManager, Linking } from "react-native";
 
 import { addDeviceListener, device, resetDevice } from "./device";
 import { abandonRequests, installNetwork, resetNetwork } from "./network";
@@ -9,6 +9,9 @@ import { abandonRequests, installNetwork, resetNetwork } from "./network";
 // Jest has no `require.context`.
 jest.mock("@/routes", () => ({
   routes: jest.requireActual("./routeContext").createRouteContext(),
+}));
+jest.mock("@/locales/translations", () => ({
+  loadTranslations: jest.requireActual("../../dev/localeFiles").readTranslations,
 }));
 
 installNetwork();
@@ -36,6 +39,9 @@ beforeEach(async () => {
     .spyOn(AppState, "addEventListener")
     .mockImplementation((type, listener) => addDeviceListener(`appState:${type}`, listener));
   jest.spyOn(BackHandler, "addEventListener").mockImplementation(addDeviceListener);
+  jest.spyOn(I18nManager, "getConstants").mockImplementation(() => ({ isRTL: device.isRtl }));
+  jest.spyOn(I18nManager, "forceRTL").mockImplementation((isRtl) => (device.isRtlForced = isRtl));
+  globalThis.expo.reloadAppAsync = async () => void (device.reloadCount += 1);
 });
 
 afterEach(abandonRequests);

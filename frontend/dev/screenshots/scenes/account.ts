@@ -24,6 +24,7 @@ export const scenes: Scenes = {
     const rowTitles = {
       language: t("account.language.title"),
       download: t("account.download.title"),
+      signOut: t("account.signOut.action"),
       deletion: t("account.deletion.action"),
     };
     for (const [suffix, title] of Object.entries(rowTitles)) {

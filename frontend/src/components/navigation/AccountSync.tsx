@@ -4,6 +4,7 @@ import { useCvDraftSync } from "@/queries/cvDrafts";
 import { useCvSync } from "@/queries/cvSync";
 import { useEventConnection } from "@/queries/events";
 import { useInterviewEvents } from "@/queries/interviews";
+import { useLanguageSync } from "@/queries/language";
 import { useReceiptSync } from "@/queries/receipts";
 import { useShortlistSync } from "@/queries/savedJobs";
 
@@ -11,6 +12,7 @@ import { useShortlistSync } from "@/queries/savedJobs";
 export function AccountSync() {
   useEventConnection();
   useReceiptSync();
+  useLanguageSync();
   useCvSync();
   useCvDraftSync();
   useCoverLetterSync();

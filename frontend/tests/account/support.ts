@@ -1,0 +1,41 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { i18n } from "@/locales/i18n";
+
+import { createTestUser, pressControl, renderApp, type TestUser } from "../support";
+
+export async function openAccount(user: TestUser, options = {}) {
+  const services = await renderApp({ user, route: "/account", ...options });
+  await screen.findByText(new RegExp(user.email));
+  return services;
+}
+
+export async function openNewAccount(userOptions = {}) {
+  const user = await createTestUser(userOptions);
+  return { user, ...(await openAccount(user)) };
+}
+
+export async function waitForServerState(user: TestUser, path: string, expectedFields) {
+  await waitFor(async () => {
+    const response = await user.api.get(path);
+    expect(response.data).toMatchObject(expectedFields);
+  });
+}
+
+export async function listStorageKeys(user: TestUser) {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key.includes(user.id));
+}
+
+export function findSignInForm() {
+  return screen.findByRole("button", { name: i18n.t("auth.signIn.submit") });
+}
+
+/** Signs out from the Account tab, in the current interface language. */
+export async function signOut() {
+  await pressControl(i18n.t("account.signOut.action"));
+  await screen.findByText(i18n.t("account.signOut.message"));
+  await pressControl(i18n.t("account.signOut.action"));
+  await findSignInForm();
+}
