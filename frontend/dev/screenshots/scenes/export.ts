@@ -10,7 +10,10 @@ const A4_WIDTH_PIXELS = 793;
 
 /** The web build of WebView shows only a notice. Covers each notice with its document, in order. */
 async function drawWebViews(page: Page, cv: Cv, templateIds: TemplateId[]): Promise<void> {
-  const documents = templateIds.map((id) => renderCvHtml(cv, id, { paperSize: "a4" }));
+  // `openPhonePage` sets the interface direction on the root of every frame; the sample is English.
+  const documents = templateIds.map((id) =>
+    renderCvHtml(cv, id, { paperSize: "a4" }).replace("<body>", '<body dir="ltr">'),
+  );
   const notices = page.getByText("React Native WebView does not support this platform.");
   await notices.nth(documents.length - 1).waitFor({ state: "attached" });
   await notices.locator("../..").evaluateAll(

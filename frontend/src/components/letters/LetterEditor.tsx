@@ -38,13 +38,18 @@ export function LetterEditor({ savedLetter }: { savedLetter: CoverLetter }) {
   return (
     <Screen
       title={t("letters.title")}
-      actions={<LetterMenu letter={letter} onDeleted={draft.discard} />}
+      actions={
+        <>
+          <SaveStatus status={draft.status} />
+          <LetterMenu letter={letter} onDeleted={draft.discard} />
+        </>
+      }
       footer={
         <PdfActions primaryAction="download" pdfExport={pdfExport} hasPlaceholder={isUnfilled} />
       }
     >
       <View className="gap-4">
-        <LetterHeading letter={letter} status={<SaveStatus status={draft.status} />} />
+        <LetterHeading letter={letter} />
         <SaveProblemBanner draft={draft} listLines={listLetterLines} />
         <LetterActions letter={letter} previewHtml={previewHtml} flushDraft={draft.flush} />
         <FactWarnings warnings={letter.warnings} />

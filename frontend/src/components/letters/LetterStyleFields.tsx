@@ -15,7 +15,7 @@ interface LetterStyleFieldsProps {
 export function LetterStyleFields({ value, onChange }: LetterStyleFieldsProps) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-4">
+    <View className="gap-4">
       <ChipGroup
         label={t("letters.tone")}
         options={LETTER_TONES.map((tone) => ({ value: tone, label: t(`letters.tones.${tone}`) }))}

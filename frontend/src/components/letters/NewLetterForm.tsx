@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { FormikProvider, useFormik } from "formik";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { type ScrollView, View } from "react-native";
 
 import type { CoverLetter } from "@/api/coverLetters";
 import { MeteredActionButton } from "@/components/billing/MeteredActionButton";
@@ -26,6 +27,8 @@ interface NewLetterFormProps {
 
 export function NewLetterForm({ initialValues, saveDraft }: NewLetterFormProps) {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const jobFieldsOffset = useRef(0);
   const jobCreation = useCreateJobDescriptionMutation();
   const letterCreation = useCreateCoverLetterMutation();
   const form = useFormik({
@@ -39,6 +42,12 @@ export function NewLetterForm({ initialValues, saveDraft }: NewLetterFormProps) 
   useEffect(() => {
     if (jobSource === "pasted") saveDraft({ text, title, company });
   }, [saveDraft, jobSource, text, title, company]);
+
+  async function validateJobFields(): Promise<boolean> {
+    const isValid = await validateForm(form);
+    if (!isValid) scrollViewRef.current?.scrollTo({ y: jobFieldsOffset.current, animated: false });
+    return isValid;
+  }
 
   async function generateLetter(): Promise<CoverLetter> {
     const jobDescriptionId =
@@ -62,21 +71,23 @@ export function NewLetterForm({ initialValues, saveDraft }: NewLetterFormProps) 
       isAiAction
       icon="sparkles-outline"
       label={t("letters.new.generate")}
-      validate={() => validateForm(form)}
+      validate={validateJobFields}
       action={generateLetter}
       onSuccess={openLetter}
     />
   );
   return (
-    <Screen title={t("letters.new.title")} footer={footer}>
+    <Screen title={t("letters.new.title")} footer={footer} scrollViewRef={scrollViewRef}>
       <CvPicker value={cvId} onChange={(id) => void form.setFieldValue("cvId", id)} />
       <LetterStyleFields
         value={form.values}
         onChange={(changes) => void form.setValues((values) => ({ ...values, ...changes }))}
       />
-      <FormikProvider value={form}>
-        <JobSourceFields />
-      </FormikProvider>
+      <View onLayout={(event) => (jobFieldsOffset.current = event.nativeEvent.layout.y)}>
+        <FormikProvider value={form}>
+          <JobSourceFields />
+        </FormikProvider>
+      </View>
     </Screen>
   );
 }
