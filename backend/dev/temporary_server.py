@@ -48,7 +48,10 @@ def run_temporary_server(overrides: Mapping[str, str] | None = None) -> Iterator
     with create_temporary_environment(overrides or {}) as environment:
         port = find_free_port()
         api_url = f"http://127.0.0.1:{port}"
-        with run_api(environment, port) as api_process, run_worker(environment) as worker_process:
+        with (
+            run_module(environment, build_api_arguments(port)) as api_process,
+            run_module(environment, build_worker_arguments()) as worker_process,
+        ):
             wait_until_ready(api_process, lambda: is_api_healthy(api_url))
             wait_until_ready(worker_process, lambda: count_workers(environment) > 0)
             yield TemporaryServer(api_url, environment, api_process, worker_process)
@@ -79,11 +82,9 @@ def run_python(environment: dict[str, str], *arguments: str) -> None:
     subprocess.run(command, cwd=BACKEND_DIRECTORY, env=environment, stdout=sys.stderr, check=True)
 
 
-@contextmanager
-def run_api(environment: dict[str, str], port: int) -> Iterator[subprocess.Popen[bytes]]:
+def build_api_arguments(port: int) -> list[str]:
     # The keep-alive timeout exceeds clients' own, so no request races a closing connection.
-    with run_module(
-        environment,
+    return [
         "uvicorn",
         "config.asgi:application",
         f"--port={port}",
@@ -91,14 +92,11 @@ def run_api(environment: dict[str, str], port: int) -> Iterator[subprocess.Popen
         "--log-level=warning",
         "--timeout-keep-alive=120",
         "--timeout-graceful-shutdown=2",
-    ) as process:
-        yield process
+    ]
 
 
-@contextmanager
-def run_worker(environment: dict[str, str]) -> Iterator[subprocess.Popen[bytes]]:
-    with run_module(
-        environment,
+def build_worker_arguments() -> list[str]:
+    return [
         "celery",
         "--app=config",
         "--quiet",
@@ -107,12 +105,13 @@ def run_worker(environment: dict[str, str]) -> Iterator[subprocess.Popen[bytes]]
         f"--hostname={uuid.uuid4().hex}",
         "--without-mingle",
         "--without-gossip",
-    ) as process:
-        yield process
+    ]
 
 
 @contextmanager
-def run_module(environment: dict[str, str], *arguments: str) -> Iterator[subprocess.Popen[bytes]]:
+def run_module(
+    environment: dict[str, str], arguments: list[str]
+) -> Iterator[subprocess.Popen[bytes]]:
     command = [sys.executable, "-m", *arguments]
     with subprocess.Popen(
         command, cwd=BACKEND_DIRECTORY, env=environment, stdin=subprocess.DEVNULL, stdout=sys.stderr

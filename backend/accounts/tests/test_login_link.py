@@ -1,24 +1,11 @@
-import email.policy
-
 import pytest
-from aiosmtpd.controller import Controller
 
 from accounts.models import LoginLink
 from accounts.services.login_email import load_translations
 from config import settings as production_settings
 from core.choices import Language
+from dev.smtp_server import run_smtp_server
 from dev.temporary_server import find_free_port
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.messages.append(
-            email.message_from_bytes(envelope.content, policy=email.policy.default)
-        )
-        return "250 OK"
 
 
 @pytest.fixture
@@ -31,11 +18,8 @@ def smtp_port(settings):
 
 @pytest.fixture
 def smtp_messages(smtp_port):
-    handler = RecordingHandler()
-    controller = Controller(handler, hostname="127.0.0.1", port=smtp_port)
-    controller.start()
-    yield handler.messages
-    controller.stop()
+    with run_smtp_server(smtp_port) as messages:
+        yield messages
 
 
 def test_login_email_arrives_at_smtp_server(anonymous_client, smtp_messages):
