@@ -129,13 +129,13 @@ if bucket_name := env.str("S3_BUCKET", default=""):
 
 TEXT_PROVIDER = "ai.text_provider.OpenAiTextProvider"
 AI_BASE_URL = require_variable("AI_BASE_URL")
-AI_API_KEY = require_variable("AI_API_KEY")
+AI_API_KEY = env.str("AI_API_KEY")  # Must be set, but is empty for a server with no keys.
 AI_MODEL = require_variable("AI_MODEL")
 AI_TIMEOUT_SECONDS = 45
 
 TRANSCRIPTION_PROVIDER = "ai.transcription_provider.OpenAiTranscriptionProvider"
 TRANSCRIPTION_BASE_URL = require_variable("TRANSCRIPTION_BASE_URL")
-TRANSCRIPTION_API_KEY = require_variable("TRANSCRIPTION_API_KEY")
+TRANSCRIPTION_API_KEY = env.str("TRANSCRIPTION_API_KEY")
 TRANSCRIPTION_MODEL = require_variable("TRANSCRIPTION_MODEL")
 
 # Store name -> dotted path of a billing.receipts.ReceiptVerifier. Other stores are refused.
@@ -149,6 +149,7 @@ RATE_LIMITS = {
     "login_verify_by_address": (60, timedelta(minutes=15)),
     "write": (1200, timedelta(minutes=1)),
     "upload": (300, timedelta(hours=1)),
+    "cv_import": (300, timedelta(hours=1)),
     "analysis": (1000, timedelta(hours=1)),
     "search": (300, timedelta(minutes=1)),
     "ai": (60, timedelta(minutes=5)),

@@ -1,9 +1,13 @@
+import os
+import runpy
 import secrets
 import subprocess
 import sys
+from unittest.mock import patch
 
 import pytest
 from django.conf import settings
+from django.core.exceptions import ImproperlyConfigured
 
 from config import celery_app
 
@@ -32,6 +36,11 @@ def run_python(arguments, environment):
     )
 
 
+def load_settings(environment):
+    with patch.dict(os.environ, environment, clear=True):
+        return runpy.run_path(settings.BASE_DIR / "config" / "settings.py")
+
+
 def test_deploy_check_finds_no_issues():
     result = run_python(["manage.py", "check", "--deploy"], PRODUCTION_ENVIRONMENT)
 
@@ -39,10 +48,21 @@ def test_deploy_check_finds_no_issues():
 
 
 @pytest.mark.parametrize("name", PRODUCTION_ENVIRONMENT)
-def test_startup_names_an_empty_variable(name):
-    result = run_python(["-c", "import config.settings"], PRODUCTION_ENVIRONMENT | {name: ""})
+def test_startup_names_a_missing_variable(name):
+    environment = {key: value for key, value in PRODUCTION_ENVIRONMENT.items() if key != name}
 
-    assert f"Set the {name} environment variable" in result.stderr
+    with pytest.raises(ImproperlyConfigured, match=f"Set the {name} environment variable"):
+        load_settings(environment)
+
+
+def test_startup_refuses_an_empty_secret_key():
+    with pytest.raises(ImproperlyConfigured, match="SECRET_KEY"):
+        load_settings(PRODUCTION_ENVIRONMENT | {"SECRET_KEY": ""})
+
+
+@pytest.mark.parametrize("name", ["AI_API_KEY", "TRANSCRIPTION_API_KEY"])
+def test_provider_key_may_be_empty(name):
+    assert load_settings(PRODUCTION_ENVIRONMENT | {name: ""})[name] == ""
 
 
 def test_every_scheduled_task_exists():

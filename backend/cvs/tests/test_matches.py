@@ -4,7 +4,7 @@ import pytest
 
 from billing.plans import Tier
 from cvs.models import JobDescription
-from cvs.tests.factories import CvFactory
+from cvs.tests.factories import CvFactory, JobDescriptionFactory
 from dev.logins import prepare_test_user
 
 JOB_TEXT = "You will join us next spring. Requirements: Python, Django, PostgreSQL and Kubernetes."
@@ -57,3 +57,12 @@ def test_matching_needs_no_entitlement(api_client, user, cv):
     prepare_test_user(email=user.email, tier=Tier.NONE)
 
     assert create_match(api_client, cv).status_code == 201
+
+
+def test_job_description_list_has_a_constant_query_count(
+    api_client, user, django_assert_num_queries
+):
+    JobDescriptionFactory.create_batch(3, user=user)
+
+    with django_assert_num_queries(2):
+        api_client.get("/job-descriptions")

@@ -20,6 +20,8 @@ from cvs.services.uploads import create_cv
 
 class CvListView(ListAPIView[CvDocument]):
     serializer_class = CvDocumentSerializer
+    # A failed import counts no usage, so only this limits the work that one user can queue.
+    throttle_scope = "cv_import"
 
     def get_queryset(self) -> QuerySet[CvDocument]:
         return list_cvs(user=get_request_user(self.request))
