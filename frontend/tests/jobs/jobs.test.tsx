@@ -61,7 +61,7 @@ describe("search", () => {
     await fillField("Location", "bristol");
     await pressControl("Remote only", "switch");
     await pressControl("Senior", "radio");
-    await pressControl("Last 7 days", "radio");
+    await pressControl("7 days", "radio");
 
     await pressControl("Show jobs");
 
@@ -205,6 +205,16 @@ describe("detail", () => {
     await pressControl("Open the job post, example.com");
 
     expect(openURL).toHaveBeenCalledWith("https://example.com/jobs/1");
+  });
+
+  it("expands a long description", async () => {
+    const description = `${"• A duty of the role\n".repeat(60)}Closing date: Friday`;
+    modifyNextResponse("GET /jobs/sample-1", (job) => ({ ...job, description }));
+    await renderApp({ user, route: "/job/sample-1" });
+
+    await pressControl("Show all");
+
+    expect(screen.getByText("Closing date: Friday")).toBeOnTheScreen();
   });
 
   it("prefills an interview with the role and seniority", async () => {

@@ -8,7 +8,7 @@ import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { CardSummary } from "@/components/tracker/board/CardSummary";
 import { triggerHaptic } from "@/utils/haptics";
 
-import { createTestUser, getRequests, interceptNextRequest } from "../support";
+import { createTestUser, device, getRequests, interceptNextRequest } from "../support";
 import {
   createApplication,
   findCard,
@@ -70,6 +70,16 @@ it.each([
   await endDrag();
 
   await waitForApplications(user, [{ stage: expectedStage }]);
+});
+
+it("mirrors the drop targets in Arabic", async () => {
+  device.languageTags = ["ar-EG"];
+  await openTracker(user);
+  await dragCard({ ...OFFER_DROP_TARGET, x: 390 - OFFER_DROP_TARGET.x });
+
+  await endDrag();
+
+  await waitForApplications(user, [{ stage: "offer" }]);
 });
 
 it("triggers a haptic on lift, on a new target and on drop", async () => {

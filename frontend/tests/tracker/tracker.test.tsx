@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { waitForSharedFile } from "../export/support";
@@ -42,17 +42,14 @@ async function openApplication(values = {}) {
 }
 
 async function pickDate(label: string, date: Date) {
-  if (Platform.OS === "android") {
-    jest
-      .spyOn(DateTimePickerAndroid, "open")
-      .mockImplementation(({ onValueChange }) => onValueChange({}, date));
-    return pressControl(label);
-  }
   await pressControl(label);
-  await fireEventAsync(screen.getByTestId("date-picker"), "change", {
-    nativeEvent: { timestamp: date.getTime() },
-  });
-  await pressControl("Done");
+  if (Platform.OS === "android") {
+    const [{ onValueChange }] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall;
+    await act(async () => onValueChange({}, date));
+  } else {
+    await fireEventAsync(screen.getByTestId("date-picker"), "valueChange", {}, date);
+    await pressControl("Done");
+  }
 }
 
 describe("list", () => {

@@ -3,10 +3,11 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Badge, DocumentText, Text, Touchable } from "@/components/ui";
+import { Badge, Text, Touchable } from "@/components/ui";
 import { useFormatters } from "@/hooks/useFormatters";
 
 import { CompanyAvatar } from "./CompanyAvatar";
+import { JobCardText } from "./JobCardText";
 import { MetadataItem } from "./MetadataItem";
 import { type ListedJobProps, StarButton } from "./StarButton";
 import { useJobMetadata } from "./useJobMetadata";
@@ -14,13 +15,14 @@ import { useJobMetadata } from "./useJobMetadata";
 export const JobCard = memo(function JobCard({ job, isSaved, isExpired = false }: ListedJobProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const metadata = useJobMetadata(job);
+  const { attributes, postedDate } = useJobMetadata(job);
   const percent = job.matchPercent === null ? null : formatPercent(job.matchPercent);
   const labelParts = [
     job.title,
     job.company,
     percent !== null && t("jobs.matchPercent", { percent }),
-    ...metadata.map(({ text }) => text),
+    ...attributes.map(({ text }) => text),
+    postedDate.text,
     isExpired && t("jobs.expired"),
   ];
   return (
@@ -30,18 +32,11 @@ export const JobCard = memo(function JobCard({ job, isSaved, isExpired = false }
         onPress={() =>
           router.push({ pathname: "/job/[externalId]", params: { externalId: job.externalId } })
         }
-        className="gap-2 px-4 pb-2.5 pt-4"
+        className="gap-1 px-4 pb-1.5 pt-4"
       >
         <View className="flex-row items-center gap-row">
           <CompanyAvatar company={job.company} />
-          <View className="flex-1 items-start gap-0.5">
-            <DocumentText variant="button" numberOfLines={3} className="max-w-full">
-              {job.title}
-            </DocumentText>
-            <DocumentText variant="small" tone="secondary" numberOfLines={1} className="max-w-full">
-              {job.company}
-            </DocumentText>
-          </View>
+          <JobCardText title={job.title} company={job.company} date={job.postedAt} />
           {percent !== null && (
             <View className="max-w-[30%] items-end">
               <Text variant="heading" tone={job.matchGrade ?? "primary"}>
@@ -53,14 +48,14 @@ export const JobCard = memo(function JobCard({ job, isSaved, isExpired = false }
             </View>
           )}
         </View>
-        <View className="min-h-10 flex-row flex-wrap content-center items-center gap-x-3 gap-y-1 pb-1 pe-9 ps-1">
-          {metadata.map((item) => (
+        <View className="min-h-10 flex-row flex-wrap content-center items-center gap-x-3 gap-y-1 py-1.5 pe-9 ps-1">
+          {attributes.map((item) => (
             <MetadataItem key={item.icon} {...item} />
           ))}
           {isExpired && <Badge tone="warning" label={t("jobs.expired")} />}
         </View>
       </Touchable>
-      <View className="absolute bottom-2.5 end-2">
+      <View className="absolute bottom-1 end-2">
         <StarButton job={job} isSaved={isSaved} isExpired={isExpired} />
       </View>
     </View>

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
-import { Banner, Button, DocumentText, ListRow, Screen, Section } from "@/components/ui";
+import { Banner, Button, ListRow, Screen } from "@/components/ui";
 import { colors } from "@/constants/theme";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
+import { JobDescriptionSection } from "./JobDescriptionSection";
 import { JobHeading } from "./JobHeading";
 import { JobLinkRow } from "./JobLinkRow";
 import { JobMatchCard } from "./JobMatchCard";
@@ -20,7 +21,7 @@ const SHORTCUTS = [
 export function JobDetail({ job, isSaved, isExpired }: ListedJobProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const metadata = useJobMetadata(job);
+  const { attributes, postedDate } = useJobMetadata(job);
   const { openForm, pendingPath } = useJobShortcuts(job);
   const footer = (
     <>
@@ -47,14 +48,10 @@ export function JobDetail({ job, isSaved, isExpired }: ListedJobProps) {
       actions={<StarButton job={job} isSaved={isSaved} isExpired={isExpired} />}
       footer={footer}
     >
-      <JobHeading title={job.title} company={job.company} metadata={metadata} />
+      <JobHeading title={job.title} company={job.company} metadata={[...attributes, postedDate]} />
       {isExpired && <Banner tone="warning" message={t("jobs.detail.expiredMessage")} />}
       <JobMatchCard job={job} />
-      <Section title={t("jobs.detail.description")}>
-        <DocumentText selectable tone="secondary">
-          {job.description}
-        </DocumentText>
-      </Section>
+      <JobDescriptionSection description={job.description} />
       <View className="gap-row">
         {job.url !== "" && <JobLinkRow url={job.url} />}
         {SHORTCUTS.map(({ path, icon, titleKey }) => (

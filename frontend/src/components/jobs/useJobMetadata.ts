@@ -5,17 +5,22 @@ import { useFormatters } from "@/hooks/useFormatters";
 
 import type { Metadata } from "./MetadataItem";
 
-export function useJobMetadata(job: JobPosting): Metadata[] {
+export function useJobMetadata(job: JobPosting): { attributes: Metadata[]; postedDate: Metadata } {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
-  const items: Metadata[] = [
+  const attributes: Metadata[] = [
     { icon: "location-outline", text: job.location },
     { icon: "globe-outline", text: job.remote ? t("jobs.remote") : "" },
     {
       icon: "briefcase-outline",
       text: job.seniority ? t(`common.seniority.${job.seniority}`) : "",
     },
-    { icon: "time-outline", text: t("jobs.posted", { date: formatShortDate(job.postedAt) }) },
   ];
-  return items.filter(({ text }) => text !== "");
+  return {
+    attributes: attributes.filter(({ text }) => text !== ""),
+    postedDate: {
+      icon: "time-outline",
+      text: t("jobs.posted", { date: formatShortDate(job.postedAt) }),
+    },
+  };
 }

@@ -32,7 +32,8 @@ export function createDragHandlers({
 }: DragOptions) {
   function findTargetStage(point: Point): Stage | undefined {
     if (point.y < 0) return findGridStage(point, width, direction);
-    return findRow(rows, scroller.getOffset() + point.y)?.stage;
+    // Auto-scroll ends with the pointer below the last row.
+    return (findRow(rows, scroller.getOffset() + point.y) ?? rows.at(-1))?.stage;
   }
 
   function updateTarget(point: Point): void {

@@ -4,19 +4,11 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import type { Application } from "@/api/applications";
-import {
-  Banner,
-  Button,
-  ChipGroup,
-  IconButton,
-  Screen,
-  TextField,
-  useToast,
-} from "@/components/ui";
+import { Banner, Button, IconButton, Screen, TextField, useToast } from "@/components/ui";
 import { MAX_NOTES_LENGTH } from "@/constants/tracker";
 import { useApplicationActions } from "@/queries/applications";
 
-import { getStageOptions } from "../stages";
+import { StagePicker } from "../StagePicker";
 import { SyncProblemBanner } from "../SyncProblemBanner";
 import { useCloseScreen, useDiscardGuard } from "../useDiscardGuard";
 import { ApplicationHeading } from "./ApplicationHeading";
@@ -79,9 +71,7 @@ export function ApplicationDetail({ application, isMissing, onRefresh }: Applica
       <SyncProblemBanner />
       {isMissing && !isDeletedHere && <Banner tone="warning" message={t("errors.not_found")} />}
       <ApplicationHeading application={application} />
-      <ChipGroup
-        label={t("tracker.fields.stage")}
-        options={getStageOptions(t)}
+      <StagePicker
         value={application.stage}
         onChange={(stage) => updateApplication(application, { stage })}
       />

@@ -6,7 +6,6 @@ import { CvPicker } from "@/components/cvs/CvPicker";
 import { getLetterTitle } from "@/components/letters/letterTitle";
 import {
   Button,
-  ChipGroup,
   FormTextField,
   type PickerProps,
   ResourcePicker,
@@ -17,7 +16,7 @@ import { MAX_NOTES_LENGTH } from "@/constants/tracker";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useCoverLetterListQuery } from "@/queries/coverLetters";
 
-import { getStageOptions } from "../stages";
+import { StagePicker } from "../StagePicker";
 import { DateField } from "./DateField";
 import { type FormOptions, useApplicationForm } from "./useApplicationForm";
 
@@ -88,14 +87,7 @@ export function ApplicationForm({ isNew = false, ...formOptions }: ApplicationFo
           autoCapitalize="none"
           autoCorrect={false}
         />
-        {isNew && (
-          <ChipGroup
-            label={t("tracker.fields.stage")}
-            options={getStageOptions(t)}
-            value={stage}
-            onChange={createSetter("stage")}
-          />
-        )}
+        {isNew && <StagePicker value={stage} onChange={createSetter("stage")} />}
         <DateField
           label={t("tracker.fields.appliedAt")}
           value={appliedAt}
