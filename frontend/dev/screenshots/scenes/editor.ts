@@ -76,8 +76,9 @@ export const scenes: Scenes = {
 
   async offline(context) {
     const { page, t, pressControl, waitForText, captureScreen } = context;
-    await openEditor(context, "@example.com");
-    await pressControl(t("editor.line.delete"));
+    await openEditor(context);
+    await pressControl("Education");
+    await pressControl(t("editor.section.delete"));
     await captureScreen("deleted");
     await pressControl(t("report.outdated.action"));
     await waitForText(t("editor.documentFixes"));
