@@ -21,7 +21,7 @@ export function PagePreview({ html, paperSize }: PagePreviewProps) {
     <View>
       <Touchable accessibilityLabel={t("export.preview.open")} onPress={modal.open}>
         <PageThumbnail html={html} paperSize={paperSize} />
-        <View className="absolute end-2 top-2 rounded-full bg-sheet p-2">
+        <View className="absolute -end-2.5 -top-2.5 rounded-full border border-border bg-sheet p-2">
           <Icon name="expand-outline" size={16} />
         </View>
       </Touchable>
