@@ -35,18 +35,19 @@ export function LetterEditor({ savedLetter }: { savedLetter: CoverLetter }) {
     draft.edit((content) => ({ ...content, ...changes }));
   }
 
+  const footer = (
+    <>
+      <PdfActions primaryAction="download" pdfExport={pdfExport} hasPlaceholder={isUnfilled} />
+      <View className="items-center">
+        <SaveStatus status={draft.status} />
+      </View>
+    </>
+  );
   return (
     <Screen
       title={t("letters.title")}
-      actions={
-        <>
-          <SaveStatus status={draft.status} />
-          <LetterMenu letter={letter} onDeleted={draft.discard} />
-        </>
-      }
-      footer={
-        <PdfActions primaryAction="download" pdfExport={pdfExport} hasPlaceholder={isUnfilled} />
-      }
+      actions={<LetterMenu letter={letter} onDeleted={draft.discard} />}
+      footer={footer}
     >
       <View className="gap-4">
         <LetterHeading letter={letter} />
