@@ -1,3 +1,4 @@
+import { CancelledError } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { type Entitlement, type StoreReceipt, syncEntitlement } from "@/api/billing";
@@ -59,7 +60,10 @@ async function syncReceipts(account: Account, billing: BillingService): Promise<
 }
 
 function logSyncFailure(error: unknown): void {
-  if (!isTransientError(error) && !(error instanceof BillingError)) {
+  // Sign-out cancels the entitlement query.
+  const isExpected =
+    isTransientError(error) || error instanceof BillingError || error instanceof CancelledError;
+  if (!isExpected) {
     console.warn("Failed to sync a store receipt", error);
   }
 }

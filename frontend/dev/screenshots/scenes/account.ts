@@ -1,4 +1,5 @@
 import type { SceneContext, Scenes } from "../sceneContext";
+import { API_HOSTNAME } from "../webExport";
 
 const SAMPLE_USAGE = {
   atsScores: 12,
@@ -48,5 +49,27 @@ export const scenes: Scenes = {
     await openRoute("/account");
     await waitForText(t("account.plan.noAccess"));
     await captureScreen();
+  },
+
+  async noPlan({ t, signIn, openRoute, waitForText, captureScreen }) {
+    await signIn({ tier: "none" });
+    await openRoute("/account");
+    await waitForText(t("account.plan.noAccess"));
+    await captureScreen();
+  },
+
+  async offline({ page, api, t, signIn, openRoute, waitForText, captureScreen }) {
+    await signIn();
+    const { data: user } = await api.get("/me");
+    await page.addInitScript(
+      (key) => localStorage.setItem(key, "{}"),
+      `account/${user.id}/data/interviews/sample/unsentRecording`,
+    );
+    await page.route(`http://${API_HOSTNAME}/**`, (route) => route.abort());
+    await openRoute("/account");
+    await waitForText(t("ui.offlineMessage"));
+    await captureScreen();
+    await pressRow(page, t("account.signOut.action"));
+    await captureScreen("signOut");
   },
 };

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { useErrorToast } from "@/components/account/useErrorToast";
 import { useAiConsent } from "@/components/billing/useAiConsent";
-import { SwitchRow, useToast } from "@/components/ui";
+import { SwitchRow, Text, useToast } from "@/components/ui";
 import { useUpdateUserMutation } from "@/queries/users";
 
 export function AiConsentRow({ hasConsent }: { hasConsent: boolean }) {
@@ -18,12 +19,16 @@ export function AiConsentRow({ hasConsent }: { hasConsent: boolean }) {
   }
 
   return (
-    <SwitchRow
-      icon="sparkles-outline"
-      label={t("account.consent.title")}
-      description={t("account.consent.description")}
-      value={hasConsent && !withdrawal.isPending}
-      onChange={(isOn) => (isOn ? requestConsent() : withdrawConsent()).catch(showError)}
-    />
+    <View className="gap-1.5">
+      <SwitchRow
+        icon="sparkles-outline"
+        label={t("account.consent.title")}
+        value={hasConsent && !withdrawal.isPending}
+        onChange={(isOn) => (isOn ? requestConsent() : withdrawConsent()).catch(showError)}
+      />
+      <Text variant="caption" tone="tertiary" className="px-4">
+        {t("account.consent.description")}
+      </Text>
+    </View>
   );
 }
