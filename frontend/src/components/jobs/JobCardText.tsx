@@ -2,8 +2,10 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { DocumentText, Text } from "@/components/ui";
+import { Text } from "@/components/ui";
 import { useFormatters } from "@/hooks/useFormatters";
+
+import { AlignedText } from "./AlignedText";
 
 interface JobCardTextProps {
   title: string;
@@ -25,19 +27,19 @@ export function JobCardText({
   const { formatShortDate } = useFormatters();
   return (
     <View className="flex-1 items-start gap-0.5">
-      <DocumentText
+      <AlignedText
         variant="button"
         numberOfLines={isTruncated ? 1 : undefined}
         className="max-w-full"
       >
         {title}
-      </DocumentText>
+      </AlignedText>
       <View
         className={clsx("max-w-full flex-row items-center gap-x-2", !isTruncated && "flex-wrap")}
       >
-        <DocumentText variant="small" tone="secondary" numberOfLines={1} className="shrink">
+        <AlignedText variant="small" tone="secondary" numberOfLines={1} className="shrink">
           {company}
-        </DocumentText>
+        </AlignedText>
         <Text variant="small" tone="hint" className="shrink-0">
           {formatShortDate(date)}
         </Text>

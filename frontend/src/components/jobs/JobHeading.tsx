@@ -1,7 +1,6 @@
 import { View } from "react-native";
 
-import { DocumentText } from "@/components/ui";
-
+import { AlignedText } from "./AlignedText";
 import { CompanyAvatar } from "./CompanyAvatar";
 import { type Metadata, MetadataItem } from "./MetadataItem";
 
@@ -17,12 +16,12 @@ export function JobHeading({ title, company, metadata }: JobHeadingProps) {
       <View className="flex-row items-center gap-4">
         <CompanyAvatar company={company} isLarge />
         <View className="flex-1 items-start gap-0.5">
-          <DocumentText accessibilityRole="header" variant="section" className="max-w-full">
+          <AlignedText accessibilityRole="header" variant="section" className="max-w-full">
             {title}
-          </DocumentText>
-          <DocumentText tone="secondary" className="max-w-full">
+          </AlignedText>
+          <AlignedText tone="secondary" className="max-w-full">
             {company}
-          </DocumentText>
+          </AlignedText>
         </View>
       </View>
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">

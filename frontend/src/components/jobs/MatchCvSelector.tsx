@@ -23,7 +23,7 @@ export function MatchCvSelector() {
         accessibilityLabel={label}
         disabled={!isOnline}
         onPress={cv ? sheet.open : () => router.navigate("/cvs")}
-        className="min-h-11 flex-row items-center gap-1.5"
+        className="min-h-11 flex-row items-center gap-1.5 py-2"
       >
         <Icon name="document-text-outline" size={16} tone={isOnline ? "accent" : "tertiary"} />
         <Text

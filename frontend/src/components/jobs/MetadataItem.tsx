@@ -1,6 +1,8 @@
 import { View } from "react-native";
 
-import { DocumentText, Icon, type IconName, type Tone } from "@/components/ui";
+import { Icon, type IconName, type Tone } from "@/components/ui";
+
+import { AlignedText } from "./AlignedText";
 
 export interface Metadata {
   icon: IconName;
@@ -12,9 +14,9 @@ export function MetadataItem({ icon, text, tone = "tertiary" }: Metadata) {
   return (
     <View className="max-w-full flex-row items-center gap-1">
       <Icon name={icon} size={14} tone={tone} />
-      <DocumentText variant="small" tone={tone} className="shrink">
+      <AlignedText variant="small" tone={tone} className="shrink">
         {text}
-      </DocumentText>
+      </AlignedText>
     </View>
   );
 }
