@@ -2,6 +2,8 @@ import fs from "node:fs";
 import path from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 
+import axios from "axios";
+
 /** Uses real files in the test run's temporary directory. */
 class Entry {
   filePath: string;
@@ -50,6 +52,16 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
+  static async downloadFileAsync(url: string, destination: File, { headers }) {
+    const options = { headers, responseType: "arraybuffer", validateStatus: null } as const;
+    const { status, data } = await axios.get(url, options);
+    if (status >= 300) {
+      throw new Error(`Unable to download a file: response has status ${status}`);
+    }
+    destination.write(data);
+    return destination;
+  }
+
   get extension() {
     return path.extname(this.filePath);
   }

@@ -1,16 +1,17 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { fetchDataExport } from "@/api/privacy";
-import { useSession } from "@/context/SessionContext";
+import { downloadDataExport } from "@/api/privacy";
+import { useAccount, useSession } from "@/context/SessionContext";
 import type { FileExport } from "@/services/fileExport";
 import { createFileName } from "@/utils/fileName";
 
 /** Describes the ZIP of the user's data, which is downloaded when it is saved or shared. */
-export function createDataExport(nameParts: string[]): FileExport {
+export function useDataExport(nameParts: string[]): FileExport {
+  const { authorization } = useAccount();
   return {
     fileName: createFileName(nameParts, "zip"),
     mimeType: "application/zip",
-    writeFile: async (file) => file.write(await fetchDataExport()),
+    writeFile: (file) => downloadDataExport(file, authorization),
   };
 }
 

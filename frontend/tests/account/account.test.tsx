@@ -225,6 +225,16 @@ describe("data download", () => {
     expect((await waitForSavedFile(directory)).name).toBe("Hirelight - My data.zip");
   });
 
+  it("says that it needs a connection", async () => {
+    await openNewAccount();
+    await setOnline(false);
+    await pressControl(/^Download my data/);
+
+    await pressControl("Share");
+
+    expect(await screen.findByText(/^You're offline\. Check your/)).toBeOnTheScreen();
+  });
+
   it("explains the server's rate limit", async () => {
     const { user } = await openNewAccount();
     await waitFor(() => expect(user.api.get("/me/export")).rejects.toThrow("429"));

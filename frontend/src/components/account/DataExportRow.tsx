@@ -6,13 +6,13 @@ import { ActionSheet, ListRow } from "@/components/ui";
 import { colors } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDisclosure } from "@/hooks/useDisclosure";
-import { createDataExport } from "@/queries/privacy";
+import { useDataExport } from "@/queries/privacy";
 
 export function DataExportRow() {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const { saveFile, shareFile, isSaving, isSharing } = useFileExport();
-  const dataExport = createDataExport([t("common.appName"), t("account.download.fileName")]);
+  const dataExport = useDataExport([t("common.appName"), t("account.download.fileName")]);
   const isPreparing = isSaving || isSharing;
 
   useAnnouncement(isPreparing ? t("account.download.preparing") : null);
