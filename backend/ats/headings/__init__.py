@@ -1,6 +1,7 @@
 """Section headings of CVs: their kind, and whether an ATS expects their wording."""
 
 from ats.headings.vocabulary import (
+    HEADING_NUMBER,
     classify_heading,
     get_standard_heading,
     is_known_heading,
@@ -9,6 +10,7 @@ from ats.headings.vocabulary import (
 )
 
 __all__ = [
+    "HEADING_NUMBER",
     "classify_heading",
     "get_standard_heading",
     "is_known_heading",

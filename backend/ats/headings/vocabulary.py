@@ -12,6 +12,8 @@ from ats.document import SectionKind
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 LATIN_AND_ARABIC_DIACRITICS = regex.compile(r"[\u0300-\u036f\u0640\u064b-\u065f]")
+HEADING_NUMBER = regex.compile(r"^(?:\d\d?|[IVX]{1,4}|[一二三四五六七八九十])[.)、]")
+DIGIT = regex.compile(r"\d")
 NON_LETTERS = regex.compile(r"[^\p{L}\p{M}]+")
 # Also matches the boundary inside a bilingual heading, such as "教育背景 Education".
 CONJUNCTION = regex.compile(
@@ -29,7 +31,7 @@ def normalize_words(text: str) -> str:
 
 
 def build_key(heading: str) -> str:
-    return normalize_words(heading).replace(" ", "")
+    return normalize_words(HEADING_NUMBER.sub("", heading)).replace(" ", "")
 
 
 VOCABULARIES: dict[str, dict[str, dict[str, str]]] = {
@@ -96,8 +98,15 @@ def classify_heading(heading: str) -> SectionKind | None:
 
 
 def is_standard_heading(heading: str, language: str) -> bool:
-    """Return whether heading, or one of the parts that it conjoins, is standard in language."""
-    candidates = [heading, *CONJUNCTION.split(heading)]
+    """Return whether heading, or a part of it, is standard in language.
+
+    The part can be conjoined ("Honors & Awards"), have one qualifier ("Top Skills") or precede
+    a number ("Experience – 10 years").
+    """
+    words = heading.split()
+    candidates = [DIGIT.split(heading)[0], heading, *CONJUNCTION.split(heading)]
+    if len(words) == 2:
+        candidates += words
     return any((language, build_key(candidate)) in STANDARD_KEYS for candidate in candidates)
 
 

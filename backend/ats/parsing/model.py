@@ -23,7 +23,8 @@ class Paragraph:
     text: str
     style: TextStyle
     is_bullet: bool = False
-    has_rule: bool = False  # A horizontal rule is below or beside the text.
+    has_rule: bool = False  # It is underlined or shaded, or has a horizontal rule beside it.
+    indent: int | None = 0  # In points, for a PDF. None if the text is centered.
     outline_level: int | None = None  # 0 for Word's "Heading 1".
     continues_row: bool = False  # It is beside the preceding paragraph, as a date is.
     starts_column: bool = False  # It does not continue the section of the preceding paragraph.

@@ -5,15 +5,13 @@ import unicodedata
 
 REPLACEMENT_CHARACTER = "\ufffd"
 SOFT_HYPHEN = "\xad"
-BULLET_GLYPHS = "•◦‣⁃∙·・･▪▫■□●○◆◇♦❖►▶▸▹▷➢➣➤➔→⇒✓✔☑★☆✦✧❑❒⚫⚬∘⋄⋆◾◼⦁›"
+BULLET_GLYPHS = "•◦‣⁃∙·・･▪▫■□●○◆◇♦❖►▶▸▹▷➢➣➤➔→⇒✓✔☑★☆✦✧❑❒⚫⚬∘⋄⋆◾◼⦁›ㆍ▣▢◈◉❏❯➜➡➥➧✅✱"
 # These also have other meanings ("-5%", "*nix"), so they are markers only before a space.
 AMBIGUOUS_BULLET_GLYPHS = "-–—−*∗>»"
 BULLET_PREFIX = re.compile(
     rf"[{BULLET_GLYPHS}](?![{BULLET_GLYPHS}])\s*|[{AMBIGUOUS_BULLET_GLYPHS}]\s+|-(?=[^\W\d])"
 )
 LIST_NUMBER_PREFIX = re.compile(r"[(\[（]?(\d\d?)(?:[.)\]]\s+|[、）]\s*)")
-# Han, kana and their punctuation, which are written without spaces.
-UNSPACED_CHARACTER = re.compile(r"[\u2e80-\u30ff\u3400-\u9fff\uf900-\ufaff\uff00-\uff9f]")
 SENTENCE_TERMINATORS = (".", "!", "?", "。", "！", "？", "।", "؟")
 
 # Kangxi radicals, Latin ligatures and Arabic presentation forms.
@@ -43,11 +41,3 @@ def split_bullet(text: str) -> tuple[bool, str]:
     """Return whether text starts with a bullet glyph, and the text after the glyph."""
     match = BULLET_PREFIX.match(text)
     return (True, text[match.end() :]) if match else (False, text)
-
-
-def count_words(text: str) -> int:
-    """Return the word count, with two Han or kana characters counted as one word."""
-    if text.isascii():
-        return text.count(" ") + 1
-    spaced_text, unspaced_count = UNSPACED_CHARACTER.subn(" ", text)
-    return len(spaced_text.split()) + (unspaced_count + 1) // 2

@@ -12,9 +12,9 @@ def get_words(list_name: str) -> frozenset[str]:
 
 
 def build_pattern(list_name: str) -> str:
-    """Return a pattern for any label in the list, with optional spaces between its letters."""
+    """Return a pattern for any label in the list, with any spaces or hyphens inside it."""
     labels = sorted(get_words(list_name), key=lambda label: (-len(label), label))
-    alternatives = (" ?".join(map(re.escape, label.replace(" ", ""))) for label in labels)
+    alternatives = ("[ -]?".join(map(re.escape, label.replace(" ", ""))) for label in labels)
     return f"(?:{'|'.join(alternatives)})"
 
 

@@ -1,5 +1,7 @@
 """Walks the paragraphs, tables and text boxes of a DOCX part in reading order."""
 
+from dataclasses import replace
+
 from ats.document import ParserRisk
 from ats.headings import is_known_heading
 from ats.parsing.docx.drawings import Drawing, read_drawings
@@ -8,6 +10,7 @@ from ats.parsing.docx.paragraphs import join_manual_wraps, read_paragraph
 from ats.parsing.docx.styles import StyleSheet, is_colored_fill
 from ats.parsing.limits import MAX_CHARACTER_COUNT, check_content_size
 from ats.parsing.model import Paragraph
+from ats.parsing.wrapped_fields import is_date, is_split_heading, join_field_lines
 
 MAX_LABEL_CELL_LINE_COUNT = 3
 
@@ -38,6 +41,14 @@ def merge_heading_rows(rows: list[list[list[Paragraph]]]) -> list[list[list[Para
         else:
             merged_rows.append(row)
     return merged_rows
+
+
+def join_wrapped_field(cell: list[Paragraph]) -> list[Paragraph]:
+    """Return one paragraph for a cell whose lines form a heading or a date range."""
+    lines = [paragraph.text for paragraph in cell]
+    if len(lines) > 1 and (is_split_heading(lines) or is_date(" ".join(lines))):
+        return [replace(cell[0], text=join_field_lines(lines))]
+    return cell
 
 
 def join_cells(cells: list[list[Paragraph]]) -> list[Paragraph]:
@@ -117,5 +128,5 @@ class BlockReader:
         cells = []
         for cell in iterate_content(row, [f"{W}tc"]):
             is_shaded = is_colored_fill(get_value(cell, "tcPr/shd", "fill"))
-            cells.append(self._read_blocks(cell, has_background or is_shaded))
+            cells.append(join_wrapped_field(self._read_blocks(cell, has_background or is_shaded)))
         return cells

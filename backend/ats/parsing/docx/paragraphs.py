@@ -13,7 +13,8 @@ from ats.parsing.docx.styles import (
 )
 from ats.parsing.limits import MAX_CHARACTER_COUNT, check_content_size
 from ats.parsing.model import MIN_VISIBLE_FONT_SIZE, Paragraph, TextStyle, is_white
-from ats.parsing.text import SENTENCE_TERMINATORS, clean_text, count_words, split_bullet
+from ats.parsing.text import SENTENCE_TERMINATORS, clean_text, split_bullet
+from ats.word_count import count_words
 
 TEXT_BY_TAG = {
     f"{W}tab": "\t",
@@ -49,6 +50,11 @@ def is_hidden(properties: Properties, style: TextStyle, *, has_background: bool)
     return is_white(style.color) and not has_background and not is_shaded
 
 
+def has_rule(properties: Properties) -> bool:
+    is_underlined = is_enabled(properties, "pBdr") or is_enabled(properties, "u")
+    return is_underlined or is_colored_fill(properties.get("shd"))
+
+
 def split_line(line: str, styles: list[TextStyle], properties: Properties) -> list[Paragraph]:
     """Return the cells of a line. styles has one element per character."""
     symbol = SYMBOL_FONT_BULLET.match(line)
@@ -61,7 +67,8 @@ def split_line(line: str, styles: list[TextStyle], properties: Properties) -> li
                 text=text,
                 style=Counter(styles[match.start() : match.end()]).most_common(1)[0][0],
                 is_bullet=has_marker and not cells,
-                has_rule=is_enabled(properties, "pBdr"),
+                has_rule=has_rule(properties),
+                indent=None if properties.get("jc") == "center" else 0,
                 outline_level=outline_level if outline_level < BODY_TEXT_OUTLINE_LEVEL else None,
                 continues_row=bool(cells),
             )
@@ -75,6 +82,7 @@ def read_paragraph(
     """Return the visible paragraphs of a w:p element and its hidden text."""
     properties = style_sheet.resolve_paragraph(element)
     has_background = has_background or is_colored_fill(properties.get("shd"))
+    line_properties = properties
     text = hidden_text = ""
     styles: list[TextStyle] = []
     for run in iterate_content(element, [f"{W}r"]):
@@ -87,12 +95,14 @@ def read_paragraph(
         if run_text.strip() and is_hidden(run_properties, style, has_background=has_background):
             hidden_text += run_text
         else:
+            if not text.strip():  # The first word decides whether the paragraph is underlined.
+                line_properties = properties | {"u": run_properties.get("u", "none")}
             text += run_text
             styles += [style] * len(run_text)
     paragraphs = [
         cell
         for line in LINE.finditer(text)
-        for cell in split_line(line[0], styles[line.start() : line.end()], properties)
+        for cell in split_line(line[0], styles[line.start() : line.end()], line_properties)
     ]
     if paragraphs and is_enabled(properties, "numPr") and paragraphs[0].outline_level is None:
         paragraphs[0].is_bullet = True

@@ -10,7 +10,7 @@ import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
 from ats.parsing.model import TextStyle
-from ats.parsing.pdf.model import PageFrame, PlacedObject
+from ats.parsing.pdf.model import PageFrame, PositionedObject
 
 BOLD_FONT = re.compile(
     r"bold|black|heavy|demi|medi|[-,]bd|(?:cm|sf|ec)\w*[bs]x|-w[6-9]|(?-i:[a-zOT]BI?\b)", re.I
@@ -110,8 +110,10 @@ class CharacterReader:
             self._objects_by_address[address] = text_object
         return text_object
 
-    def read_placed_object(self, placed: PlacedObject) -> TextObject:
-        return self._read_object(placed.handle, placed.matrix, self.frame.top - placed.matrix.f)
+    def read_positioned_object(self, positioned: PositionedObject) -> TextObject:
+        return self._read_object(
+            positioned.handle, positioned.matrix, self.frame.top - positioned.matrix.f
+        )
 
     def _read_object(self, handle: Any, matrix: Any, baseline: float) -> TextObject:
         red, green, blue, alpha = self._rgba

@@ -13,7 +13,7 @@ from typing import NamedTuple
 from ats.parsing.limits import MAX_FRAGMENTS_PER_PAGE, check_content_size
 from ats.parsing.pdf.characters import CharacterReader
 from ats.parsing.pdf.glyphs import Point, read_glyphs
-from ats.parsing.pdf.model import PlacedObject, Token
+from ats.parsing.pdf.model import PositionedObject, Token
 from ats.parsing.pdf.words import MIN_SPACE_WIDTH_EM
 
 COMPLEX_SCRIPT = re.compile(r"[\u0590-\u0dff\ufb1d-\ufdff\ufe70-\ufefc]")
@@ -140,7 +140,7 @@ def mark_spaces(line: list[Token], spaces: list[Point]) -> None:
             line[index].has_space_before = True
 
 
-def read_clusters(reader: CharacterReader, text_objects: list[PlacedObject]) -> list[Token]:
+def read_clusters(reader: CharacterReader, text_objects: list[PositionedObject]) -> list[Token]:
     """Return the glyph clusters of a page, line by line, in the direction of the document."""
     clusters, spaces = read_glyphs(reader, text_objects)
     lines = [merge_marks(line) for line in group_lines(clusters)]

@@ -1,7 +1,6 @@
 from ats.document import ParserRisk
 from ats.parsing.errors import DocumentError, DocumentErrorCode
 from ats.parsing.model import MIN_PICTURE_SIZE, ExtractedDocument
-from ats.parsing.pdf.decorations import has_table
 from ats.parsing.pdf.flows import Flow, order_flows
 from ats.parsing.pdf.margins import find_margin_fragments, remove_repetitions
 from ats.parsing.pdf.model import Fragment
@@ -18,7 +17,7 @@ def find_risks(
     images = [image for page in pages for image in page.graphics.images]
     is_present = {
         ParserRisk.COLUMNS: any(flow.is_column for flow in flows),
-        ParserRisk.TABLES: any(has_table(page.fragments, page.graphics) for page in pages),
+        ParserRisk.TABLES: any(page.has_table for page in pages),
         ParserRisk.IMAGES: any(min(box.width, box.height) >= MIN_PICTURE_SIZE for box in images),
         ParserRisk.HEADERS_FOOTERS: bool(margin_text),
     }

@@ -6,12 +6,8 @@ from ats.parsing.model import TextStyle
 from ats.parsing.pdf.model import Fragment, Token
 from ats.parsing.pdf.runs import MARKERS, group_runs
 from ats.parsing.pdf.spacing import join_tokens
-from ats.parsing.text import (
-    SOFT_HYPHEN,
-    UNSPACED_CHARACTER,
-    clean_text,
-    split_bullet,
-)
+from ats.parsing.text import SOFT_HYPHEN, clean_text, split_bullet
+from ats.word_count import UNSPACED_CHARACTER
 
 # Fonts map their one hyphen glyph to any of these, or to all three.
 HYPHEN_GLYPH = re.compile("-\xad\u2010|[\xad\u2010\u2011]")

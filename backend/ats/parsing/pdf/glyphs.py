@@ -10,7 +10,7 @@ import pypdfium2.raw as pdfium_c
 
 from ats.parsing.pdf.bidi import RTL_LETTER
 from ats.parsing.pdf.characters import CharacterReader
-from ats.parsing.pdf.model import PlacedObject, Token
+from ats.parsing.pdf.model import PositionedObject, Token
 from ats.parsing.pdf.words import build_token
 
 MAX_ACTUAL_TEXT_BYTES = 256
@@ -36,9 +36,9 @@ def find_actual_text(handle: Any) -> tuple[bytes, str] | None:
     return None
 
 
-def read_span(reader: CharacterReader, text: str, objects: list[PlacedObject]) -> Token:
+def read_span(reader: CharacterReader, text: str, objects: list[PositionedObject]) -> Token:
     base = max(objects, key=lambda item: item.box.height)  # The others are dots or vowel signs.
-    text_object = reader.read_placed_object(base)
+    text_object = reader.read_positioned_object(base)
     left = min(item.box.left for item in objects)
     right = max(item.box.right for item in objects)
     if reader.frame.is_rtl:
@@ -89,7 +89,7 @@ def read_characters(
 
 
 def read_glyphs(
-    reader: CharacterReader, objects: list[PlacedObject]
+    reader: CharacterReader, objects: list[PositionedObject]
 ) -> tuple[list[Token], list[Point]]:
     """Return the clusters and the positions of spaces.
 

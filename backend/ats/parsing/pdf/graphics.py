@@ -9,7 +9,7 @@ import pypdfium2.raw as pdfium_c
 
 from ats.parsing.limits import MAX_PDF_OBJECTS_PER_PAGE, check_content_size
 from ats.parsing.model import is_white
-from ats.parsing.pdf.model import Box, Graphics, PageFrame, PlacedObject
+from ats.parsing.pdf.model import Box, Graphics, PageFrame, PositionedObject
 
 MIN_DOT_SIZE = 1.5
 MAX_DOT_SIZE = 7.5
@@ -63,7 +63,7 @@ class GraphicsReader:
 
     def _read_text(self, handle: Any, matrix: pdfium.PdfMatrix | None) -> None:
         box, text_matrix = self._get_box(handle, matrix), self._get_matrix(handle, matrix)
-        self._graphics.text_objects.append(PlacedObject(handle, box, text_matrix))
+        self._graphics.text_objects.append(PositionedObject(handle, box, text_matrix))
 
     def _read_path(self, handle: Any, matrix: pdfium.PdfMatrix | None) -> None:
         box = self._get_box(handle, matrix)

@@ -6,6 +6,7 @@ one. Their rows must be read across, whereas columns must be read one after the 
 
 from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import product
 from operator import attrgetter
 
 from ats.dates import find_date_ranges
@@ -76,6 +77,14 @@ def list_block_starts(fragments: list[Fragment]) -> list[Fragment]:
     ]
 
 
+def has_full_width_rule(heading: Fragment, gutter: Gutter) -> bool:
+    return (
+        heading.rule is not None
+        and heading.rule.left < min(fragment.right for fragment in gutter.left)
+        and heading.rule.right > max(fragment.left for fragment in gutter.right)
+    )
+
+
 def has_sidebar(gutter: Gutter) -> bool:
     """Return whether the smaller side is a flow of its own, rather than labels for the other."""
     side, main = sorted((gutter.left, gutter.right), key=count_characters)
@@ -84,6 +93,8 @@ def has_sidebar(gutter: Gutter) -> bool:
         return False
     headings = list_headings(side + main)
     if not headings or lines[-1].baseline < headings[0].baseline:
+        return False
+    if has_full_width_rule(headings[-1], gutter):
         return False
     if sum(bool(find_date_ranges(line.text)) for line in lines) > MAX_DATE_SHARE * len(lines):
         return False
@@ -102,6 +113,17 @@ def has_sections(side: list[Fragment]) -> bool:
     return is_stacked or any(is_known_heading(heading.text) for heading in headings)
 
 
+def has_adjacent_headings(gutter: Gutter) -> bool:
+    """Return whether a listed heading has another in its style beside it, each above text."""
+    pairs = product(list_headings(gutter.left[:-1]), list_headings(gutter.right[:-1]))
+    return any(
+        is_same_row(left, right)
+        and left.style == right.style
+        and (is_known_heading(left.text) or is_known_heading(right.text))
+        for left, right in pairs
+    )
+
+
 def has_margin_labels(gutter: Gutter) -> bool:
     """Return whether the left side holds the headings of the text on the right side."""
     labels = list_headings(gutter.left)
@@ -115,12 +137,15 @@ def has_margin_labels(gutter: Gutter) -> bool:
 
 def is_ruled_form(gutter: Gutter) -> bool:
     lines = [fragment for fragment in gutter.left + gutter.right if not fragment.is_heading]
-    return sum(line.has_rule for line in lines) > MAX_RULED_LINE_SHARE * len(lines)
+    cells = {line.cell for line in lines if line.cell}
+    return max(len(cells), sum(line.has_rule for line in lines)) > MAX_RULED_LINE_SHARE * len(lines)
 
 
 def separates_columns(gutter: Gutter, *, is_whole_page: bool) -> bool:
-    has_two_flows = (has_sections(gutter.left) and has_sections(gutter.right)) or (
-        is_whole_page and has_sidebar(gutter)
+    has_two_flows = (
+        (has_sections(gutter.left) and has_sections(gutter.right))
+        or has_adjacent_headings(gutter)
+        or (is_whole_page and has_sidebar(gutter))
     )
     return has_two_flows and not has_margin_labels(gutter) and not is_ruled_form(gutter)
 

@@ -4,11 +4,16 @@ import re
 from itertools import pairwise
 
 from ats.contacts import find_emails, find_urls
-from ats.parsing.text import SOFT_HYPHEN, UNSPACED_CHARACTER
+from ats.parsing.text import SOFT_HYPHEN
 from ats.parsing.vocabulary import get_words
+from ats.word_count import UNSPACED_CHARACTER
+from ats.word_ranks import get_word_rank, is_common_word
 
-HYPHENATING_PRODUCER = re.compile(r"TeX|dvipdf|InDesign|react-pdf|Scribus")
+HYPHENATING_PRODUCER = re.compile(r"TeX|dvipdf|InDesign|react-pdf|Scribus|Typst")
 MIN_BROKEN_WORD_COUNT = 5
+# A shorter or rarer word is too often a syllable of another.
+MIN_WORD_LENGTH = 4
+MAX_WORD_RANK = 10_000
 COMPOUND_PREFIXES = get_words("compound_prefixes")
 COMPOUND_SUFFIXES = get_words("compound_suffixes")
 SPACED_LATIN = re.compile(rf"{UNSPACED_CHARACTER.pattern} [A-Za-z0-9]")
@@ -21,6 +26,10 @@ def split_at_break(line: str, next_line: str) -> tuple[str, str]:
     return head.strip(PUNCTUATION), tail.strip(PUNCTUATION)
 
 
+def is_english_word(text: str) -> bool:
+    return len(text) >= MIN_WORD_LENGTH and get_word_rank(text, "en") < MAX_WORD_RANK
+
+
 def is_compound(head: str, tail: str) -> bool:
     return (
         not (head[-1:].islower() and tail[:1].islower())
@@ -29,6 +38,17 @@ def is_compound(head: str, tail: str) -> bool:
         or bool(find_urls(head + tail))
         or head.lower() in COMPOUND_PREFIXES
         or tail in COMPOUND_SUFFIXES
+        or (is_english_word(head) and is_english_word(tail) and not is_common_word(head + tail))
+    )
+
+
+def is_split_common_word(head: str, tail: str) -> bool:
+    """Return True for "deliv-eries", and False for "night-shift" and "re-sign"."""
+    head, tail = head.rpartition("-")[2], tail.partition("-")[0]
+    return (
+        tail.islower()
+        and is_common_word(head + tail)
+        and not (is_common_word(head) and is_common_word(tail))
     )
 
 
@@ -64,6 +84,7 @@ class LineJoiner:
         }
         self._is_hyphenated = (
             HYPHENATING_PRODUCER.search(producer) is not None
+            or any(is_split_common_word(*parts) for parts in breaks)
             or sum(not is_compound(*parts) for parts in breaks) >= MIN_BROKEN_WORD_COUNT
         )
 
@@ -81,7 +102,11 @@ class LineJoiner:
 
     def _is_broken_word(self, line: str, next_line: str) -> bool:
         head, tail = split_at_break(line, next_line)
-        if f"{head}-{tail}".lower() in self._text or not (head + tail).isalpha():
+        if f"{head}-{tail}".lower() in self._text:
+            return False
+        if is_split_common_word(head, tail):
+            return True
+        if not (head + tail).isalpha():
             return False
         if (head + tail).lower() in self._text:
             return True

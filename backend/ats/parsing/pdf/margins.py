@@ -9,6 +9,7 @@ from ats.parsing.vocabulary import DOCUMENT_TITLE, PAGE_NUMBER
 
 MARGIN_HEIGHT_SHARE = 0.13
 MIN_BODY_DISTANCE_EM = 2.1
+FIELD_SEPARATOR = re.compile(r" [-–—|·•] |, ")
 SINGLE_DIGIT = re.compile(r"\b\d\b")
 
 
@@ -45,9 +46,9 @@ def is_repeated(block: list[Fragment], blocks: list[list[Fragment]]) -> bool:
 
 
 def has_page_label(block: list[Fragment]) -> bool:
-    return any(
-        PAGE_NUMBER.fullmatch(item.text) or DOCUMENT_TITLE.search(item.text) for item in block
-    )
+    """Detect a document title or a page number, also as one field: "Maya Reid – Page 2"."""
+    fields = (field for item in block for field in (item.text, *FIELD_SEPARATOR.split(item.text)))
+    return any(PAGE_NUMBER.fullmatch(field) or DOCUMENT_TITLE.search(field) for field in fields)
 
 
 def find_margin_fragments(pages: list[Page], body_size: float) -> list[Fragment]:
@@ -60,10 +61,10 @@ def find_margin_fragments(pages: list[Page], body_size: float) -> list[Fragment]
         if has_page_label(header) or is_repeated(header, headers):
             fragments.extend(header)
     for footer in footers:
-        is_small_print = len(pages) == 1 and all(
+        has_small_font = len(pages) == 1 and all(
             fragment.style.size < 0.9 * body_size for fragment in footer
         )
-        if is_small_print or has_page_label(footer) or is_repeated(footer, footers):
+        if has_small_font or has_page_label(footer) or is_repeated(footer, footers):
             fragments.extend(footer)
     return fragments
 

@@ -75,12 +75,18 @@ class Fragment:
     is_bullet: bool = False
     marker: Token | None = None  # The bullet glyph, which text omits.
     icon_width: float = 0.0  # Of an icon or unmapped glyph before the text.
-    has_rule: bool = False
+    cell: Box | None = None  # The ruled table cell that contains it.
+    rule: Box | None = None  # The horizontal rule below or beside it.
+    indent: int | None = 0  # None if it is centered on the page.
     is_heading: bool = False
     outline_level: None = None  # Only a DOCX has outline levels.
 
+    @property
+    def has_rule(self) -> bool:
+        return self.rule is not None
 
-class PlacedObject(NamedTuple):
+
+class PositionedObject(NamedTuple):
     handle: Any
     box: Box
     matrix: PdfMatrix  # From the object to the page.
@@ -93,4 +99,4 @@ class Graphics:
     horizontal_rules: list[Box] = field(default_factory=list)
     vertical_rules: list[Box] = field(default_factory=list)
     dots: list[Box] = field(default_factory=list)
-    text_objects: list[PlacedObject] = field(default_factory=list)
+    text_objects: list[PositionedObject] = field(default_factory=list)

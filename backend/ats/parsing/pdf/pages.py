@@ -20,6 +20,7 @@ from ats.parsing.pdf.fragments import build_fragments
 from ats.parsing.pdf.graphics import GraphicsReader
 from ats.parsing.pdf.model import Fragment, Graphics, PageFrame
 from ats.parsing.pdf.streams import check_decompressed_size
+from ats.parsing.pdf.tables import align_cells, find_grid, has_open_table
 from ats.parsing.pdf.visibility import partition_tokens
 from ats.parsing.pdf.words import WordReader
 
@@ -32,6 +33,7 @@ class Page:
     fragments: list[Fragment]
     hidden_fragments: list[Fragment]
     graphics: Graphics
+    has_table: bool
 
 
 def remove_rotation(page: pdfium.PdfPage) -> None:
@@ -60,9 +62,12 @@ def read_page(text_page: pdfium.PdfTextPage, text: str, page_index: int, *, is_r
     visible_tokens, hidden_tokens = partition_tokens(tokens, text_page.page, graphics, frame)
     fragments = build_fragments(visible_tokens, page_index, is_rtl=is_rtl)
     check_content_size(len(fragments), MAX_FRAGMENTS_PER_PAGE)
-    mark_decorations(fragments, graphics)
+    mark_decorations(fragments, graphics, frame.width)
+    if grid := find_grid(fragments, graphics):
+        fragments = align_cells(fragments, grid)
     hidden_fragments = build_fragments(hidden_tokens, page_index, is_rtl=is_rtl)
-    return Page(frame, fragments, hidden_fragments, graphics)
+    has_table = grid is not None or has_open_table(fragments)
+    return Page(frame, fragments, hidden_fragments, graphics, has_table)
 
 
 def read_pages(document: pdfium.PdfDocument) -> list[Page]:

@@ -9,6 +9,7 @@ from ats.parsing.pdf.flows import Flow
 from ats.parsing.pdf.hyphenation import LineJoiner
 from ats.parsing.pdf.model import Fragment
 from ats.parsing.pdf.rows import group_rows
+from ats.parsing.pdf.side_notes import attach_side_notes
 from ats.parsing.pdf.wrapping import Block, continues_block
 
 EDGE_PADDING = 20.0
@@ -61,6 +62,17 @@ def find_block_above(open_blocks: list[Block], line: Fragment) -> Block | None:
     return None
 
 
+def start_block(
+    line: Fragment, left_limit: float, right_limit: float, neighbor: Fragment | None
+) -> Block:
+    if line.cell:
+        padding = min(line.left - line.cell.left, line.style.size)
+        return Block([line], line.cell.left, line.cell.right - padding, has_neighbor=False)
+    if neighbor:
+        return Block([line], left_limit, neighbor.left - line.style.size, has_neighbor=True)
+    return Block([line], left_limit, right_limit, has_neighbor=False)
+
+
 def group_blocks(flow: Flow, min_pitches: dict[float, float]) -> list[list[Block]]:
     """Return the blocks of flow, grouped by the row in which they start."""
     rows = group_rows(flow.fragments)
@@ -79,13 +91,12 @@ def group_blocks(flow: Flow, min_pitches: dict[float, float]) -> list[list[Block
             if block and continues_block(block, line, min_pitches):
                 block.lines.append(line)
             else:
-                limit = neighbor.left - line.style.size if neighbor else right_limit
-                block = Block([line], left_limit, limit, has_neighbor=neighbor is not None)
+                block = start_block(line, left_limit, right_limit, neighbor)
                 new_blocks.append(block)
             open_blocks.append(block)
         if new_blocks:
             block_rows.append(new_blocks)
-    return block_rows
+    return attach_side_notes(block_rows)
 
 
 def build_paragraph(block: Block, joiner: LineJoiner, *, continues_row: bool) -> Paragraph:
@@ -94,6 +105,7 @@ def build_paragraph(block: Block, joiner: LineJoiner, *, continues_row: bool) ->
         style=max(block.lines, key=lambda line: len(line.text)).style,
         is_bullet=block.lines[0].is_bullet,
         has_rule=block.lines[-1].has_rule,
+        indent=block.lines[0].indent,
         continues_row=continues_row,
     )
 

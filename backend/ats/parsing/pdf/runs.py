@@ -5,12 +5,8 @@ from math import inf
 from statistics import median_low
 
 from ats.parsing.pdf.model import Token
-from ats.parsing.text import (
-    AMBIGUOUS_BULLET_GLYPHS,
-    BULLET_GLYPHS,
-    LIST_NUMBER_PREFIX,
-    UNSPACED_CHARACTER,
-)
+from ats.parsing.text import AMBIGUOUS_BULLET_GLYPHS, BULLET_GLYPHS, LIST_NUMBER_PREFIX
+from ats.word_count import UNSPACED_CHARACTER
 
 MARKERS = frozenset(BULLET_GLYPHS + AMBIGUOUS_BULLET_GLYPHS)
 MAX_BASELINE_SHIFT_EM = 0.5

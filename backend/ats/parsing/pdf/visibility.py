@@ -25,7 +25,7 @@ def has_ocr_layer(tokens: list[Token], graphics: Graphics, frame: PageFrame) -> 
     return is_scan and sum(token.is_painted for token in tokens) < len(tokens) / 10
 
 
-class Backdrop:
+class PageBackground:
     """What is painted behind the text of a page."""
 
     def __init__(self, page: pdfium.PdfPage, graphics: Graphics, frame: PageFrame) -> None:
@@ -56,7 +56,7 @@ def partition_tokens(
     if has_ocr_layer(tokens, graphics, frame):
         return tokens, []
     white_colors = set(filter(is_white, {token.style.color for token in tokens}))
-    backdrop = Backdrop(page, graphics, frame)
+    background = PageBackground(page, graphics, frame)
     visible: list[Token] = []
     hidden: list[Token] = []
     for token in tokens:
@@ -67,7 +67,7 @@ def partition_tokens(
             and token.right > 0
             and token.left < frame.width
             and 0 < token.baseline < frame.height + style.size / 2
-            and (style.color not in white_colors or backdrop.is_colored(token))
+            and (style.color not in white_colors or background.is_colored(token))
         )
         (visible if is_visible else hidden).append(token)
     return visible, hidden

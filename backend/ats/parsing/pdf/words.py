@@ -4,10 +4,12 @@ import re
 from itertools import pairwise
 
 import numpy as np
+import regex
 
 from ats.parsing.pdf.characters import CharacterReader, TextObject
 from ats.parsing.pdf.model import Token
-from ats.parsing.text import SOFT_HYPHEN, UNSPACED_CHARACTER
+from ats.parsing.text import SOFT_HYPHEN
+from ats.word_count import UNSPACED_CHARACTER
 
 # PDFium replaces a line-end hyphen and the line break after it with one of these.
 LINE_END_HYPHENS = "\x02\ufffe"
@@ -17,6 +19,8 @@ LINK_TARGET = re.compile(r".[@.:]|\d\d")
 LINK_SCHEMES = ("mailto:", "tel:")
 MIN_SPACE_WIDTH_EM = 0.17
 MAX_KERNING = 0.5
+MIN_NAME_FONT_SIZE = 18.0
+CASED_LETTERS = regex.compile(r"\p{Cased}{3}")
 
 
 def translate_symbols(text: str, text_object: TextObject) -> str:
@@ -82,6 +86,17 @@ class WordReader:
         token.letter_gap = sum(self._gaps[start : end - 1]) / (end - start - 1 or 1)
         return token
 
+    def _is_name_boundary(self, index: int) -> bool:
+        """Templates print a large name with no space, and change the style at the family name."""
+        before, after = (self._reader.get_object(i).style for i in (index - 1, index))
+        letters = self._reader.text[max(0, index - 2) : index + 1]
+        if min(before.size, after.size) < MIN_NAME_FONT_SIZE or not CASED_LETTERS.fullmatch(
+            letters
+        ):
+            return False
+        starts_word = letters[1].islower() and letters[2].isupper()
+        return before.is_bold != after.is_bold or (before != after and starts_word)
+
     def _split_word(self, start: int, end: int) -> list[Token]:
         """Split at each change of style, and at each narrow space that PDFium missed."""
         get_object = self._reader.get_object
@@ -92,7 +107,7 @@ class WordReader:
             is_cjk = UNSPACED_CHARACTER.search(self._reader.text, index - 1, index + 1)
             has_space = abs(gap) > 1 or (gap > MIN_SPACE_WIDTH_EM and not is_cjk)
             if has_space or text_object != get_object(index - 1):
-                has_space_by_start[index] = has_space
+                has_space_by_start[index] = has_space or self._is_name_boundary(index)
         tokens = []
         for run_start, run_end in pairwise([*has_space_by_start, end]):
             tokens.append(self._read_token(run_start, run_end, get_object(run_start)))

@@ -8,13 +8,15 @@ from ats.dates import find_date_ranges
 from ats.headings import is_known_heading
 from ats.parsing.pdf.hyphenation import is_split_email
 from ats.parsing.pdf.model import Fragment
-from ats.parsing.text import LIST_NUMBER_PREFIX, SENTENCE_TERMINATORS, count_words
+from ats.parsing.structure.appearance import ends_with_heading
+from ats.parsing.text import LIST_NUMBER_PREFIX, SENTENCE_TERMINATORS
+from ats.parsing.wrapped_fields import is_date, is_split_heading
+from ats.word_count import count_words
 
 MAX_LINE_PITCH_EM = 2.3
 MAX_PITCH_EXCESS_EM = 0.13
 MAX_ALIGNMENT_ERROR_EM = 0.35
 MAX_INDENT_EM = 3.7
-MAX_DATE_LENGTH = 45
 MIN_WRAPPED_WORD_COUNT = 4
 CONTINUATION_ENDINGS = (",", "،", "、", "，", "&", "/", "-", "\xad", "–", "—", "(", "~", "|")
 LABEL_PREFIX = re.compile(r"[^:：,.，。]{2,30}(?:: |：)")
@@ -56,6 +58,12 @@ def starts_with_contact_detail(text: str) -> bool:
     return bool(details) and text.startswith(details[0])
 
 
+def starts_with_date_range(text: str) -> bool:
+    return any(
+        found.span[0] == 0 and (found.end or found.is_ongoing) for found in find_date_ranges(text)
+    )
+
+
 def is_mid_sentence(last: Fragment, line: Fragment) -> bool:
     if last.text.endswith(CONTINUATION_ENDINGS) or last.text.count("(") > last.text.count(")"):
         return True
@@ -63,15 +71,9 @@ def is_mid_sentence(last: Fragment, line: Fragment) -> bool:
     if first_word in ("|", "&"):
         return True
     is_lowercase = first_word[0].islower() and first_word.islower()
-    return is_lowercase and last.text[-1] != "." and not starts_with_contact_detail(line.text)
-
-
-def is_date(text: str) -> bool:
-    return len(text) <= MAX_DATE_LENGTH and any(
-        found.span == (0, len(text.rstrip(" -–—~～")))
-        and (found.end is None or found.end.year >= found.start.year)
-        for found in find_date_ranges(text)
-    )
+    if not is_lowercase or last.text[-1] == ".":
+        return False
+    return not (starts_with_contact_detail(line.text) or starts_with_date_range(line.text))
 
 
 def is_wrapped_date(block: Block, line: Fragment) -> bool:
@@ -80,11 +82,14 @@ def is_wrapped_date(block: Block, line: Fragment) -> bool:
     return is_date(" ".join(item.text for item in [*block.lines, line]))
 
 
-def is_wrapped_heading(last: Fragment, line: Fragment) -> bool:
+def is_wrapped_heading(block: Block, line: Fragment) -> bool:
+    last = block.lines[-1]
     if last.has_rule or last.style != line.style:
         return False
-    if is_known_heading(f"{last.text} {line.text}"):
+    if is_split_heading([last.text, line.text]):
         return True
+    if block.has_neighbor and last.style.is_bold and last.text.isalpha() and not last.is_heading:
+        return ends_with_heading(f"{last.text} {line.text}")  # In a margin: "Legal", "Experience".
     are_both_complete = is_known_heading(last.text) and is_known_heading(line.text)
     return last.is_heading and line.is_heading and not are_both_complete
 
@@ -101,8 +106,9 @@ def has_edge_date(text: str) -> bool:
 def is_separate_item(block: Block, line: Fragment) -> bool:
     """Return whether the wording marks line as a new item, although the last line is full."""
     first, last = block.lines[0], block.lines[-1]
+    word_count = sum(count_words(item.text) for item in block.lines[-2:])
     return (
-        sum(count_words(item.text) for item in block.lines[-2:]) < MIN_WRAPPED_WORD_COUNT
+        word_count < MIN_WRAPPED_WORD_COUNT
         or (block.has_neighbor and not last.style.is_bold)
         or (first.is_bullet and last.text.endswith(SENTENCE_TERMINATORS))
         or last.last_style != line.first_style
@@ -162,12 +168,14 @@ def continues_block(block: Block, line: Fragment, min_pitches: dict[float, float
     size = line.style.size
     is_same_page = line.page_index == last.page_index
     pitch = line.baseline - last.baseline
-    if is_same_page and pitch > MAX_LINE_PITCH_EM * size:
+    if is_same_page and (pitch > MAX_LINE_PITCH_EM * size or line.cell != last.cell):
         return False
     if last.is_heading or line.is_heading:
-        return is_same_page and is_wrapped_heading(last, line)
+        return is_same_page and is_wrapped_heading(block, line)
     if line.is_bullet or line.icon_width:
         return False
+    if block.has_neighbor and " " not in last.text and is_wrapped_heading(block, line):
+        return True
     if abs(last.style.size - size) > 0.1 * size and last.last_style != line.first_style:
         return False
     if is_wrapped_date(block, line) or is_split_email(last.text, line.text):

@@ -5,10 +5,10 @@ from collections.abc import Sequence
 from typing import NamedTuple, Protocol
 
 from ats.dates import find_date_ranges
-from ats.headings import is_known_heading
+from ats.headings import HEADING_NUMBER, is_known_heading
 from ats.parsing.model import TextStyle
-from ats.parsing.text import count_words
 from ats.parsing.vocabulary import DOCUMENT_TITLE
+from ats.word_count import count_words
 
 MAX_HEADING_LENGTH = 60
 MAX_HEADING_WORD_COUNT = 7
@@ -24,6 +24,8 @@ class StyledText(Protocol):
     @property
     def has_rule(self) -> bool: ...
     @property
+    def indent(self) -> int | None: ...
+    @property
     def outline_level(self) -> int | None: ...
 
 
@@ -31,6 +33,20 @@ class Appearance(NamedTuple):
     style: TextStyle
     is_uppercase: bool
     outline_level: int | None
+
+
+class Decoration(NamedTuple):
+    """What can distinguish a heading from an entry title that has the same Appearance."""
+
+    has_rule: bool
+    has_colon: bool
+    is_numbered: bool
+    indent: int | None
+
+
+def get_decoration(line: StyledText) -> Decoration:
+    is_numbered = HEADING_NUMBER.match(line.text) is not None
+    return Decoration(line.has_rule, line.text.endswith(":"), is_numbered, line.indent)
 
 
 def find_body_style(lines: Sequence[StyledText]) -> TextStyle:
@@ -59,8 +75,9 @@ def has_heading_form(line: StyledText) -> bool:
     )
 
 
-def is_listed_heading(line: StyledText, index: int) -> bool:
-    if len(line.text) > MAX_HEADING_LENGTH or line.text.endswith((".", ",")):
+def is_listed_heading(line: StyledText, index: int, *, allows_period: bool) -> bool:
+    endings = "," if allows_period else (".", ",")
+    if len(line.text) > MAX_HEADING_LENGTH or line.text.endswith(endings):
         return False
     if not is_known_heading(line.text) or sum(map(str.isdecimal, line.text)) > 2:
         return False
@@ -71,6 +88,12 @@ def is_listed_heading(line: StyledText, index: int) -> bool:
 def ends_with_heading(text: str) -> bool:
     """Return True for "Hospitality Experience", and False for "Project Manager"."""
     return count_words(text) <= 3 and is_known_heading(text.rpartition(" ")[2])
+
+
+def is_phrase(text: str) -> bool:
+    """Return True for "ON THE WATER", and False for "SQL" and "ISO 9001"."""
+    words = text.removesuffix(":").replace("&", " ").split()
+    return len(words) > 1 and all(map(str.isalpha, words))
 
 
 def measure_prominence(appearance: Appearance, body: TextStyle) -> float:

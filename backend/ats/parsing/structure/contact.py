@@ -1,4 +1,4 @@
-"""Gathers the name and contact details into contact sections, which no AI provider receives."""
+"""Collects the name and contact details into contact sections, which no AI provider receives."""
 
 import re
 from dataclasses import replace
@@ -8,8 +8,9 @@ from ats.dates import find_date_ranges
 from ats.document import SectionKind
 from ats.parsing.model import Paragraph
 from ats.parsing.structure.drafts import SectionDraft
-from ats.parsing.text import SENTENCE_TERMINATORS, count_words
+from ats.parsing.text import SENTENCE_TERMINATORS
 from ats.parsing.vocabulary import build_pattern
+from ats.word_count import count_words
 
 MIN_SENTENCE_WORD_COUNT = 7
 MIN_PARAGRAPH_WORD_COUNT = 15
@@ -38,7 +39,7 @@ def is_prose(text: str) -> bool:
     return word_count >= (MIN_SENTENCE_WORD_COUNT if is_sentence else MIN_PARAGRAPH_WORD_COUNT)
 
 
-def has_period(text: str) -> bool:
+def has_date_range(text: str) -> bool:
     return any(found.end or found.is_ongoing for found in find_date_ranges(text))
 
 
@@ -49,7 +50,7 @@ def split_unheaded_section(draft: SectionDraft) -> tuple[list[Paragraph], list[S
     is_history = False  # In a CV with no headings, the first period of time ends the contact block.
     for paragraph in draft.paragraphs:
         text = paragraph.text
-        is_history = is_history or (has_period(text) and not is_prose(text))
+        is_history = is_history or (has_date_range(text) and not is_prose(text))
         if has_personal_detail(text):
             contact_lines.append(paragraph)
         elif is_history:
@@ -72,7 +73,7 @@ def is_contact_block(draft: SectionDraft) -> bool:
     )
 
 
-def select_stray_details(draft: SectionDraft, *, has_contact: bool) -> list[Paragraph]:
+def select_contact_details(draft: SectionDraft, *, has_contact: bool) -> list[Paragraph]:
     """Return the lines of a headed section that belong in the contact section."""
     if draft.kind is SectionKind.REFERENCES or (has_contact and draft.kind in THIRD_PARTY_KINDS):
         return []
@@ -96,14 +97,14 @@ def split_section(
     if draft.kind is SectionKind.CONTACT:
         contact_lines, other_sections = split_unheaded_section(draft)
         return [], [replace(draft, paragraphs=contact_lines), *other_sections]
-    details = select_stray_details(draft, has_contact=has_contact)
+    details = select_contact_details(draft, has_contact=has_contact)
     others = [paragraph for paragraph in draft.paragraphs if paragraph not in details]
     if details and not others:
         return [], [replace(draft, kind=SectionKind.CONTACT)]
     return details, [replace(draft, paragraphs=others)]
 
 
-def gather_contact_details(
+def collect_contact_details(
     drafts: list[SectionDraft], name: Paragraph | None
 ) -> list[SectionDraft]:
     """Return the sections, with an unheaded contact section first if there is text for it."""

@@ -8,8 +8,10 @@ from ats.document import SectionKind
 from ats.headings import classify_heading, is_known_heading
 from ats.parsing.model import CELL_SEPARATOR, Paragraph
 from ats.parsing.structure.heading_styles import find_styled_headings
-from ats.parsing.text import LIST_NUMBER_PREFIX
+from ats.parsing.text import BULLET_GLYPHS, LIST_NUMBER_PREFIX
 
+MIXED_CASE = regex.compile(r"\p{Ll}\p{Lu}")
+RATING = regex.compile(f"[{BULLET_GLYPHS}]+")
 PADDED_LABEL = regex.compile(r"[\p{Han}\p{Hangul}]\t[\p{Han}\p{Hangul}](?: ?[:：]|$)")
 
 
@@ -28,6 +30,13 @@ def find_headings(paragraphs: list[Paragraph]) -> set[Paragraph]:
         return any(paragraph.continues_row for paragraph in paragraphs[index : index + 2])
 
     listed = [index for index in indices if is_known_heading(paragraphs[index].text)]
+    # An unlisted heading starts its row and has text under it, unlike a signature.
+    section_ends = {index - 1 for index in (*indices, len(paragraphs))}
+    indices = {
+        index
+        for index in indices
+        if index in listed or not (index in section_ends or paragraphs[index].continues_row)
+    }
     has_margin_headings = sum(map(shares_row, listed)) > len(listed) / 4
     if has_margin_headings:
         return {paragraphs[index] for index in indices}
@@ -54,7 +63,8 @@ def join_rows(paragraphs: list[Paragraph], name: Paragraph | None) -> list[Parag
     lines = paragraphs[:1]
     for cell in paragraphs[1:]:
         line = lines[-1]
-        if cell.continues_row and not cell.is_bullet and name not in (cell, line):
+        is_attached = cell.continues_row or RATING.fullmatch(cell.text)
+        if is_attached and not cell.is_bullet and name not in (cell, line):
             is_one_phrase = line.text.endswith((":", "：", "–", "-")) or cell.text[0] in ":–-"
             separator = " " if is_one_phrase else CELL_SEPARATOR
             text = separator.join(filter(None, (line.text.rstrip("| "), cell.text.lstrip("| "))))
@@ -78,6 +88,12 @@ def convert_numbered_items(paragraphs: list[Paragraph]) -> list[Paragraph]:
     ]
 
 
+def repair_small_caps(heading: str) -> str:
+    """Some fonts map a few small capitals to uppercase letters, as in "ExpeRience"."""
+    is_damaged = MIXED_CASE.search(heading) and is_known_heading(heading)
+    return heading.capitalize() if is_damaged else heading
+
+
 def split_sections(
     paragraphs: list[Paragraph], headings: set[Paragraph], name: Paragraph | None
 ) -> list[SectionDraft]:
@@ -86,7 +102,7 @@ def split_sections(
     for paragraph in paragraphs:
         if paragraph in headings:
             kind = classify_heading(paragraph.text) or SectionKind.OTHER
-            drafts.append(SectionDraft(paragraph.text, kind))
+            drafts.append(SectionDraft(repair_small_caps(paragraph.text), kind))
             continue
         is_misplaced_name = (
             paragraph is name

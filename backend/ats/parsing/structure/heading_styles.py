@@ -5,110 +5,37 @@ identifies the headings with any other wording, and rules out labels such as "La
 a skills section.
 """
 
-from collections import defaultdict
 from collections.abc import Sequence
 
 from ats.document import SectionKind
 from ats.headings import classify_heading
-from ats.parsing.model import TextStyle
 from ats.parsing.structure.appearance import (
-    Appearance,
     StyledText,
     ends_with_heading,
-    find_body_style,
-    get_appearance,
-    has_heading_form,
-    is_listed_heading,
-    measure_prominence,
+)
+from ats.parsing.structure.heading_groups import (
+    CLEAR_PROMINENCE,
+    CORE_KINDS,
+    MODERATE_PROMINENCE,
+    SLIGHT_PROMINENCE,
+    STRONG_PROMINENCE,
+    HeadingGroup,
+    group_by_appearance,
 )
 
-CORE_KINDS = frozenset({SectionKind.EXPERIENCE, SectionKind.EDUCATION})
 EXPECTED_KINDS = CORE_KINDS | {SectionKind.SKILLS, SectionKind.SUMMARY}
-
-# Thresholds for measure_prominence, each with an example that just exceeds it.
-SLIGHT_PROMINENCE = 0.4  # Colored.
-MODERATE_PROMINENCE = 1.1  # Bold and colored.
-CLEAR_PROMINENCE = 1.6  # Bold and uppercase.
-STRONG_PROMINENCE = 3.0  # Bold and 30% larger.
 MAX_PEER_DIFFERENCE = 0.6
-
-
-class HeadingGroup:
-    """The lines that share one appearance, by index."""
-
-    def __init__(
-        self, lines: dict[int, StyledText], appearance: Appearance, body: TextStyle
-    ) -> None:
-        self.lines = lines
-        self.style = appearance.style
-        self.prominence = measure_prominence(appearance, body)
-        self.listed = self._find_listed_headings()
-        self.kinds = set(self.listed.values())
-
-    def get_rank(self) -> float:
-        kind_score = len(self.kinds) + 2 * len(self.kinds & CORE_KINDS)
-        weight = 1.0 if self.prominence > SLIGHT_PROMINENCE else 0.4
-        return weight * kind_score + min(self.prominence, 4) / 2
-
-    def is_mostly_headings(self) -> bool:
-        """Return whether the appearance is used for headings and not also for entry titles."""
-        if self.prominence < SLIGHT_PROMINENCE or len(self.lines) > 4 * len(self.listed):
-            return False
-        recognized_count = sum(
-            index in self.listed or (has_heading_form(line) and bool(classify_heading(line.text)))
-            for index, line in self.lines.items()
-        )
-        return recognized_count >= len(self.lines) / 2
-
-    def select_all(self) -> set[int]:
-        has_markers = any(self.lines[index].is_bullet for index in self.listed)
-        return {
-            index
-            for index, line in self.lines.items()
-            if index in self.listed or (line.is_bullet <= has_markers and has_heading_form(line))
-        }
-
-    def select_evident(self) -> set[int]:
-        """Return the listed headings, and others that a rule or their last word confirms."""
-        if self.prominence < SLIGHT_PROMINENCE:
-            return set(self.listed)
-        ruled = {index for index, line in self.lines.items() if line.has_rule}
-        if ruled.issuperset(self.listed) and len(ruled) < 3 * len(self.listed):
-            return ruled & self.select_all()
-        extended = {index for index, line in self.lines.items() if ends_with_heading(line.text)}
-        return set(self.listed) | (extended & self.select_all())
-
-    def _find_listed_headings(self) -> dict[int, SectionKind | None]:
-        listed = {
-            index: classify_heading(line.text)
-            for index, line in self.lines.items()
-            if is_listed_heading(line, index)
-        }
-        # "■ Education" is a decorated heading, whereas "• Leadership" is a skill.
-        marked = {index for index in listed if self.lines[index].is_bullet}
-        kinds = {listed[index] for index in marked}
-        is_list = any(index + 1 in marked for index in marked)
-        is_outline = len(kinds) + len(kinds & CORE_KINDS) > 3 and bool(kinds & CORE_KINDS)
-        if self.prominence > CLEAR_PROMINENCE or (is_outline and not is_list):
-            return listed
-        return {index: kind for index, kind in listed.items() if not self.lines[index].is_bullet}
-
-
-def group_by_appearance(lines: Sequence[StyledText]) -> list[HeadingGroup]:
-    body = find_body_style(lines)
-    lines_by_appearance: dict[Appearance, dict[int, StyledText]] = defaultdict(dict)
-    for index, line in enumerate(lines):
-        lines_by_appearance[get_appearance(line)][index] = line
-    return [HeadingGroup(group, key, body) for key, group in lines_by_appearance.items()]
 
 
 def select_primary_headings(group: HeadingGroup) -> set[int]:
     headings = group.select_all()
     is_reserved = group.prominence > STRONG_PROMINENCE or (
-        group.prominence > MODERATE_PROMINENCE and group.is_mostly_headings()
+        group.prominence > MODERATE_PROMINENCE
+        and group.is_mostly_headings()
+        and not group.find_entry_titles(1)
     )
     is_well_formed = len(group.lines) - len(headings) <= max(1, len(headings) // 9)
-    return headings if is_reserved and is_well_formed else group.select_evident()
+    return headings if is_reserved and is_well_formed else group.select_confirmed()
 
 
 def select_secondary_headings(group: HeadingGroup, primary: HeadingGroup) -> set[int]:
@@ -121,6 +48,9 @@ def select_secondary_headings(group: HeadingGroup, primary: HeadingGroup) -> set
     is_peer = group.prominence > primary.prominence - MAX_PEER_DIFFERENCE
     # Labels such as "Achievements" repeat under every position; headings do not.
     is_repetitive = len(group.listed) > 1.4 * len(group.kinds)
+    is_distinct = bool(new_kinds) and group.prominence > STRONG_PROMINENCE
+    if is_distinct and not is_repetitive and (is_peer or group.is_mostly_headings()):
+        return group.select_all()
     if not is_repetitive and group.is_mostly_headings():
         if len(new_kinds) > 1 and (is_peer or group.prominence > CLEAR_PROMINENCE):
             return group.select_all()
@@ -142,14 +72,26 @@ def find_unlisted_headings(groups: list[HeadingGroup]) -> set[int]:
     return set()
 
 
+def find_qualified_headings(groups: list[HeadingGroup]) -> set[int]:
+    """Return the emphasized lines, such as "Legal Experience", for core kinds that none lists."""
+    kinds = CORE_KINDS.difference(*(group.kinds for group in groups))
+    return {
+        index
+        for group in groups
+        if kinds and group.prominence > SLIGHT_PROMINENCE
+        for index in group.select_all()
+        if ends_with_heading(text := group.lines[index].text) and classify_heading(text) in kinds
+    }
+
+
 def find_styled_headings(lines: Sequence[StyledText]) -> set[int]:
     """Return the indices of the lines that are section headings."""
     groups = group_by_appearance(lines) if lines else []
     listed_groups = [group for group in groups if group.listed]
     if not listed_groups:
-        return find_unlisted_headings(groups)
+        return find_unlisted_headings(groups) | find_qualified_headings(groups)
     primary = max(listed_groups, key=HeadingGroup.get_rank)
-    headings = select_primary_headings(primary)
+    headings = select_primary_headings(primary) | find_qualified_headings(groups)
     for group in groups:
         if group is not primary:
             headings |= select_secondary_headings(group, primary)

@@ -6,12 +6,14 @@ from ats.dates import find_date_ranges
 from ats.document import LineKind, SectionKind
 from ats.parsing.model import CELL_SEPARATOR, Paragraph, TextStyle
 from ats.parsing.structure.appearance import find_body_style
-from ats.parsing.text import SENTENCE_TERMINATORS, count_words
+from ats.parsing.text import SENTENCE_TERMINATORS
+from ats.word_count import count_words
 
 MAX_TITLE_WORD_COUNT = 9
 MAX_EMPHASIZED_WORD_COUNT = 22
 MAX_DATED_WORD_COUNT = 16
 FINAL_ABBREVIATION = re.compile(r"[ .](?:Inc|Ltda?|Co|Corp|Univ|Dept|Sc|Eng|[^\W\d])\.$")
+FIELD_LABEL = re.compile(r"[^:：\d]{2,20}[:：].")
 KINDS_WITHOUT_ENTRIES = frozenset(
     {
         SectionKind.SUMMARY,
@@ -27,17 +29,17 @@ def is_sentence(text: str) -> bool:
     return text.endswith(SENTENCE_TERMINATORS) and not FINAL_ABBREVIATION.search(text[-6:])
 
 
-def is_dated(text: str, *, needs_period: bool = False) -> bool:
+def is_dated(text: str, *, needs_range: bool = False) -> bool:
     """Return whether a date is a field of text, as opposed to part of a sentence in it."""
     for found in find_date_ranges(text):
         before, after = text[: found.span[0]].strip(), text[found.span[1] :].strip()
-        is_period = bool(found.end or found.is_ongoing)
-        if needs_period and not is_period:
+        is_range = bool(found.end or found.is_ongoing)
+        if needs_range and not is_range:
             continue
         if before.endswith("|") or after.startswith("|"):
             return True
-        is_delimited = not before[-1:].isalpha() and (is_period or not after[:1].islower())
-        is_field = is_delimited or (is_period and not after and not needs_period)
+        is_delimited = not before[-1:].isalpha() and (is_range or not after[:1].islower())
+        is_field = is_delimited or (is_range and not after and not needs_range)
         is_short = count_words(f"{before} {after}") <= MAX_DATED_WORD_COUNT
         if is_field and is_short and not is_sentence(after):
             return True
@@ -48,7 +50,7 @@ def is_emphasized(style: TextStyle, body: TextStyle) -> bool:
     return style.is_bold > body.is_bold or style.size > 1.08 * body.size
 
 
-def is_evident_entry(paragraph: Paragraph, body: TextStyle) -> bool:
+def is_explicit_entry(paragraph: Paragraph, body: TextStyle) -> bool:
     text = paragraph.text
     if is_dated(text):
         return True
@@ -69,6 +71,13 @@ def has_title_form(paragraph: Paragraph) -> bool:
     )
 
 
+def is_form_field(paragraph: Paragraph) -> bool:
+    """Detect a labelled part of an entry, such as "Employer: Northfield"."""
+    text = paragraph.text
+    has_one_value = count_words(text) <= MAX_TITLE_WORD_COUNT and text.count(",") < 2
+    return has_one_value and not paragraph.is_bullet and FIELD_LABEL.match(text) is not None
+
+
 def is_mostly_lowercase(text: str) -> bool:
     words = [word for word in text.split() if len(word) > 3 and word[0].isalpha()]
     return len(words) > 2 and sum(map(str.islower, words)) > len(words) / 2
@@ -79,28 +88,30 @@ def is_bulleted_entry(paragraphs: list[Paragraph], index: int, body: TextStyle) 
     text = paragraphs[index].text
     if is_emphasized(paragraphs[index].style, body):
         return is_dated(text) or (
-            is_evident_entry(paragraphs[index], body) and not is_mostly_lowercase(text)
+            is_explicit_entry(paragraphs[index], body) and not is_mostly_lowercase(text)
         )
     is_in_list = index > 0 and paragraphs[index - 1].is_bullet
     is_row = CELL_SEPARATOR in text
     return (is_row or not (is_in_list or is_mostly_lowercase(text))) and is_dated(
-        text, needs_period=True
+        text, needs_range=True
     )
 
 
 def find_entry_indices(paragraphs: list[Paragraph], body: TextStyle) -> set[int]:
-    """Return the evident entries, and the short lines beside one or above a list of bullets."""
+    """Return the explicit entries, and the short lines beside one or above a list of bullets."""
     indices = {
         index
         for index, item in enumerate(paragraphs)
         if (
             is_bulleted_entry(paragraphs, index, body)
             if item.is_bullet
-            else is_evident_entry(item, body)
+            else is_explicit_entry(item, body)
         )
     }
     for index in reversed(range(len(paragraphs))):
         paragraph = paragraphs[index]
+        if index + 1 in indices and all(map(is_form_field, paragraphs[index : index + 2])):
+            indices.add(index)
         if index in indices or not has_title_form(paragraph):
             continue
         is_above_bullet = any(item.is_bullet for item in paragraphs[index + 1 : index + 2])

@@ -10,8 +10,9 @@ from ats.contacts import find_emails
 from ats.headings import is_known_heading, normalize_words
 from ats.parsing.model import Paragraph
 from ats.parsing.structure.appearance import find_body_style
-from ats.parsing.text import count_words
+from ats.parsing.structure.name_fields import join_name_fields
 from ats.parsing.vocabulary import DOCUMENT_TITLE, build_pattern, get_words
+from ats.word_count import count_words
 
 MAX_NAME_WORD_COUNT = 6
 MAX_MONOGRAM_LENGTH = 3
@@ -24,13 +25,16 @@ NAME_LABEL = re.compile(
     rf"{build_pattern('name_labels')}(?: ?[:：] ?|$|(?<=[\u3400-\ud7af]) )", re.IGNORECASE
 )
 TITLE_PREFIX = re.compile(
-    rf"{DOCUMENT_TITLE.pattern}(?: of | de | von |[ :：|–—-]*)", re.IGNORECASE
+    rf"{DOCUMENT_TITLE.pattern}(?: of | de | von |[ :：|–—-]*)"
+    rf"|(?:{build_pattern('greetings')}\W+)?{build_pattern('name_introductions')} ",
+    re.IGNORECASE,
 )
 # The comma in "Reid, Maya" is part of the name; the one in "Maya Reid, RN" is not.
 SEPARATOR = regex.compile(
     rf" ?[|｜•，]|(?<=\w \S+),| ?(?=（)| [–—·/-]+ | (?=\S*[@/\d]|(?i:{DOCUMENT_TITLE.pattern}))"
 )
-LEADING_COLON = re.compile(r"[:：] ?")
+# What a form prints before the value: a colon, or the script of the name, as in "(한글)".
+VALUE_PREFIX = re.compile(r"(?:[:：]|[(（]\w+[)）]) ?")
 EDGE_PUNCTUATION = " |｜•,，–—·/-:："
 
 
@@ -42,7 +46,7 @@ class Candidate(NamedTuple):
 
 def find_name_span(text: str) -> tuple[int, int] | None:
     """Return the span of a possible name, after any label and before any separator."""
-    prefix = TITLE_PREFIX.match(text) or NAME_LABEL.match(text) or LEADING_COLON.match(text)
+    prefix = TITLE_PREFIX.match(text) or NAME_LABEL.match(text) or VALUE_PREFIX.match(text)
     start = prefix.end() if prefix and not NAME_LABEL.fullmatch(text) else 0
     separator = SEPARATOR.search(text, start)
     end = separator.start() if separator else len(text)
@@ -59,6 +63,7 @@ def score_wording(name: str, email: str) -> float:
         EMAIL_MATCH_SCORE * any(len(word) > 2 and word in mailbox for word in words)
         - 4.0 * any(word in NON_NAME_WORDS for word in name.lower().split())
         - 4.0 * (name.isascii() and len("".join(words)) <= MAX_MONOGRAM_LENGTH)
+        - 3.0 * (name[0].islower() and not name.islower())
         - 1.0 * sum(len(word) > 3 and word.islower() for word in name.split())
     )
 
@@ -79,7 +84,10 @@ def score_appearance(paragraph: Paragraph, body_size: float) -> float:
 def score_position(paragraphs: list[Paragraph], index: int, heading_count: int) -> float:
     """heading_count is the number of headings from the top of the column to this line."""
     label_score = 5.0 * (heading_count < 2 and has_name_label(paragraphs, index))
-    return label_score + (4 / (2 + index) if heading_count == 0 else -2.0)
+    if heading_count > 0:
+        return label_score - 2.0
+    has_title = index > 0 and DOCUMENT_TITLE.fullmatch(paragraphs[0].text) is not None
+    return label_score + 4 / (2 + index - has_title)
 
 
 def find_best_candidate(
@@ -105,8 +113,10 @@ def find_best_candidate(
 def is_two_line_name(upper: Paragraph, lower: Paragraph, body_size: float) -> bool:
     text = f"{upper.text} {lower.text}"
     is_equally_large = abs(upper.style.size / lower.style.size - 1) < 0.05
+    is_given_name = upper.text[0].isupper() and " " not in upper.text
+    is_continuation = lower.continues_row or (is_given_name and upper.style == lower.style)
     return (
-        min(upper.style.size, lower.style.size) > (1.2 if lower.continues_row else 1.5) * body_size
+        min(upper.style.size, lower.style.size) > (1.2 if is_continuation else 1.5) * body_size
         and (is_equally_large or (count_words(text) == 2 and not lower.has_rule))
         and count_words(text) <= 4
         and find_name_span(text) == (0, len(text))
@@ -141,6 +151,8 @@ def isolate_name(
     body: list[Paragraph], margins: list[Paragraph], headings: set[Paragraph]
 ) -> tuple[list[Paragraph], list[Paragraph], Paragraph | None]:
     """Return body, margins and the name, which is an element of one of them."""
+    if joined := join_name_fields(body):
+        return joined[0], margins, joined[1]
     body_size = find_body_style(body + margins).size
     in_body = find_best_candidate(body, headings, body_size)
     in_margins = find_best_candidate(margins, headings, body_size)

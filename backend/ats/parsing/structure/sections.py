@@ -4,7 +4,11 @@ from ats.document import CvLine, CvSection, LineKind, SectionKind
 from ats.headings import classify_heading, is_known_heading
 from ats.parsing.model import ExtractedDocument, Paragraph
 from ats.parsing.structure.appearance import find_body_style
-from ats.parsing.structure.contact import gather_contact_details, has_email_or_phone
+from ats.parsing.structure.contact import (
+    collect_contact_details,
+    has_date_range,
+    has_email_or_phone,
+)
 from ats.parsing.structure.drafts import (
     SectionDraft,
     find_headings,
@@ -15,6 +19,7 @@ from ats.parsing.structure.drafts import (
 from ats.parsing.structure.line_kinds import classify_lines
 from ats.parsing.structure.name import isolate_name
 from ats.parsing.structure.run_in_headings import split_run_in_headings
+from ats.parsing.structure.signature import find_signature
 
 
 def find_headline(following: list[Paragraph], headings: set[Paragraph]) -> set[Paragraph]:
@@ -27,15 +32,43 @@ def find_headline(following: list[Paragraph], headings: set[Paragraph]) -> set[P
     return {following[0]} if is_headline else set()
 
 
+def find_greeting(preceding: list[Paragraph]) -> set[Paragraph]:
+    """Return the lines before the name, such as "Hello" and "I am", except recognized headings."""
+    return {paragraph for paragraph in preceding[-2:] if not classify_heading(paragraph.text)}
+
+
+def infer_experience(drafts: list[SectionDraft]) -> None:
+    """If no heading names the experience, take an unrecognized section with dates and bullets."""
+    if any(draft.kind is SectionKind.EXPERIENCE for draft in drafts):
+        return
+    for draft in drafts:
+        has_bullets = any(paragraph.is_bullet for paragraph in draft.paragraphs)
+        is_unrecognized = draft.heading and not classify_heading(draft.heading)
+        if (
+            has_bullets
+            and is_unrecognized
+            and any(has_date_range(item.text) for item in draft.paragraphs)
+        ):
+            draft.kind = SectionKind.EXPERIENCE
+            return
+
+
 def build_drafts(document: ExtractedDocument) -> tuple[list[SectionDraft], Paragraph | None]:
     body = join_padded_labels(document.paragraphs)
     body, headings = split_run_in_headings(body, find_headings(body))
     body, margins, name = isolate_name(body, document.margin_paragraphs, headings)
     if name in body:
-        headings -= find_headline(body[body.index(name) + 1 :], headings)
+        index = body.index(name)
+        headings -= find_greeting(body[:index]) | find_headline(body[index + 1 :], headings)
     drafts = split_sections(body, headings, name)
-    drafts.append(SectionDraft("", SectionKind.CONTACT, join_rows(margins, name)))
-    return gather_contact_details(drafts, name), name
+    infer_experience(drafts)
+    contact_lines = join_rows(margins, name)
+    if name and drafts:
+        signature = find_signature(drafts[-1].paragraphs, name)
+        drafts[-1].paragraphs = [item for item in drafts[-1].paragraphs if item not in signature]
+        contact_lines += signature
+    drafts.append(SectionDraft("", SectionKind.CONTACT, contact_lines))
+    return collect_contact_details(drafts, name), name
 
 
 def build_sections(document: ExtractedDocument) -> tuple[CvSection, ...]:

@@ -11,6 +11,8 @@ from reportlab.pdfgen.canvas import Canvas
 
 from ats.parsing import parse_cv
 
+CONTACT = ("Maya Reid", "maya.reid@example.com")
+SUMMARY = "Operations manager with nine years in food logistics and a record of calm decisions."
 PAGE_WIDTH, PAGE_HEIGHT = 595, 842
 LEFT_MARGIN = 50
 EXTRA_NAMESPACES = (
@@ -133,3 +135,14 @@ def list_items(cv, section_kind="experience"):
 
 def list_names(cv):
     return [line.text for _, line in cv.iterate_lines() if line.kind == "name"]
+
+
+def parse_lines(*lines):
+    """Parse a DOCX in which "# " marks a heading style and "**" marks bold text."""
+    document = docx.Document()
+    for line in lines:
+        if line.startswith("# "):
+            document.add_heading(line[2:])
+        else:
+            document.add_paragraph().add_run(line.removeprefix("**")).bold = line.startswith("**")
+    return parse_docx(document)

@@ -29,6 +29,7 @@ def parse_skills_xml(xml):
         ("Led a team", "List Bullet"),
         ("•\tLed a team", None),
         ("- Led a team", None),
+        ("ㆍLed a team", None),
         ("\uf0b7 Led a team", None),
     ],
 )

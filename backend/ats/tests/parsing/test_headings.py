@@ -28,6 +28,8 @@ def test_classify_heading(heading, expected_kind):
     ("heading", "language", "expected"),
     [
         ("Honors & Awards", "en", True),
+        ("Top Skills", "en", True),
+        ("Опыт работы — 10 лет 7 месяцев", "ru", True),
         ("My journey", "en", False),
         ("Berufserfahrung", "de", True),
         ("Experience", "de", False),

@@ -133,3 +133,44 @@ def test_same_file_gives_same_cv():
     content = build_sidebar_layout(50, 220).build()
 
     assert parse_cv(content) == parse_cv(content)
+
+
+def test_footer_with_name_and_page_number_is_not_body_text():
+    assert list_texts(parse_with_footers("Maya Reid - Page 1 of 1"), "experience") == ["Led a team"]
+
+
+@pytest.mark.parametrize(
+    ("entry_note", "expected_texts"),
+    [
+        ("Leeds", ["Planner | Leeds | 2021", "Led a team"]),
+        ("2019", ["Planner | 2019", "Led a team | 2021"]),
+    ],
+)
+def test_date_beside_bullet_joins_an_undated_entry(entry_note, expected_texts):
+    builder = start_pdf().add_entry("Planner").add_beside(entry_note, 480)
+    builder.add_bullet("Led a team").add_beside("2021", 480)
+
+    assert list_texts(builder.parse(), "experience") == expected_texts
+
+
+@pytest.mark.parametrize("heading", ["Legal Experience", "Bar Admissions"])
+def test_joins_wrapped_margin_heading(heading):
+    builder = PdfBuilder().add_contact().add_entry("Education").add_beside("BSc Economics", 180)
+    for word in heading.split():
+        builder.add_entry(word).add_beside("Northfield Foods, Leeds", 180)
+
+    assert list_headings(builder.parse()) == ["Education", heading]
+
+
+def test_date_under_heading_in_same_style_is_not_part_of_it():
+    cv = PdfBuilder().add_contact().add_lines("EDUCATION", "2014 - 2016").parse()
+
+    assert list_headings(cv) == ["EDUCATION"]
+
+
+def test_sidebar_with_one_unlisted_heading_is_a_column():
+    builder = PdfBuilder().add_contact()
+    builder.move_to(50, 720).add_heading("Experience").add_entry("Planner").add_bullet("Led a team")
+    builder.move_to(420, 720).add_heading("On the water").add_lines("Dinghy racing")
+
+    assert list_texts(builder.parse(), "experience") == ["Planner", "Led a team"]

@@ -43,6 +43,9 @@ def test_keeps_short_lines_separate():
         ("pdfTeX", "retrain-", "ing", "retraining"),
         ("pdfTeX", "cross-", "training", "cross-training"),
         ("pdfTeX", "SAP-", "certified", "SAP-certified"),
+        ("pdfTeX", "night-", "shift", "night-shift"),
+        ("Microsoft Word", "deliv-", "eries", "deliveries"),
+        ("Microsoft Word", "next-morn-", "ing", "next-morning"),
         ("Microsoft Word", "night-", "shift", "night-shift"),
     ],
 )
@@ -187,3 +190,9 @@ def test_clean_text(text, expected_text):
 )
 def test_restores_logical_order_of_rtl_line(displayed_text, expected_text):
     assert reorder_rtl_line(list(displayed_text)) == expected_text
+
+
+def test_entry_with_lowercase_month_does_not_continue_a_bullet():
+    builder = start_pdf().add_bullet(f"{FULL_LINE} training").add_lines("sept. 2017 – déc. 2020")
+
+    assert list_items(builder.parse())[-1] == ("entry", "sept. 2017 – déc. 2020")

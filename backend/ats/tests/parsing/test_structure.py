@@ -1,57 +1,12 @@
-import docx
 import pytest
 
-from ats.tests.parsing.builders import list_headings, list_items, list_names, list_texts, parse_docx
-
-CONTACT = ("Maya Reid", "maya.reid@example.com")
-SUMMARY = "Operations manager with nine years in food logistics and a record of calm decisions."
-
-
-def parse_lines(*lines):
-    """Parse a DOCX in which "# " marks a heading style and "**" marks bold text."""
-    document = docx.Document()
-    for line in lines:
-        if line.startswith("# "):
-            document.add_heading(line[2:])
-        else:
-            document.add_paragraph().add_run(line.removeprefix("**")).bold = line.startswith("**")
-    return parse_docx(document)
-
-
-@pytest.mark.parametrize(
-    "lines",
-    [
-        ["Maya Reid"],
-        ["# Maya Reid"],
-        ["# Curriculum Vitae", "Maya Reid"],
-        ["Resume: Maya Reid"],
-        ["Maya Reid CV"],
-        ["Maya Reid, RN"],
-        ["Maya Reid (she/her)"],
-        ["Maya Reid | Operations Manager"],
-        ["**Senior Operations Manager", "Maya Reid"],
-        ["# Personal details", "Name: Maya Reid"],
-        ["# Personal details", "Name\t:\tMaya Reid"],
-    ],
+from ats.tests.parsing.builders import (
+    CONTACT,
+    SUMMARY,
+    list_items,
+    list_texts,
+    parse_lines,
 )
-def test_finds_name(lines):
-    cv = parse_lines(*lines, "office@example.com", "# Experience", SUMMARY, "# Skills", "Excel")
-
-    assert list_names(cv) == ["Maya Reid"]
-
-
-def test_keeps_surname_first_name_whole():
-    assert list_names(parse_lines("Reid, Maya", "# Summary", SUMMARY)) == ["Reid, Maya"]
-
-
-def test_finds_name_after_padded_label():
-    cv = parse_lines("# 基本信息", "姓    名：张小雨", "# 自我评价", SUMMARY)
-
-    assert list_names(cv) == ["张小雨"]
-
-
-def test_finds_no_name_in_anonymous_cv():
-    assert list_names(parse_lines("# Summary", SUMMARY, "# Skills", "Demand Planning")) == []
 
 
 def test_unheaded_summary_is_not_contact():
@@ -84,75 +39,6 @@ def test_referee_details_stay_in_references():
     assert list_texts(cv, "references") == ["tom@example.com"]
 
 
-def test_keeps_unknown_section():
-    cv = parse_lines(*CONTACT, "# Skills", "Excel", "# On the water", "Dinghy racing")
-
-    assert (cv.sections[-1].heading, cv.sections[-1].kind) == ("On the water", "other")
-
-
-def test_label_inside_section_is_not_a_heading():
-    cv = parse_lines(
-        *CONTACT,
-        "# Experience",
-        SUMMARY,
-        "**Achievements",
-        "- Cut costs",
-        "# Skills",
-        "**Languages",
-        "Python",
-        "**Tools",
-        "Git",
-    )
-
-    assert list_headings(cv) == ["Experience", "Skills"]
-
-
-def test_job_title_in_heading_style_is_not_a_heading():
-    cv = parse_lines(*CONTACT, "**Experience", "**Project Manager", SUMMARY, "**Education", "BSc")
-
-    assert list_headings(cv) == ["Experience", "Education"]
-
-
-def test_finds_headings_in_unformatted_text():
-    cv = parse_lines(*CONTACT, "Experience", SUMMARY, "Skills:", "Excel")
-
-    assert list_headings(cv) == ["Experience", "Skills:"]
-
-
-def test_finds_headings_with_inconsistent_formatting():
-    cv = parse_lines(
-        *CONTACT,
-        "**EXPERIENCE",
-        "**Planner",
-        "**Northfield",
-        SUMMARY,
-        "**EDUCATION",
-        "BSc",
-        "**Skills",
-        "Excel",
-    )
-
-    assert list_headings(cv) == ["EXPERIENCE", "EDUCATION", "Skills"]
-
-
-def test_finds_headings_marked_with_a_bullet():
-    cv = parse_lines(*CONTACT, "■職務経歴", "物流部長", "■学歴", "大阪大学")
-
-    assert list_headings(cv) == ["職務経歴", "学歴"]
-
-
-def test_finds_run_in_heading():
-    cv = parse_lines(*CONTACT, f"OBJECTIVE: {SUMMARY}", "**EDUCATION", "BSc", "SKILLS: Excel, SAP")
-
-    assert list_texts(cv, "skills") == ["Excel, SAP"]
-
-
-def test_finds_headings_in_unlisted_language():
-    cv = parse_lines(*CONTACT, "# Työkokemus", "Varastopäällikkö", "# Koulutus", "Tradenomi")
-
-    assert list_headings(cv) == ["Työkokemus", "Koulutus"]
-
-
 def test_history_in_cv_without_headings_is_not_contact():
     cv = parse_lines(*CONTACT, "Planner, Northfield, 2019 – 2021", "- Led a team")
 
@@ -170,6 +56,7 @@ def test_history_in_cv_without_headings_is_not_contact():
             ["entry", "bullet"],
         ),
         (["**Planner", "Responsibilities:", "- Led a team"], ["entry", "text", "bullet"]),
+        (["Employer: Northfield", "Dates: 2019 – 2021"], ["entry", "entry"]),
         (["**Planner", "1. Led a team", "2. Cut costs"], ["entry", "bullet", "bullet"]),
     ],
 )
@@ -187,3 +74,16 @@ def test_numbers_sections_and_lines_in_order():
         ("s1", "l2"),
         ("s2", "l3"),
     ]
+
+
+@pytest.mark.parametrize("signature", [["Leeds, 05.01.2026", "Maya Reid"], ["# (Maya Reid)"]])
+def test_signature_is_not_part_of_last_section(signature):
+    cv = parse_lines(*CONTACT, "# Summary", SUMMARY, "# Skills", "Excel", *signature)
+
+    assert [line.text for line in cv.sections[-1].items] == ["Excel"]
+
+
+def test_rating_joins_its_skill():
+    cv = parse_lines(*CONTACT, "# Skills", "Excel", "●●●○")
+
+    assert list_texts(cv, "skills") == ["Excel | ●●●○"]

@@ -1,0 +1,71 @@
+import pytest
+
+from ats.tests.parsing.builders import (
+    SUMMARY,
+    PdfBuilder,
+    list_names,
+    parse_lines,
+)
+
+
+@pytest.mark.parametrize(
+    "lines",
+    [
+        ["Maya Reid"],
+        ["# Maya Reid"],
+        ["# Curriculum Vitae", "Maya Reid"],
+        ["# BIO-DATA", "Maya Reid"],
+        ["# Application form", "**as Night Porter", "Maya Reid"],
+        ["Hi, I’m Maya Reid"],
+        ["# Personal details", "Surname: Reid", "First name: Maya"],
+        ["# Personal details", "First name\tMaya", "Surname\tReid"],
+        ["Resume: Maya Reid"],
+        ["Maya Reid CV"],
+        ["Maya Reid, RN"],
+        ["Maya Reid (she/her)"],
+        ["Maya Reid | Operations Manager"],
+        ["**Senior Operations Manager", "Maya Reid"],
+        ["# Personal details", "Name: Maya Reid"],
+        ["# Personal details", "Name\t:\tMaya Reid"],
+    ],
+)
+def test_finds_name(lines):
+    cv = parse_lines(*lines, "office@example.com", "# Experience", SUMMARY, "# Skills", "Excel")
+
+    assert list_names(cv) == ["Maya Reid"]
+
+
+def test_keeps_surname_first_name_whole():
+    assert list_names(parse_lines("Reid, Maya", "# Summary", SUMMARY)) == ["Reid, Maya"]
+
+
+def test_finds_name_after_padded_label():
+    cv = parse_lines("# 基本信息", "姓    名：张小雨", "# 自我评价", SUMMARY)
+
+    assert list_names(cv) == ["张小雨"]
+
+
+def test_finds_no_name_in_anonymous_cv():
+    assert list_names(parse_lines("# Summary", SUMMARY, "# Skills", "Demand Planning")) == []
+
+
+def test_finds_name_after_script_label():
+    cv = parse_lines("# 입 사 지 원 서", "성명\t(한글) 박서연", "# 자기소개", SUMMARY)
+
+    assert list_names(cv) == ["박서연"]
+
+
+def test_separates_unspaced_name_in_two_weights():
+    builder = PdfBuilder().add_lines("Maya", size=30)
+    builder.canvas.setFont("Helvetica-Bold", 30)
+    builder.canvas.drawString(
+        50 + builder.canvas.stringWidth("Maya", "Helvetica", 30), builder.y, "Reid"
+    )
+
+    assert list_names(builder.add_heading("Summary").add_lines(SUMMARY).parse()) == ["Maya Reid"]
+
+
+def test_joins_moderately_large_name_on_two_lines():
+    builder = PdfBuilder().add_lines("Maya", "Reid", size=13)
+
+    assert list_names(builder.add_heading("Summary").add_lines(SUMMARY).parse()) == ["Maya Reid"]
