@@ -3,10 +3,11 @@
 from collections import defaultdict
 from collections.abc import Mapping
 
+from ats.rounding import round_half_up
 from ats.scoring.findings import Finding, sum_points
 from ats.scoring.messages import Message, MessageKey
 from ats.scoring.report import Fix, Priority, ScoreSection
-from ats.scoring.weights import WEIGHT_BY_SECTION, round_half_up
+from ats.scoring.weights import WEIGHT_BY_SECTION
 
 MIN_HIGH_PRIORITY_DELTA = 2.5
 MIN_MEDIUM_PRIORITY_DELTA = 1.0

@@ -6,6 +6,7 @@ from datetime import date
 from ats.document import Cv
 from ats.keywords import Keyword
 from ats.language import SUPPORTED_LANGUAGES
+from ats.rounding import round_half_up
 from ats.scoring.findings import MAX_SCORE, limit_points, sum_points
 from ats.scoring.fixes import create_fixes
 from ats.scoring.formatting import check_formatting
@@ -14,7 +15,7 @@ from ats.scoring.impact.conventions import load_conventions
 from ats.scoring.keywords import check_keywords
 from ats.scoring.report import Note, Report, ScoreSection
 from ats.scoring.spelling import check_spelling, load_spell_checkers
-from ats.scoring.weights import calculate_overall, round_half_up
+from ats.scoring.weights import calculate_overall
 
 
 def load_dictionaries() -> None:

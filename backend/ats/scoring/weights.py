@@ -1,9 +1,9 @@
-"""The overall score, in exact arithmetic: floats would round some halves down."""
+"""The weight of each section in the overall score."""
 
-import math
 from collections.abc import Mapping
 from fractions import Fraction
 
+from ats.rounding import round_half_up
 from ats.scoring.report import ScoreSection
 
 WEIGHT_BY_SECTION = {
@@ -12,10 +12,6 @@ WEIGHT_BY_SECTION = {
     ScoreSection.SPELLING: Fraction("0.15"),
     ScoreSection.IMPACT: Fraction("0.25"),
 }
-
-
-def round_half_up(value: Fraction | int) -> int:
-    return math.floor(value + Fraction(1, 2))
 
 
 def calculate_overall(scores: Mapping[ScoreSection, int]) -> int:

@@ -7,10 +7,11 @@ from ats.contacts import find_emails, find_phone_numbers
 from ats.document import Cv, LineKind, SectionKind
 from ats.scoring.findings import Finding, create_excerpt
 from ats.scoring.messages import Message, MessageKey
-from ats.scoring.word_count import count_words
+from ats.word_count import count_words
 
-MISSING_NAME_POINTS = 12
-MISSING_EMAIL_POINTS = 16
+MISSING_NAME_POINTS = 20
+MISSING_EMAIL_POINTS = 24
+MISSING_ALL_CONTACTS_POINTS = 76  # With MISSING_PHONE_POINTS, limits the overall score to 79.
 MISSING_PHONE_POINTS = 8
 MAX_TOO_SHORT_POINTS = 24
 TOO_LONG_POINTS = 6
@@ -27,9 +28,11 @@ def check_contact_details(cv: Cv) -> list[Finding]:
     missing_details = []
     if not any(line.kind == LineKind.NAME for line in lines):
         missing_details.append((MISSING_NAME_POINTS, MessageKey.MISSING_NAME))
+    has_phone = any(find_phone_numbers(line.text) for line in lines)
     if not any(find_emails(line.text) for line in lines):
-        missing_details.append((MISSING_EMAIL_POINTS, MessageKey.MISSING_EMAIL))
-    if not any(find_phone_numbers(line.text) for line in lines):
+        email_points = MISSING_EMAIL_POINTS if has_phone else MISSING_ALL_CONTACTS_POINTS
+        missing_details.append((email_points, MessageKey.MISSING_EMAIL))
+    if not has_phone:
         missing_details.append((MISSING_PHONE_POINTS, MessageKey.MISSING_PHONE))
     return [Finding(points, Message(key), first_line_id) for points, key in missing_details]
 

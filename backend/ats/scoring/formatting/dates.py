@@ -8,7 +8,7 @@ from ats.dates import DateRange, DateStyle, PartialDate, find_date_ranges
 from ats.document import Cv, CvLine, LineKind, SectionKind
 from ats.scoring.findings import Finding
 from ats.scoring.messages import Message, MessageKey
-from ats.scoring.word_count import count_words
+from ats.word_count import count_words
 
 DATED_SECTION_KINDS = {
     SectionKind.EXPERIENCE,

@@ -47,6 +47,7 @@ class PhraseList:
 
 @dataclass(frozen=True)
 class Conventions:
+    language: str
     has_word_spacing: bool
     # The verb is among this many first or last words; characters if not has_word_spacing.
     leading_word_count: int
@@ -81,6 +82,7 @@ def load_conventions(language: str) -> Conventions:
         if "*" not in verb
     ]
     return Conventions(
+        language=language,
         has_word_spacing=has_word_spacing,
         leading_word_count=table.get("leading_word_count", 0),
         trailing_word_count=table.get("trailing_word_count", 0),

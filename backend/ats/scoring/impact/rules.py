@@ -20,7 +20,8 @@ REQUIRED_RESULT_SHARE = Fraction("0.4")
 MAX_REQUIRED_RESULT_COUNT = 8
 MISSING_STATEMENT_POINTS = 12
 PLACEHOLDER_POINTS, MAX_PLACEHOLDER_POINTS = 6, 30
-REPEATED_LINE_POINTS = 4
+WEAK_PHRASE_POINTS, MAX_WEAK_PHRASE_COUNT = 5, 6
+REPEATED_LINE_POINTS = 5
 LONG_BULLET_POINTS, MAX_LONG_BULLET_POINTS = 4, 16
 REPEATED_VERB_POINTS = 3
 MAX_REPEATED_VERB_COUNT = 3
@@ -40,6 +41,8 @@ def check_statement_count(statements: list[Statement]) -> list[Finding]:
 
 
 def check_action_verbs(statements: list[Statement], conventions: Conventions) -> list[Finding]:
+    """The first MAX_WEAK_PHRASE_COUNT weak phrases also cost WEAK_PHRASE_POINTS each."""
+    weak_lines = [each.line for each in statements if each.weak_phrase and not each.is_repeat]
     points = Fraction(ACTION_VERB_POINTS, len(statements))
     examples = conventions.example_verbs
     key = MessageKey.NO_CLOSING_VERB if conventions.is_verb_final else MessageKey.NO_OPENING_VERB
@@ -50,8 +53,9 @@ def check_action_verbs(statements: list[Statement], conventions: Conventions) ->
             continue
         if statement.weak_phrase:
             phrase = quote_phrase(statement.weak_phrase, line.text)
+            total = points + WEAK_PHRASE_POINTS * (line in weak_lines[:MAX_WEAK_PHRASE_COUNT])
             findings.append(
-                _quote_line(line, points, MessageKey.WEAK_PHRASE, phrase=phrase, examples=examples)
+                _quote_line(line, total, MessageKey.WEAK_PHRASE, phrase=phrase, examples=examples)
             )
         elif not statement.action_verb:
             findings.append(_quote_line(line, points, key, examples=examples))

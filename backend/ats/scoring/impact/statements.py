@@ -8,7 +8,7 @@ from ats.scoring.formatting.content import TEMPLATE_TEXT
 from ats.scoring.impact.conventions import Conventions, split_words
 from ats.scoring.impact.numbers import contains_quantity
 from ats.scoring.impact.verbs import LABEL, SENTENCE_END, find_action_verb, find_weak_phrase
-from ats.scoring.word_count import count_words
+from ats.word_count import count_words
 
 WORK_SECTION_KINDS = {SectionKind.EXPERIENCE, SectionKind.PROJECTS, SectionKind.VOLUNTEERING}
 LIST_SEPARATOR = re.compile(r"[,;|·•،，、]")

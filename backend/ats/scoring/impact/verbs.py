@@ -4,6 +4,8 @@ import re
 from collections.abc import Iterator
 
 from ats.scoring.impact.conventions import Conventions, split_words
+from ats.scoring.spelling.english import load_english_dictionary
+from ats.word_ranks import get_word_rank
 
 # "Billing platform: rebuilt the invoice service" has its verb after a label.
 LABEL = re.compile(r"[^:：|–—]{1,50}(?:[:–—-] |：| \| )")
@@ -12,6 +14,9 @@ CLAUSE_END = re.compile(rf"{SENTENCE_END.pattern}|, ")
 PARENTHESES = re.compile(r"[(（][^()（）]*[)）]")
 MAX_WINDOW_LENGTH = 80
 MAX_CLAUSE_COUNT = 6
+COMPOUND_VERB = re.compile(r"[a-z]+-(?!based|focused|minded|oriented|related)[a-z]{3,}ed")
+# A more frequent word that the language file does not list is usually a noun: "Team", "Project".
+MAX_LISTED_VERB_RANK = 3_000
 
 
 def find_action_verb(text: str, conventions: Conventions) -> str | None:
@@ -22,7 +27,7 @@ def find_action_verb(text: str, conventions: Conventions) -> str | None:
         )
         if verb:
             return verb
-    return None
+    return _find_unlisted_english_verb(text) if conventions.language == "en" else None
 
 
 def find_weak_phrase(text: str, conventions: Conventions) -> str | None:
@@ -36,6 +41,16 @@ def quote_phrase(phrase: str, text: str) -> str:
     """Return a normalized phrase with the case and punctuation that it has in text."""
     match = re.search(r"\W+".join(map(re.escape, phrase.split())), text, re.IGNORECASE)
     return match[0] if match else phrase
+
+
+def _find_unlisted_english_verb(text: str) -> str | None:
+    """Accept a compound ("Second-chaired") and the rare verb of a trade ("Titrate", "Gouge")."""
+    word = text.partition(" ")[0].rstrip(",").lower()
+    if "-" in word:
+        return word if COMPOUND_VERB.fullmatch(word) else None
+    base = word.removesuffix("s")
+    is_rare = base.isalpha() and get_word_rank(base, "en") > MAX_LISTED_VERB_RANK
+    return word if is_rare and load_english_dictionary().is_regular_verb(base) else None
 
 
 def _iterate_verb_windows(text: str, conventions: Conventions) -> Iterator[str]:

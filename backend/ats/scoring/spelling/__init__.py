@@ -18,7 +18,7 @@ from ats.scoring.spelling.checker import (
 from ats.scoring.spelling.korean import load_korean_spell_checker
 from ats.scoring.spelling.words import Passage, collect_words, list_passages
 
-MISSPELLING_POINTS = 10
+MISSPELLING_POINTS = 15
 MAX_MISSPELLING_COUNT = 200
 LATIN_ONLY_LANGUAGES = ("zh", "ja")
 

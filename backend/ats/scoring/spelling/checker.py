@@ -9,10 +9,10 @@ import regex
 from ats.keywords import get_catalog_words
 from ats.scoring.spelling.corrections import find_correction
 from ats.scoring.spelling.dictionary import Dictionary
-from ats.scoring.spelling.english import EnglishDictionary
+from ats.scoring.spelling.english import load_english_dictionary
 from ats.scoring.spelling.korean import load_korean_spell_checker
 from ats.scoring.spelling.words import Passage, Word, iterate_words
-from ats.scoring.word_count import count_words
+from ats.word_count import count_words
 
 HANGUL = regex.compile(r"\p{Hangul}")
 SCRIPT_BY_LANGUAGE = {
@@ -34,7 +34,7 @@ MAX_SEARCH_COUNT = 150
 
 @cache
 def load_dictionary(language: str) -> Dictionary:
-    return EnglishDictionary() if language == "en" else Dictionary(language)
+    return load_english_dictionary() if language == "en" else Dictionary(language)
 
 
 @dataclass(frozen=True)

@@ -36,6 +36,9 @@ MAX_SENTENCE_GAP_LENGTH = 8
 # What follows a name at the start of a sentence: "Finly: a budget app", "Finly's users".
 NAME_SUFFIX = re.compile(r"[:('’]| [(|–—-]")
 MAX_WORD_LENGTH = 40
+GERMAN_DETERMINER = re.compile(
+    r"\b(?:d(?:e[mnrs]|ie|as)|[km]?ein(?:e[mnrs]?)?|zu[mr]|im|beim|\d+) $"
+)
 
 
 @dataclass(frozen=True)
@@ -44,6 +47,7 @@ class Passage:
     text: str
     is_prose: bool
     is_contact: bool = False
+    language: str = "en"
 
 
 @dataclass(frozen=True)
@@ -66,6 +70,7 @@ def list_passages(cv: Cv) -> list[Passage]:
                 line.text,
                 is_prose=section.kind in PROSE_SECTION_KINDS and line.kind != LineKind.ENTRY,
                 is_contact=section.kind == SectionKind.CONTACT,
+                language=cv.language,
             )
             for line in section.items
             if line.kind != LineKind.NAME and not TEMPLATE_TEXT.search(line.text)
@@ -104,4 +109,13 @@ def _may_be_name(word: str, start: int, passage: Passage) -> bool:
         return False
     if NAME_SUFFIX.match(passage.text, start + len(word)):
         return True
+    if passage.language == "de" and _is_german_noun(word, start, passage.text):
+        return False
     return not SENTENCE_START.search(passage.text, max(0, start - MAX_SENTENCE_GAP_LENGTH), start)
+
+
+def _is_german_noun(word: str, start: int, text: str) -> bool:
+    """A noun follows an article or a number. A name there continues, as in "der Hofer AG"."""
+    continues = text[start + len(word) :].lstrip(" -&")[:1].isupper()
+    determiner = GERMAN_DETERMINER.search(text, max(0, start - MAX_SENTENCE_GAP_LENGTH), start)
+    return determiner is not None and not continues

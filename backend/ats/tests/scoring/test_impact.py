@@ -31,6 +31,9 @@ def list_passed_keys(language, bullet):
         ("en", "Manages the regional sales team"),
         ("en", "I successfully co-led the migration"),
         ("en", "Billing platform: rebuilt the invoice service"),
+        ("en", "Titrate sedation for ventilated patients"),
+        ("en", "Second-chaired a jury trial"),
+        ("de", "Eindecken der Tische"),
         ("es", "Dirigí el equipo de ventas"),
         ("es", "Gestión de la cartera de clientes"),
         ("fr", "Mise en place d’un outil de suivi"),
@@ -79,6 +82,8 @@ def test_weak_phrase_is_quoted_as_written(language, bullet, expected_phrase):
     [
         ("en", "Various tasks for the sales team", "no_opening_verb"),
         ("en", "Experienced in many kinds of sales", "no_opening_verb"),
+        ("en", "Team meetings and other tasks", "no_opening_verb"),
+        ("en", "Detail-oriented member of the team", "no_opening_verb"),
         ("ko", "여러 가지 사무 업무", "no_closing_verb"),
     ],
 )

@@ -3,7 +3,7 @@ import pytest
 from ats.document import Cv, ParserRisk
 from ats.scoring import ScoreSection, get_grade
 from ats.scoring.weights import calculate_overall
-from ats.tests.scoring.factories import create_cv, create_report
+from ats.tests.scoring.factories import BULLETS, create_cv, create_report
 
 DUTIES = (
     "Responsible for the website",
@@ -22,7 +22,7 @@ def test_strong_cv_has_full_score_and_no_fixes():
 def test_weak_cv_fails():
     report = create_report(create_cv(summary="", bullets=DUTIES, skills="Python"))
 
-    assert report.overall == 54
+    assert report.overall == 51
 
 
 def test_failed_check_is_not_listed_as_passed():
@@ -62,7 +62,7 @@ def test_fixes_are_sorted_by_priority_that_follows_from_points():
     report = create_report(create_cv(contact="", bullets=bullets, summary="Builds tools. " * 80))
 
     assert [(fix.message.key, fix.priority, fix.score_delta) for fix in report.fixes] == [
-        ("missing_email", "high", 4.0),
+        ("missing_email", "high", 19.0),
         ("missing_phone", "medium", 2.0),
         ("repeated_verb", "low", 0.8),
     ]
@@ -87,7 +87,7 @@ def test_similar_fixes_beyond_the_row_limit_share_one_row():
 
     assert [fix.line_id for fix in rows] == ["experience-1", "experience-2", "experience-3"]
     assert (summary.message.key, summary.line_id) == ("more_weak_phrases", "experience-4")
-    assert (summary.message.params["count"], summary.score_delta) == (17, 9.6)
+    assert (summary.message.params["count"], summary.score_delta) == (17, 13.3)
 
 
 def test_cv_without_sections_is_scored():
@@ -100,3 +100,19 @@ def test_section_score_is_never_negative():
     cv = create_cv(name="", contact="", parser_risks=tuple(ParserRisk), hidden_text_samples=("x",))
 
     assert create_report(cv).formatting == 0
+
+
+@pytest.mark.parametrize(("contact", "expected_overall"), [("", 79), ("+44 20 7946 0958", 94)])
+def test_missing_email_costs_most_without_a_phone_number(contact, expected_overall):
+    assert create_report(create_cv(contact=contact)).overall == expected_overall
+
+
+def test_weak_phrase_outranks_missing_verb_in_a_long_cv():
+    bullets = [f"{bullet} in {count} regions" for bullet in BULLETS for count in (2, 3, 4)]
+
+    report = create_report(create_cv(bullets=[*bullets, "Various office tasks", "Worked on bugs"]))
+
+    assert [(fix.message.key, fix.priority) for fix in report.fixes] == [
+        ("weak_phrase", "medium"),
+        ("no_opening_verb", "low"),
+    ]
