@@ -7,14 +7,14 @@ from enum import Enum, auto
 from itertools import chain, takewhile
 from typing import NamedTuple
 
-from ats.keywords.frequency import get_word_rank
 from ats.keywords.labels import Label, Mention
 from ats.keywords.tokenizer import Tokens
 from ats.keywords.types import SkillKind
 from ats.keywords.vocabulary import Vocabulary
+from ats.word_ranks import get_word_rank
 
 NEARBY_WORD_COUNT = 4
-MAX_EVERYDAY_WORD_RANK = 2_000
+MAX_FREQUENT_WORD_RANK = 2_000
 
 _SEASON = re.compile(r"Spring (?:(?:19|20)\d\d|term|semester)")
 
@@ -66,7 +66,7 @@ class AmbiguityResolver:
             return True
         # A common noun counts in "run the payroll", but not as a modifier: "our payroll provider".
         is_hard = label.skill.kind is SkillKind.HARD
-        is_specific = is_hard and not _is_everyday_word(label.text, label.language)
+        is_specific = is_hard and not _is_frequent_word(label.text, label.language)
         return (context.is_trusted or is_specific) and context.after is not Neighbor.OTHER_WORD
 
     def _is_skill_name(self, mention: Mention, context: Context) -> bool:
@@ -134,7 +134,7 @@ class AmbiguityResolver:
     def _is_in_uppercase_prose(self, mention: Mention) -> bool:
         """Detect an everyday word in "MAKE IT HAPPEN" or "YOU CAN GO FAR"."""
         start, end, label = mention
-        if len(label.text) == 1 or not _is_everyday_word(label.text, "en"):
+        if len(label.text) == 1 or not _is_frequent_word(label.text, "en"):
             return False
         indexes = range(max(start - 2, 0), min(end + 2, len(self.tokens.words)))
         phrase_words = [
@@ -142,8 +142,8 @@ class AmbiguityResolver:
             for index in indexes
             if self.tokens.is_phrase(min(index, start), max(index + 1, end))
         ]
-        everyday_words = [word for word in phrase_words if _is_everyday_word(word, "en")]
-        return len(everyday_words) > 2 and all(map(str.isupper, phrase_words))
+        frequent_words = [word for word in phrase_words if _is_frequent_word(word, "en")]
+        return len(frequent_words) > 2 and all(map(str.isupper, phrase_words))
 
     def _is_enumerator(self, mention: Mention) -> bool:
         """Detect the letter in "(c) the third item", "A, B, C", "A/C" and "R. Smith"."""
@@ -172,5 +172,5 @@ class AmbiguityResolver:
         return (follows_name or next_word.istitle()) and not self._has_nearby_skill(mention)
 
 
-def _is_everyday_word(word: str, language: str) -> bool:
-    return get_word_rank(word, language) <= MAX_EVERYDAY_WORD_RANK
+def _is_frequent_word(word: str, language: str) -> bool:
+    return get_word_rank(word, language) <= MAX_FREQUENT_WORD_RANK

@@ -14,6 +14,7 @@ COMPOUND_LENGTHS = range(11, 50)
 MIN_MODIFIER_LENGTH = 4
 MIN_HEAD_LENGTH = 9
 
+_CONJUNCTIONS = ("und", "oder", "sowie", "and")  # The tokenizer normalizes "&" to "and".
 _GENERIC_HEAD = re.compile(
     r"(?:grund|fach|sprach)?"
     r"(?:kenntnis|erfahrung|kompetenz|fahigkeit|wissen|bereich|umfeld|aufgabe|tatigkeit|prozess"
@@ -23,8 +24,26 @@ _GENERIC_HEAD = re.compile(
 
 def find_compound_spans(tokens: Tokens) -> Iterator[Mention]:
     for index, word in enumerate(tokens.normalized_words):
-        if len(word) in COMPOUND_LENGTHS and (label := _find_compound_label(word)):
+        if tokens.separators[index + 1] == "- ":
+            label = _find_elided_label(tokens, index)
+        else:
+            label = _find_compound_label(word) if len(word) in COMPOUND_LENGTHS else None
+        if label:
             yield Span(index, index + 1, label)
+
+
+def _find_elided_label(tokens: Tokens, index: int) -> Label | None:
+    """Return Teamfähigkeit for the first word of "Team- und Konfliktfähigkeit"."""
+    word, *following = tokens.normalized_words[index : index + 3]
+    if (
+        len(following) < 2
+        or following[0] not in _CONJUNCTIONS
+        or len(following[1]) not in COMPOUND_LENGTHS
+    ):
+        return None
+    compound = following[1]
+    starts = range(MIN_MODIFIER_LENGTH, len(compound) - MIN_MODIFIER_LENGTH)
+    return next(filter(None, (_get_label(word + compound[start:]) for start in starts)), None)
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)

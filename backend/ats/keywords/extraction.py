@@ -7,6 +7,7 @@ from typing import NamedTuple
 
 from ats.keywords.degrees import get_alternative_degree_ids
 from ats.keywords.employer import (
+    find_department_indexes,
     find_given_name_indexes,
     find_organization_acronyms,
     find_organization_words,
@@ -58,11 +59,13 @@ def _select_most_important(candidates: Iterable[Candidate], limit: int) -> list[
 
 def _find_catalogued(post: Post, name_indexes: set[int], acronyms: set[str]) -> Iterator[Candidate]:
     groups: dict[str, list[Mention]] = defaultdict(list)
+    department_indexes = find_department_indexes(post)
     for mention in post.mentions:
         start, end, label = mention
         is_given_name = start in name_indexes and end - 1 in name_indexes
         is_redefined = label.is_ambiguous and label.words[0] in acronyms
-        if not is_given_name and not is_redefined and _is_requested(post, mention):
+        is_department = start in department_indexes and not label.skill.is_proper_name
+        if not (is_given_name or is_redefined or is_department) and _is_requested(post, mention):
             groups[label.skill.id].append(mention)
     for degree_id in get_alternative_degree_ids(groups):
         del groups[degree_id]

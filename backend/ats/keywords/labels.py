@@ -13,6 +13,7 @@ from ats.keywords.tokenizer import HANGUL, KATAKANA, Tokens, tokenize
 
 MIN_JOINED_LABEL_LENGTH = 5
 
+_ARTICLES_AFTER_DE = {"es": ("la", "las", "los"), "fr": ("l", "la")}
 _ARABIC_CLITICS = ("و", "ب", "ل", "ك", "ف", "وب", "ول")
 # A label this short also occurs inside unrelated words, so it must start its word.
 _SHORT_LABEL_INSIDE_WORD = re.compile(f"[{HANGUL}]{{2,3}}|[{KATAKANA}]{{2,5}}")
@@ -58,6 +59,8 @@ def get_mention_term(tokens: Tokens, mention: Mention) -> str:
     """Return mention as written, without an attached Arabic conjunction or preposition."""
     start, end, label = mention
     term = tokens.get_text(start, end)
+    if label.language == "de" and tokens.separators[end] == "- ":
+        return label.text  # The text has only the first part of the compound.
     if label.language == "ar":
         label_word = label.words[0].removeprefix(ARABIC_ARTICLE)
         prefix = tokens.normalized_words[start].removesuffix(label_word)
@@ -78,12 +81,24 @@ def _create_entries(skill: Skill, text: str, language: str) -> Iterator[tuple[li
         is_ambiguous=text in skill.ambiguous_labels,
         has_punctuation=not tokens.is_phrase(0, word_count),
     )
-    yield stem_tokens(tokens, language), label
+    for stems in _vary_article(stem_tokens(tokens, language), language):
+        yield stems, label
     joined_text = "".join(tokens.words)
-    is_joinable = word_count == 2 and joined_text.isascii() and joined_text.isalnum()
+    is_separated = word_count == 2 and joined_text != text
+    is_joinable = is_separated and joined_text.isascii() and joined_text.isalnum()
     is_distinctive = len(joined_text) >= MIN_JOINED_LABEL_LENGTH and not label.is_ambiguous
     if is_joinable and is_distinctive and (skill.is_proper_name or "-" in text):
         yield from _create_entries(skill, joined_text, language)
+
+
+def _vary_article(stems: list[str], language: str) -> list[list[str]]:
+    """Return stems with each article, and none, after "de": gestion de (la) paie."""
+    articles = _ARTICLES_AFTER_DE.get(language, ())
+    if not articles or "de" not in stems[:-1]:
+        return [stems]
+    index = stems.index("de") + 1
+    head, tail = stems[:index], stems[index + (stems[index] in articles) :]
+    return [head + tail, *([*head, article, *tail] for article in articles)]
 
 
 def _is_label_form(tokens: Tokens, span: Mention) -> bool:

@@ -2,11 +2,13 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from fractions import Fraction
 from functools import lru_cache
 
 from ats.keywords.mentions import find_mentions, get_satisfied_skill_ids
 from ats.keywords.phrases import stem_text
 from ats.keywords.types import Keyword, KeywordMatch, MatchedKeyword
+from ats.rounding import round_half_up
 
 MAX_MISSING_TERMS = 20
 TERM_CACHE_SIZE = 20_000
@@ -50,7 +52,7 @@ def match_keywords(keywords: Iterable[Keyword], index: TextIndex) -> KeywordMatc
     total_weight = sum(result.weight for result in results)
     matched_weight = total_weight - sum(result.weight for result in missing)
     return KeywordMatch(
-        percent=round(100 * matched_weight / total_weight) if total_weight else 0,
+        percent=round_half_up(Fraction(100 * matched_weight, total_weight)) if total_weight else 0,
         keywords=results,
         missing_terms=tuple(result.term for result in missing[:MAX_MISSING_TERMS]),
     )

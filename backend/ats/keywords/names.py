@@ -4,14 +4,14 @@ import re
 from collections.abc import Iterator
 from functools import lru_cache
 
-from ats.keywords.frequency import RANKED_WORD_COUNT, get_word_rank
 from ats.keywords.phrases import collect_indexes, find_indexes
 from ats.keywords.post import Post
 from ats.keywords.sections import Passage
 from ats.keywords.tokenizer import WORD_CACHE_SIZE, Tokens
 from ats.keywords.types import SkillKind
-from ats.keywords.vocabulary import LIST_CUE_KINDS
+from ats.keywords.vocabulary import LIST_CUE_KINDS, select_cues
 from ats.language import SUPPORTED_LANGUAGES
+from ats.word_ranks import RANKED_WORD_COUNT, get_word_rank
 
 MAX_NAME_WORDS = 3
 MIN_NAME_LENGTH = 3
@@ -32,16 +32,19 @@ def find_names(post: Post) -> Iterator[range]:
         for word in set(words)
         if _is_uncommon_word(word, post.language) and not post.vocabulary.is_generic(word.lower())
     }
+    indexes = [i for i in find_indexes(words, name_words) if i not in post.mention_indexes]
     hard_mentions = [item for item in post.mentions if item.value.skill.kind is SkillKind.HARD]
     products = collect_indexes(item for item in hard_mentions if item.value.skill.is_proper_name)
-    context = collect_indexes(cue for cue in post.cues if cue.value in LIST_CUE_KINDS)
+    context = collect_indexes(select_cues(post.cues, *LIST_CUE_KINDS))
     context |= collect_indexes(hard_mentions)
     name = range(0)
-    for index in find_indexes(words, name_words):
-        if index in name or index in post.mention_indexes:
+    for index in indexes:
+        if index in name:
             continue
         name = _extend_name(post.tokens, index)
         if len(name) > MAX_NAME_WORDS or not post.mention_indexes.isdisjoint(name):
+            continue
+        if len(name) > 1 and words[name.stop - 1].endswith("ed"):  # An adjective: "ABA-accredited".
             continue
         is_ordinary_word = words[index].islower() and _ORDINARY_ENDING.search(words[index])
         if not is_ordinary_word and _is_listed_with(post, name, products):

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Container, Iterable, Iterator
 from dataclasses import dataclass
-from itertools import compress, count
+from itertools import chain, compress, count
 from typing import Generic, NamedTuple, TypeVar
 
 from ats.keywords.stemming import LATIN_ALGORITHMS, stem_tokens
@@ -69,16 +69,23 @@ class PhraseTable(Generic[Value]):
         """Yield every occurrence of every phrase, including overlapping ones."""
         terminated_stems = [*stems, "\n"]  # No stem is a newline, so each walk ends in the list.
         for start in find_indexes(stems, self.children):
-            node, end = self, start
-            while (child := node.children.get(terminated_stems[end])) is not None:
-                node, end = child, end + 1
+            children, end = self.children, start
+            while (stem := terminated_stems[end]) in children:
+                node = children[stem]
+                children, end = node.children, end + 1
                 for value in node.values:
                     yield Span(start, end, value)
 
 
-def find_indexes(words: list[str], targets: Container[str]) -> Iterator[int]:
-    """Yield the index of each word in targets. Twice as fast as a comprehension."""
-    return compress(count(), map(targets.__contains__, words))
+def find_indexes(values: list[Value], targets: Container[Value]) -> Iterator[int]:
+    """Yield the index of each value in targets. Twice as fast as a comprehension."""
+    return compress(count(), map(targets.__contains__, values))
+
+
+def find_word_indexes(tokens: Tokens, words: frozenset[str]) -> Iterable[int]:
+    """Return the index of each of the normalized words, with no scan if none occurs."""
+    targets = words & tokens.distinct_words
+    return find_indexes(tokens.normalized_words, targets) if targets else ()
 
 
 def stem_text(text: str, language: str) -> StemmedText:
@@ -91,7 +98,7 @@ def stem_text(text: str, language: str) -> StemmedText:
         is_candidate = language == latin_language or language not in SUPPORTED_LANGUAGES
         if is_candidate and latin_language != "en":
             stems_by_language[latin_language] = stem_tokens(tokens, latin_language)
-    for script_language in _detect_script_languages("".join(set(english_stems)), language):
+    for script_language in _detect_script_languages("".join(tokens.distinct_words), language):
         stems_by_language[script_language] = english_stems
     return StemmedText(tokens, stems_by_language)
 
@@ -110,7 +117,7 @@ def select_longest_spans(
 
 
 def collect_indexes(spans: Iterable[Span[Value]]) -> set[int]:
-    return {index for start, end, _ in spans for index in range(start, end)}
+    return set(chain.from_iterable(range(start, end) for start, end, _ in spans))
 
 
 def _detect_script_languages(text: str, language: str) -> list[str]:

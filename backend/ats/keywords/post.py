@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from ats.keywords.labels import Mention
 from ats.keywords.mentions import find_mentions
 from ats.keywords.passages import classify_words
-from ats.keywords.phrases import collect_indexes, stem_text
+from ats.keywords.phrases import collect_indexes, find_indexes, stem_text
 from ats.keywords.sections import Passage
 from ats.keywords.tokenizer import Tokens, remove_links, tokenize
 from ats.keywords.vocabulary import Cue, Vocabulary, find_cues, get_vocabulary
@@ -31,12 +31,12 @@ def analyze_post(text: str, title: str) -> Post:
     language = detect_language(_sample_text(text))
     stemmed_text = stem_text(remove_links(f"{title}.\n{text}"), language)
     vocabulary = get_vocabulary(stemmed_text)
-    cues = find_cues(stemmed_text)
-    passages = classify_words(stemmed_text.tokens, cues, vocabulary)
     title_length = len(tokenize(remove_links(title)).words)
+    # A title such as "Benefits Specialist" is not a heading.
+    cues = [cue for cue in find_cues(stemmed_text) if cue.start >= title_length]
+    passages = classify_words(stemmed_text.tokens, cues, vocabulary)
     passages[:title_length] = [Passage.DUTY] * title_length
-    requirement = Passage.REQUIREMENT
-    trusted_indexes = {index for index, passage in enumerate(passages) if passage is requirement}
+    trusted_indexes = set(find_indexes(passages, {Passage.REQUIREMENT}))
     mentions = find_mentions(
         stemmed_text, trusted_indexes=trusted_indexes, literal_indexes=range(title_length)
     )

@@ -1,10 +1,10 @@
 """Eager loading of the data that is otherwise loaded on first use."""
 
-from ats.keywords.frequency import RANKED_LANGUAGES, load_word_ranks
 from ats.keywords.labels import load_label_table
 from ats.keywords.role_inference import load_title_table
 from ats.keywords.vocabulary import load_cue_table
 from ats.language import SUPPORTED_LANGUAGES
+from ats.word_ranks import RANKED_LANGUAGES, load_word_ranks
 
 
 def load_catalog() -> None:

@@ -4,13 +4,13 @@ import re
 from collections.abc import Iterator
 from itertools import zip_longest
 
-from ats.keywords.frequency import get_word_rank
 from ats.keywords.phrases import select_longest_spans
 from ats.keywords.post import Post
 from ats.keywords.sections import Passage
 from ats.keywords.tokenizer import HIRAGANA, is_cjk
 from ats.keywords.types import SkillKind
-from ats.keywords.vocabulary import LIST_CUE_KINDS, CueKind
+from ats.keywords.vocabulary import LIST_CUE_KINDS, CueKind, select_cues
+from ats.word_ranks import get_word_rank
 
 MAX_LIST_WORDS = 40
 MAX_PHRASE_WORDS = 3
@@ -28,7 +28,7 @@ _ENGLISH_NON_NOUN = re.compile(r"[a-z]{3,}(?:ed|ly|al|ble|ive|ous|ic|izes|ists?|
 
 def find_required_phrases(post: Post) -> Iterator[range]:
     """Yield the word indexes of each phrase that a cue introduces as a skill."""
-    cues = select_longest_spans(cue for cue in post.cues if cue.value in LIST_CUE_KINDS)
+    cues = select_longest_spans(select_cues(post.cues, *LIST_CUE_KINDS))
     limits = [0, *(index for cue in cues for index in (cue.start, cue.end)), len(post.passages)]
     for position, cue in enumerate(cues):
         if post.passages[cue.start] is not Passage.REQUIREMENT:
@@ -47,6 +47,8 @@ def find_listed_phrases(post: Post) -> Iterator[range]:
     for mention, next_mention in zip_longest(post.mentions, post.mentions[1:]):
         is_hard = mention.value.skill.kind is SkillKind.HARD
         if not is_hard or post.passages[mention.start] is not Passage.REQUIREMENT:
+            continue
+        if not _is_item_boundary(post, mention.end):
             continue
         next_start = next_mention.start if next_mention else len(post.passages)
         limit = min(next_start, mention.end + MAX_LIST_WORDS)

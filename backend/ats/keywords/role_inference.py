@@ -53,7 +53,7 @@ def _score_current_titles(cv: Cv) -> Counter[Role]:
     for lines, weight in (
         (_get_lines(cv, SectionKind.CONTACT), HEADLINE_WEIGHT),
         (_get_lines(cv, SectionKind.SUMMARY)[:1], SUMMARY_WEIGHT),
-        (next(entries, []), LATEST_ENTRY_WEIGHT),
+        (next(entries, experience[:1]), LATEST_ENTRY_WEIGHT),
     ):
         for role in _find_roles(lines, cv.language)[:1]:
             scores[role] += weight
@@ -90,15 +90,15 @@ def _find_roles(lines: Iterable[CvLine], language: str) -> list[Role]:
         for start, end, (role, title_words) in load_title_table(code).find_spans(stems)
         if text.tokens.is_phrase(start, end)
         and _is_title_form(text.tokens.normalized_words[start:end], title_words, code)
-        and not _precedes_place_word(text, end)
+        and not _precedes_address_word(text, end)
     )
     return [span.value for span in select_longest_spans(spans)]
 
 
-def _precedes_place_word(text: StemmedText, end: int) -> bool:
+def _precedes_address_word(text: StemmedText, end: int) -> bool:
     """Detect a title that is part of an address, such as Baker Street."""
-    place_words = get_vocabulary(text).place_words
-    return text.tokens.continues_phrase(end) and text.tokens.normalized_words[end] in place_words
+    address_words = get_vocabulary(text).address_words
+    return text.tokens.continues_phrase(end) and text.tokens.normalized_words[end] in address_words
 
 
 def _is_title_form(words: list[str], title_words: list[str], language: str) -> bool:

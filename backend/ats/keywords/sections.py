@@ -8,13 +8,13 @@ from itertools import pairwise
 
 from ats.keywords.phrases import collect_indexes, select_longest_spans
 from ats.keywords.tokenizer import Tokens
-from ats.keywords.vocabulary import Cue, CueKind, Vocabulary
+from ats.keywords.vocabulary import Cue, CueKind, Vocabulary, select_cues
 
 MAX_HEADING_EXTRA_WORDS = 3
 MAX_UNKNOWN_HEADING_WORDS = 7
 
 _BLANK_LINE = re.compile(r"\n[ \t\r]*+\n")
-_BULLET = re.compile(r"\n[ \t]*+(?:[-–•●▪・·]|\* )")
+_BULLET = re.compile(r"\n[ \t]*+(?:[-–—•●▪・·]|\* )")
 
 
 class Passage(IntEnum):
@@ -43,6 +43,8 @@ class SectionFinder:
     def find_sections(self, cues: list[Cue]) -> dict[int, Passage]:
         """Return the passage of each section, by the index of its first word."""
         headings, inline_starts = self._find_headings(cues)
+        for start in self._find_benefit_headings(cues, headings):
+            headings.setdefault(start, Passage.EXCLUDED)
         # The introduction of a post that lists its duties elsewhere describes the employer.
         section = Passage.COMPANY if Passage.DUTY in headings.values() else Passage.DUTY
         sections = {0: section}
@@ -55,9 +57,13 @@ class SectionFinder:
                 if heading.start in inline_starts:
                     section = sections[start] = outer_section
                     inline_starts.remove(heading.start)
-                elif start != heading.stop and self._is_unknown_heading(start, end):
+                elif start != heading.stop and self._is_unknown_heading(range(start, end)):
                     section = sections[start] = Passage.DUTY
         return sections
+
+    def _get_sentence(self, index: int) -> range:
+        position = bisect_right(self.sentence_starts, index)
+        return range(self.sentence_starts[position - 1], self.sentence_starts[position])
 
     def _find_headings(self, cues: list[Cue]) -> tuple[dict[int, Passage], set[int]]:
         """Return the known headings, and the starts of those with text on their own line."""
@@ -66,8 +72,7 @@ class SectionFinder:
         headings: dict[int, Passage] = {}
         inline_starts: set[int] = set()
         for cue in candidates:
-            position = bisect_right(self.sentence_starts, cue.start)
-            sentence = range(self.sentence_starts[position - 1], self.sentence_starts[position])
+            sentence = self._get_sentence(cue.start)
             if self._is_heading_line(cue, sentence, set(sentence) - candidate_indexes):
                 headings.setdefault(sentence.start, _PASSAGE_BY_HEADING[cue.value])
             elif self._is_inline_heading(cue, sentence):
@@ -82,7 +87,10 @@ class SectionFinder:
         ends_with_period = "." in tokens.separators[sentence.stop][:2]
         if ends_with_period or len(extra_indexes) > MAX_HEADING_EXTRA_WORDS:
             return False
-        if cue.value is CueKind.COMPANY_HEADING and cue.start == sentence.start:
+        precedes_name = cue.value is CueKind.COMPANY_HEADING or (
+            tokens.normalized_words[cue.end - 1] in self.vocabulary.employer_prefixes
+        )
+        if precedes_name and cue.start == sentence.start:
             return not any(tokens.words[index].islower() for index in extra_indexes)
         extra_words = (tokens.normalized_words[index] for index in extra_indexes)
         return all(map(self.vocabulary.is_generic, extra_words))
@@ -96,11 +104,32 @@ class SectionFinder:
             return False
         return words[sentence.start].istitle() and words[cue.end].istitle()
 
-    def _is_unknown_heading(self, start: int, end: int) -> bool:
-        """Accept a short line that its layout sets apart from the text around it."""
-        before, after = self.tokens.separators[start], self.tokens.separators[end]
-        is_short_line = end - start <= MAX_UNKNOWN_HEADING_WORDS and "\n" in after
-        if not is_short_line or "." in after or _BULLET.search(before):
-            return False
-        is_set_apart = _BLANK_LINE.search(before) and not _BLANK_LINE.search(after)
-        return bool(":" in after or "." in before or is_set_apart or _BULLET.search(after))
+    def _find_benefit_headings(self, cues: list[Cue], headings: dict[int, Passage]) -> list[int]:
+        """Return the start of each heading that follows a requirement and precedes boilerplate."""
+        requirement_starts = [
+            *(start for start, passage in headings.items() if passage is Passage.REQUIREMENT),
+            *(cue.start for cue in select_cues(cues, CueKind.LEADING)),
+        ]
+        min_start = min(requirement_starts, default=len(self.tokens.words))
+        sentences = {
+            self._get_sentence(cue.start) for cue in select_cues(cues, CueKind.BOILERPLATE)
+        }
+        lines = [self._get_sentence(item.start - 1) for item in sentences if item.start > min_start]
+        return [line.start for line in lines if line.start > min_start and self._is_set_apart(line)]
+
+    def _is_unknown_heading(self, line: range) -> bool:
+        follows_sentence = "." in self.tokens.separators[line.start]
+        return self._is_set_apart(line) or (follows_sentence and self._is_short_line(line))
+
+    def _is_short_line(self, line: range) -> bool:
+        before, after = self.tokens.separators[line.start], self.tokens.separators[line.stop]
+        is_whole_line = "\n" in before and "\n" in after and not _BULLET.search(before)
+        return is_whole_line and len(line) <= MAX_UNKNOWN_HEADING_WORDS and "." not in after
+
+    def _is_set_apart(self, line: range) -> bool:
+        """Accept a short line before a colon or a list, or with a blank line only above it."""
+        before, after = self.tokens.separators[line.start], self.tokens.separators[line.stop]
+        starts_block = _BLANK_LINE.search(before) and not _BLANK_LINE.search(after)
+        return bool(":" in after or starts_block or _BULLET.search(after)) and self._is_short_line(
+            line
+        )

@@ -25,6 +25,9 @@ _DEVANAGARI_LETTER = re.compile(f"[{DEVANAGARI}]")
 _ARABIC_PREFIXES = re.compile("^(?:ال|[وفبكل]){1,6}(?=.{3})")
 _ARABIC_SUFFIX = re.compile("(?<=.{3})(?:يات|ات|ون|ين|يه|[هي])$")
 
+# The preposition fuses with an article: "gestion de stock" is "gestion des stocks".
+_FORMS_OF_DE = {"es": ("del",), "fr": ("d", "du", "des"), "pt": ("do", "da", "dos", "das")}
+
 # Variants that Snowball stems differently: British spellings, and some plurals.
 _SPELLING_VARIANTS = {
     "en": (
@@ -48,7 +51,7 @@ def get_stemming_language(language: str) -> str:
 
 def stem_tokens(tokens: Tokens, language: str) -> list[str]:
     stemming_language = get_stemming_language(language)
-    stems = {word: stem_word(word, stemming_language) for word in set(tokens.normalized_words)}
+    stems = {word: stem_word(word, stemming_language) for word in tokens.distinct_words}
     return [stems[word] for word in tokens.normalized_words]
 
 
@@ -56,7 +59,7 @@ def stem_tokens(tokens: Tokens, language: str) -> list[str]:
 def stem_word(word: str, stemming_language: str) -> str:
     """Return the stem of a normalized word. A non-Latin script selects its own stemmer."""
     if len(word) <= MAX_UNSTEMMED_LENGTH:
-        return word
+        return "de" if word in _FORMS_OF_DE.get(stemming_language, ()) else word
     if _ARABIC_LETTER.match(word):
         return _ARABIC_SUFFIX.sub("", _ARABIC_PREFIXES.sub("", word))
     if _CYRILLIC_LETTER.match(word):

@@ -4,7 +4,7 @@ import re
 import string
 import unicodedata
 from dataclasses import dataclass
-from functools import lru_cache
+from functools import cached_property, lru_cache
 from itertools import pairwise
 
 WORD_CACHE_SIZE = 50_000
@@ -25,6 +25,7 @@ _TOKEN = re.compile(
     rf"""(
         [{CJK}&]
       | [{ARABIC}]++                                               # Also before a Latin word.
+      | [A-Za-z]{{5,}}+ (?=\d{{3}})                                # TOEIC600, Excel2019
       | (?: [^\W_{CJK}]++ | [{_ACCENTS}{DEVANAGARI}] )++
         (?: \+\+ | (?<=[CcFf])\# | (?<=[A-Za-z])\+(?!\w) )?        # C++, C#, Security+
       | (?: \.NET | \.Net | (?: (?<!\w) | (?<=(?i:asp|ado)) | (?<=(?i:vb)) ) \.net ) (?![A-Za-z])
@@ -48,6 +49,10 @@ class Tokens:
     words: list[str]
     normalized_words: list[str]
     separators: list[str]  # separators[index] precedes words[index]; the last one ends the text.
+
+    @cached_property
+    def distinct_words(self) -> frozenset[str]:
+        return frozenset(self.normalized_words)
 
     def get_text(self, start: int, end: int) -> str:
         """Return words[start:end] as written, with the separators between them."""
@@ -94,7 +99,8 @@ def normalize_word(word: str) -> str:
 
 def remove_links(text: str) -> str:
     """Replace each URL and e-mail address with a separator that ends a phrase."""
-    return _LINK.sub(";", text)
+    has_link = any(marker in text for marker in ("://", "www.", "@"))
+    return _LINK.sub(";", text) if has_link else text
 
 
 def is_cjk(word: str) -> bool:

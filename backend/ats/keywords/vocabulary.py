@@ -22,6 +22,7 @@ class CueKind(StrEnum):
     COMPANY = "company"  # Marks a sentence about the employer.
     DUTY = "duty"  # Marks a sentence about the work.
     REQUIREMENT = "requirement"  # Marks a sentence about the candidate.
+    COLLEAGUES = "colleagues"  # Precedes a list of departments: "liaise with".
     LEADING = "leading"  # Precedes a list of skills: "experience with".
     TRAILING = "trailing"  # Follows a skill: "certification".
 
@@ -44,7 +45,7 @@ class Vocabulary:
     context_words: frozenset[str]  # Confirm an adjacent ambiguous label: "developer".
     employer_prefixes: frozenset[str]  # Precede the name of the employer: "join".
     organization_words: frozenset[str]
-    place_words: frozenset[str]
+    address_words: frozenset[str]
     legal_forms: frozenset[str]
     non_skill_names: frozenset[str]
 
@@ -79,6 +80,10 @@ def find_cues(text: StemmedText) -> list[Cue]:
         for language, stems in text.stems_by_language.items()
         for cue in load_cue_table(language).find_spans(stems)
     ]
+
+
+def select_cues(cues: list[Cue], *kinds: CueKind) -> list[Cue]:
+    return [cue for cue in cues if cue.value in kinds]
 
 
 @cache

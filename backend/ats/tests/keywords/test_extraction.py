@@ -70,6 +70,9 @@ def test_generic_requirement_is_not_a_skill(text):
         "We are an equal opportunity employer and follow GDPR.",
         "Please send your CV in English.",
         "See https://example.com/java/docker or write to sql@example.com",
+        "\nWe look after you\n- Free parking\n- First aid courses",
+        "Life at Northfield\nCoaching and a Slack channel",
+        "You will liaise with Housekeeping and Engineering.",
         "About us\nOur machine learning changes logistics.",
     ],
 )
@@ -164,3 +167,21 @@ def test_keywords_are_limited_to_60():
     labels = [skill.get_label("en") for skill in load_skills().values()]
 
     assert len(extract_keywords("\n".join(labels[:200]))) == 60
+
+
+def test_requirement_before_a_legal_condition_is_not_a_heading():
+    text = "Requirements:\nSQL.\nPython\nBackground check needed.\nDocker"
+
+    assert extract_terms(text) == ["SQL", "Python", "Docker"]
+
+
+def test_title_is_not_a_heading():
+    text = "Northfield uses machine learning.\nResponsibilities\nCold calling"
+
+    assert extract_terms(text, title="Account Executive") == ["Cold calling"]
+
+
+def test_elided_german_compound_is_completed():
+    text = "Sie verfügen über eine hohe Team- und Kommunikationsfähigkeit."
+
+    assert extract_terms(text) == ["Teamfähigkeit", "Kommunikationsfähigkeit"]

@@ -89,3 +89,21 @@ def test_cv_text_satisfies_keyword(term, cv_text):
 )
 def test_cv_text_does_not_satisfy_keyword(term, cv_text):
     assert calculate_percent(f"You have experience with {term}.", cv_text) == 0
+
+
+def test_percent_is_rounded_half_up():
+    keywords = extract_keywords("You have Python, Docker, SQL, teamwork and patience.")
+
+    assert match_keywords(keywords, index_text("Python, Docker, teamwork", "en")).percent == 63
+
+
+@pytest.mark.parametrize(
+    ("requirement", "cv_text"),
+    [("gestion des stocks", "Gestion de stock"), ("gestion de la paie", "Gestion de paie")],
+)
+def test_article_after_de_is_ignored(requirement, cv_text):
+    assert calculate_percent(f"Vous avez une expérience en {requirement}.", cv_text, "fr") == 100
+
+
+def test_score_attached_to_a_name_is_not_part_of_it():
+    assert calculate_percent("TOEIC600点以上の方を歓迎します。", "TOEIC 905") == 100
