@@ -12,8 +12,14 @@ export interface TemporaryServer {
   stop(): Promise<void>;
 }
 
-/** Starts the API and a worker on a new database, for screen tests and screenshots. */
+/**
+ * Starts the API and a worker on a new database, for screen tests and screenshots. If TEST_API_URL
+ * is set, they use that running dev server instead.
+ */
 export async function startTemporaryServer(): Promise<TemporaryServer> {
+  if (process.env.TEST_API_URL) {
+    return { apiUrl: process.env.TEST_API_URL, stop: () => Promise.resolve() };
+  }
   const python = path.join(BACKEND_DIRECTORY, ".venv/bin/python");
   const server = spawn(python, ["-m", "dev.temporary_server"], {
     cwd: BACKEND_DIRECTORY,
