@@ -11,7 +11,9 @@ from reportlab.lib.pagesizes import A4
 from reportlab.lib.styles import getSampleStyleSheet
 from reportlab.platypus import Flowable, Paragraph, SimpleDocTemplate
 
-SAMPLE_CV_MARKDOWN = (Path(__file__).parent / "data" / "sample_cv.md").read_text(encoding="utf-8")
+DATA_DIRECTORY = Path(__file__).parent / "data"
+SAMPLE_CV_MARKDOWN = (DATA_DIRECTORY / "sample_cv.md").read_text(encoding="utf-8")
+WEAK_CV_MARKDOWN = (DATA_DIRECTORY / "weak_cv.md").read_text(encoding="utf-8")
 
 DOCX_STYLE_BY_MARKER = {
     "#": "Title",

@@ -24,10 +24,11 @@ from core.views import PublicView
 from dev.logins import prepare_test_user
 from dev.outbox import get_latest_body
 from dev.sample_audio import build_sample_audio
-from dev.sample_cvs import build_sample_docx, build_sample_pdf, build_scanned_pdf
+from dev.sample_cvs import WEAK_CV_MARKDOWN, build_sample_docx, build_sample_pdf, build_scanned_pdf
 
 SAMPLE_BUILDERS: dict[str, Callable[[], bytes]] = {
     "cv.docx": build_sample_docx,
+    "weak-cv.docx": lambda: build_sample_docx(WEAK_CV_MARKDOWN),
     "cv.pdf": build_sample_pdf,
     "scanned.pdf": build_scanned_pdf,
     "answer.m4a": lambda: build_sample_audio(20),
