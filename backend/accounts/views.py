@@ -3,7 +3,6 @@ from urllib.parse import urlencode
 
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
-from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -93,7 +92,6 @@ class ProfileView(APIView):
 
 
 @require_safe
-@never_cache
 def render_login_page(request: HttpRequest) -> HttpResponse:
     """Show the button that opens the app. Mail scanners load this, so it consumes nothing."""
     language = request.GET.get("language", "")
