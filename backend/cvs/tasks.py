@@ -36,7 +36,7 @@ def enqueue_failure_handling(args: tuple[str, int], **kwargs: Any) -> None:
 
 @shared_task
 def end_failed_attempt(cv_id: str, attempt_number: int) -> None:
-    """Do nothing if the deadline has already started a later attempt."""
+    """Ignore an attempt that has already ended: Celery reports a timeout twice."""
     retry_or_fail_cvs(filter_pending_cvs().filter(id=cv_id, attempt_count=attempt_number))
 
 

@@ -23,7 +23,10 @@ def run_killed_child(deployment: Deployment) -> str:
     with check_recovery(deployment, expected_cv_count=1) as client:
         with start_blocked_import(deployment, client):
             kill_processes(deployment.worker.list_children())
-        return f"CV ready {client.wait_for_imports():.0f} s after the kill"
+        recovery_seconds = client.wait_for_imports()
+        is_request_id_missing = "request_id=- celery.worker.request" in deployment.worker.read_log()
+        check_equal("is_request_id_missing", is_request_id_missing, False)
+        return f"CV ready {recovery_seconds:.0f} s after the kill"
 
 
 def run_killed_worker(deployment: Deployment) -> str:
@@ -48,7 +51,7 @@ def run_pdf_bomb(deployment: Deployment) -> str:
         start_time = time.monotonic()
         wait_until(sample_until_finished, MAX_PROCESSING_SECONDS)
         cv = client.get_resource(path)
-        check_equal("status", cv["status"], "failed")
+        check_equal("errorCode", cv["errorCode"], "processing_failed")
         check_at_most("resident_mebibytes", max(resident_mebibytes), MAX_WORKER_MEBIBYTES)
         return (
             f"{cv['errorCode']} after {time.monotonic() - start_time:.0f} s; "
