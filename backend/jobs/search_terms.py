@@ -4,16 +4,44 @@ Text is tokenized in Python, because PostgreSQL's parser reduces `C++` to `c` an
 CJK text as one token. Filters are terms too, so that one index scan answers any combination.
 """
 
+import re
+from functools import lru_cache
+
 from ats.keywords import split_search_terms
-from ats.keywords.tokenizer import is_cjk
+from ats.keywords.stemming import MAX_UNSTEMMED_LENGTH, stem_word
+from ats.keywords.tokenizer import WORD_CACHE_SIZE, is_cjk
 from jobs.models import PostingContent
 
 # Keeps each term far below the size limit of a GIN index entry.
 MAX_TERM_LENGTH = 60
 
+# Latin-script words lose only their plural ending. A Snowball stemmer would also merge engineer
+# with engine and accountant with account. A rule that removes `es` also removes `e`, so that
+# both coach/coaches and cache/caches share a stem.
+PLURAL_RULES = (
+    (re.compile(r"ies?$"), "y"),
+    (re.compile(r"(ch|sh|ss|x|ion|...[dst]or)es?$"), r"\1"),
+    (re.compile(r"(?<!s)s$"), ""),
+)
+# Without the final `s`, each is a common word with another meaning.
+UNSTEMMED_WORDS = frozenset({"news", "goods", "rails", "windows"})
+
+
+@lru_cache(maxsize=WORD_CACHE_SIZE)
+def stem_term(term: str) -> str:
+    """Return the form that a normalized term shares with its inflections."""
+    if len(term) <= MAX_UNSTEMMED_LENGTH or term in UNSTEMMED_WORDS:
+        return term
+    if not term.isascii():
+        return stem_word(term, "en")  # Arabic, Cyrillic and Devanagari select their own stemmer.
+    for pattern, replacement in PLURAL_RULES:
+        if pattern.search(term):
+            return pattern.sub(replacement, term)
+    return term
+
 
 def split_terms(text: str) -> set[str]:
-    return {term[:MAX_TERM_LENGTH] for term in split_search_terms(text)}
+    return {stem_term(term[:MAX_TERM_LENGTH]) for term in set(split_search_terms(text))}
 
 
 def split_indexed_terms(text: str) -> set[str]:

@@ -30,6 +30,8 @@ def search_ids(client, **parameters):
         ("税", "负责报税工作", "负责销售"),
         ("エンジニア", "バックエンドエンジニア募集", "営業"),
         ("개발자", "백엔드 개발자를 찾습니다", "간호사"),
+        ("nurses", "A nurse on the ward", "A nursery assistant"),
+        ("محاسب", "مهام المحاسب", "مهام المهندس"),
         ("night nurse", "Nurse on the night shift", "Nurse on the day shift"),
         ("o'neil | !(", "Report to O'Neil", "Report to Kim"),
     ],
@@ -62,10 +64,11 @@ def test_empty_parameters_filter_nothing(api_client):
     create_posting("older", age_days=2, remote=True)
     create_posting("newer", age_days=1)
 
-    assert search_ids(api_client, q="", location="", remote="", seniority="", days="", cvId="") == [
-        "newer",
-        "older",
-    ]
+    result_ids = search_ids(
+        api_client, q="", location="", remote="", seniority="", days="", cvId=""
+    )
+
+    assert result_ids == ["newer", "older"]
 
 
 def test_title_match_outranks_a_newer_description_match(api_client):
