@@ -16,11 +16,16 @@ PARAGRAPH_BREAK = "\u2029"
 BULLET = "• "
 
 
+def decode_entities(text: str) -> str:
+    """Decode only entities with a semicolon: `html.unescape` also changes `&copy=1` in a URL."""
+    return re.sub(r"&#?\w{1,32};", lambda entity: html.unescape(entity[0]), text)
+
+
 def convert_html_to_text(description: str) -> str:
     """Return description as plain text with its paragraphs and list items."""
     if not HTML_TAG.search(description):
         # Some feeds escape their HTML once more.
-        description = re.sub(r"&#?\w+;", lambda entity: html.unescape(entity[0]), description)
+        description = decode_entities(description)
     if not HTML_TAG.search(description):
         return description.replace("\r\n", "\n")
 

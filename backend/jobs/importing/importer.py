@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from itertools import islice
 
 from django.utils import timezone
+from pydantic.alias_generators import to_camel
 
 from ats.keywords import extract_keywords
 from cvs.models import KEYWORDS_ADAPTER
@@ -38,7 +39,7 @@ def build_posting(row: Row) -> JobPosting | RejectedRow:
     serializer = PostingRowSerializer(data=row.values)
     if not serializer.is_valid():
         causes = [
-            f"{name}={str(row.values.get(name, ''))[:MAX_QUOTED_VALUE_LENGTH]!r}: {messages[0]}"
+            f"{format_field(row, name)}: {messages[0]}"
             for name, messages in serializer.errors.items()
         ]
         return RejectedRow(row.position, " ".join(causes))
@@ -54,6 +55,13 @@ def build_posting(row: Row) -> JobPosting | RejectedRow:
     posting.search_terms = sorted(build_posting_terms(posting))
     posting.title_terms = sorted(split_indexed_terms(f"{posting.title}\n{posting.company}"))
     return posting
+
+
+def format_field(row: Row, name: str) -> str:
+    value = row.values.get(name)
+    if value is None:
+        return to_camel(name)
+    return f"{to_camel(name)}={str(value)[:MAX_QUOTED_VALUE_LENGTH]!r}"
 
 
 def upsert_postings(postings: list[JobPosting]) -> None:

@@ -2,11 +2,13 @@
 
 import csv
 import json
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from dataclasses import dataclass
 from itertools import islice
 from pathlib import Path
 from typing import Any, TextIO
+
+from pydantic.alias_generators import to_camel
 
 from jobs.importing.validation import PostingRowSerializer
 
@@ -14,7 +16,7 @@ CSV_DELIMITERS = ",;\t|"
 MAX_TITLE_LINE_COUNT = 20
 MAX_CSV_CELL_LENGTH = 10_000_000
 
-ROW_FIELDS = PostingRowSerializer().fields
+ROW_FIELDS = PostingRowSerializer().get_fields()
 FIELD_BY_NORMALIZED_NAME = {name.replace("_", ""): name for name in ROW_FIELDS}
 REQUIRED_FIELDS = [name for name, field in ROW_FIELDS.items() if field.required]
 
@@ -52,7 +54,11 @@ def read_json(stream: TextIO) -> Iterator[Row | RejectedRow]:
     try:
         document = json.load(stream)
     except json.JSONDecodeError as error:
-        raise FeedError(f"Invalid JSON: {error}") from error
+        raise FeedError(f"Invalid JSON: {error}; JSON Lines needs the suffix .jsonl") from error
+    if isinstance(document, dict) and "external_id" not in map(get_field_name, document):
+        raise FeedError(
+            f"Expected an array of postings, found an object with keys={[*document][:5]}"
+        )
     for number, item in enumerate(document if isinstance(document, list) else [document], start=1):
         yield build_json_row(f"item {number}", item)
 
@@ -99,14 +105,19 @@ def read_csv_header(stream: TextIO) -> tuple[int, str, list[str]]:
             if len(known_names) > len(REQUIRED_FIELDS) / 2:
                 validate_columns(known_names)
                 return line_number, delimiter, field_names
-    raise FeedError(f"No header row with the columns {', '.join(REQUIRED_FIELDS)}")
+    raise FeedError(f"No header row with the columns {format_names(REQUIRED_FIELDS)}")
 
 
 def validate_columns(field_names: list[str]) -> None:
     if missing_names := [name for name in REQUIRED_FIELDS if name not in field_names]:
-        raise FeedError(f"The header lacks the columns {', '.join(missing_names)}")
+        raise FeedError(f"The header lacks the columns {format_names(missing_names)}")
     if repeated_names := {name for name in field_names if field_names.count(name) > 1}:
-        raise FeedError(f"The header repeats the columns {', '.join(sorted(repeated_names))}")
+        raise FeedError(f"The header repeats the columns {format_names(sorted(repeated_names))}")
+
+
+def format_names(field_names: Iterable[str]) -> str:
+    """Return field_names as a feed spells them."""
+    return ", ".join(map(to_camel, field_names))
 
 
 def get_field_name(key: str) -> str:

@@ -1,24 +1,20 @@
 """Validates one feed row, with its values as people and spreadsheets write them."""
 
 import re
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from typing import Any
 
-from dateutil import parser as date_parser
 from django.utils import timezone
 from rest_framework import serializers
 
 from core.choices import Seniority
 from core.serializers import HttpUrlField
-from jobs.importing.html_text import convert_html_to_text
+from jobs.importing.dates import DateError, parse_date
+from jobs.importing.html_text import convert_html_to_text, decode_entities
 from jobs.importing.seniority import infer_seniority
 
 MAX_DESCRIPTION_LENGTH = 200_000
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
-LEADING_YEAR = re.compile(r"\d{4}")
-DOTTED_DATE = re.compile(r"\d{1,2}\.\d{1,2}\.\d{4}")
-# They differ in year, month and day, so a date with a missing part parses to two values.
-DEFAULT_DATES = (datetime(2000, 1, 1, tzinfo=UTC), datetime(2004, 3, 2, tzinfo=UTC))
 
 
 class SpreadsheetBooleanField(serializers.BooleanField):
@@ -40,11 +36,18 @@ class SingleLineField(serializers.CharField):
         return " ".join(super().to_internal_value(data).split())
 
 
+class DisplayTextField(SingleLineField):
+    """A line that users read. Feeds that are built from web pages leave `&amp;` in it."""
+
+    def to_internal_value(self, data: Any) -> str:
+        return super().to_internal_value(decode_entities(data) if isinstance(data, str) else data)
+
+
 class PostingRowSerializer(serializers.Serializer[Any]):
     external_id = SingleLineField(max_length=200)
-    title = SingleLineField(max_length=200)
-    company = SingleLineField(max_length=200)
-    location = SingleLineField(max_length=10_000, default="")
+    title = DisplayTextField(max_length=200)
+    company = DisplayTextField(max_length=200)
+    location = DisplayTextField(max_length=10_000, default="")
     remote = SpreadsheetBooleanField(default=False)
     seniority = serializers.CharField(required=False)
     posted_at = serializers.CharField(max_length=100)
@@ -76,33 +79,18 @@ class PostingRowSerializer(serializers.Serializer[Any]):
 
     def validate_posted_at(self, value: str) -> datetime:
         try:
-            readings = list_date_readings(value)
-        except (ValueError, OverflowError) as error:
-            raise serializers.ValidationError("Not a date; write YYYY-MM-DD.") from error
-        if len(readings) > 1:
-            raise serializers.ValidationError("Ambiguous or incomplete date; write YYYY-MM-DD.")
-        posted_at = readings.pop()
+            posted_at = parse_date(value)
+        except DateError as error:
+            raise serializers.ValidationError(str(error)) from error
         if posted_at > timezone.now() + timedelta(days=1):
             raise serializers.ValidationError("The date is in the future.")
         return posted_at
 
     def validate_description(self, value: str) -> str:
-        return convert_html_to_text(value)
+        text = convert_html_to_text(value)
+        if not text.strip():
+            raise serializers.ValidationError("The HTML has no text.")
+        return text
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         return {"seniority": infer_seniority(attrs["title"]) or "", **attrs}
-
-
-def list_date_readings(text: str) -> set[datetime]:
-    """Return every instant that text can mean. A time with no zone is UTC."""
-    if LEADING_YEAR.match(text):
-        day_first_options = [False]
-    elif DOTTED_DATE.match(text):
-        day_first_options = [True]
-    else:
-        day_first_options = [False, True]
-    return {
-        date_parser.parse(text, default=default, dayfirst=is_day_first).astimezone(UTC)
-        for default in DEFAULT_DATES
-        for is_day_first in day_first_options
-    }

@@ -79,11 +79,12 @@ def test_rejected_row_is_reported_and_the_others_are_imported(import_text, capsy
     [
         ({"text": CSV_TEXT, "encoding": "cp1252"}, "not UTF-8"),
         ({"text": CSV_TEXT, "name": "jobs.xlsx"}, "suffix='.xlsx'"),
-        ({"text": CSV_TEXT.replace("url", "link")}, "lacks the columns url"),
+        ({"text": CSV_TEXT.replace("postedAt", "date")}, "lacks the columns postedAt"),
         ({"text": ROW}, "No header row"),
         ({"text": HEADER}, "has no rows"),
         ({"text": CSV_TEXT + 'j2,"Clerk'}, "line 4: invalid quoting"),
         ({"text": "[{", "name": "jobs.json"}, "Invalid JSON"),
+        ({"text": '{"results": []}', "name": "jobs.json"}, "Expected an array of postings"),
     ],
 )
 def test_unreadable_file_names_the_cause(import_text, arguments, expected_message):

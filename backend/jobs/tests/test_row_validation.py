@@ -13,6 +13,9 @@ from jobs.tests.postings import build_row
         ("25/01/2025", "2025-01-25T00:00:00+00:00"),
         ("1/25/2025 3:00 PM", "2025-01-25T15:00:00+00:00"),
         ("5 Jan 2025", "2025-01-05T00:00:00+00:00"),
+        ("05.01.25", "2025-01-05T00:00:00+00:00"),
+        ("Sun, 05 Jan 2025 09:00:00 GMT", "2025-01-05T09:00:00+00:00"),
+        ("2025-01-05 11:00 GMT+2", "2025-01-05T09:00:00+00:00"),
     ],
 )
 def test_unambiguous_date_is_read(text, expected_time):
@@ -22,7 +25,10 @@ def test_unambiguous_date_is_read(text, expected_time):
 @pytest.mark.parametrize(
     ("values", "expected_cause"),
     [
-        ({"posted_at": "01/02/2025"}, "posted_at='01/02/2025': Ambiguous"),
+        ({"posted_at": "01/02/2025"}, "postedAt='01/02/2025': Ambiguous"),
+        ({"posted_at": None}, "postedAt: This field is required"),
+        ({"posted_at": "2025-01-05 09:00 IST"}, "Unknown time zone IST"),
+        ({"description": "<p></p>"}, "The HTML has no text"),
         ({"posted_at": "March 2025"}, "incomplete date"),
         ({"posted_at": "45662"}, "Not a date"),
         ({"posted_at": "2999-01-01"}, "in the future"),
@@ -61,6 +67,10 @@ def test_spreadsheet_boolean_is_read(text, expected_remote):
 )
 def test_missing_seniority_is_inferred_from_the_title(title, expected_seniority):
     assert build_posting(build_row(title=title)).seniority == expected_seniority
+
+
+def test_entities_in_the_title_are_decoded():
+    assert build_posting(build_row(title="R&amp;D&nbsp;Analyst")).title == "R&D Analyst"
 
 
 def test_given_seniority_overrides_the_title():

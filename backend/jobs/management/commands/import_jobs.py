@@ -25,6 +25,6 @@ class Command(BaseCommand):
         except FeedError as error:
             raise CommandError(f"{error} (imported_count={imported_count})") from error
         if rejected_count:
-            raise CommandError(f"rejected_count={rejected_count}; the other rows were imported")
+            raise CommandError(f"rejected_count={rejected_count} (imported_count={imported_count})")
         if imported_count == 0:
             raise CommandError(f"file={file} has no rows")
