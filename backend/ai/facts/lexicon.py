@@ -3,6 +3,7 @@
 import tomllib
 from collections.abc import Iterable
 from dataclasses import dataclass, field
+from decimal import Decimal
 from functools import cache
 from pathlib import Path
 
@@ -16,15 +17,17 @@ NO_MATCH = "(?!)"
 
 @dataclass(frozen=True)
 class Lexicon:
-    """Tables map a value to its space-separated words. The other strings are regexes."""
+    """The first three tables map a value to space-separated words. Other strings are regexes."""
 
     numbers: dict[str, str] = field(default_factory=dict)  # Added: "twenty-five".
     scales: dict[str, str] = field(default_factory=dict)  # Multiplied: "2 million".
     factors: dict[str, str] = field(default_factory=dict)  # "doubled".
-    percentages: dict[str, str] = field(default_factory=dict)  # "half".
+    percentages: dict[str, str] = field(default_factory=dict)  # "by a third".
+    abbreviations: dict[str, str] = field(default_factory=dict)  # Scales after digits: "5 Cr".
     has_word_spaces: bool = True
     has_units_before_tens: bool = False  # "fünfundzwanzig".
     has_capitalized_nouns: bool = False
+    has_space_after_scale: bool = False  # "3만 5000".
     connector: str = NO_MATCH  # Joins number words: "two hundred and five".
     prefix: str = NO_MATCH  # May be attached before a number word.
     suffix: str = NO_MATCH  # May be attached after a number word: "tenfold".
@@ -32,6 +35,9 @@ class Lexicon:
     unit: str = NO_MATCH
     percent_before: str = NO_MATCH
     percent_after: str = NO_MATCH
+    tenth_after: str = NO_MATCH  # "3割" is 30%.
+    factor_before: str = NO_MATCH  # "a factor of 3".
+    factor_after: str = NO_MATCH  # "3 times".
     idiom: str = NO_MATCH  # Contains a number but states no quantity: "two-factor".
     technical_label: str = NO_MATCH  # Precedes an identifier: "port 443".
     personal_marker: str = NO_MATCH  # First person or past tense.
@@ -49,8 +55,8 @@ def load_lexicon(language: str) -> Lexicon:
     return Lexicon(**tomllib.loads((LEXICON_DIRECTORY / f"{language}.toml").read_text("utf-8")))
 
 
-def invert_word_table(table: dict[str, str]) -> dict[str, int]:
-    return {word: int(value) for value, words in table.items() for word in words.split()}
+def invert_word_table(table: dict[str, str]) -> dict[str, Decimal]:
+    return {word: Decimal(value) for value, words in table.items() for word in words.split()}
 
 
 def build_alternation(words: Iterable[str]) -> str:

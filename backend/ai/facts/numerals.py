@@ -14,7 +14,8 @@ from ai.facts.lexicon import build_alternation, compile_pattern, invert_word_tab
 DIGITS_PATTERN = regex.compile(
     r"""
     (?: (?<![\p{Latin}\p{Cyrillic}\d])                     # Not the digit of "S3" or "B2B",
-      | (?<=\b(?:USD|EUR|GBP|CHF|INR|AED|SAR|RMB|Rs|x|[Tt]op)) )   # but that of "USD500" or "x3".
+      | (?<=\b(?:x|[Tt]op|FY|Rs|RMB|USD|EUR|GBP|CHF|CAD|AUD|NZD|SGD|HKD|INR|JPY|CNY|KRW
+                |BRL|MXN|RUB|AED|SAR|EGP|ZAR)) )           # but that of "x3" or "USD500".
     (?! (?:[2348]D|[2-6]G|2FA|3PL|5S|1[C\u0421])(?!\p{Latin}) )    # Terms that start with a digit.
     (?: (?P<integer>(?:19|20)\d\d)(?=\.\d\d?(?!\d))        # The year of "2021.03".
       | (?P<integer>
@@ -22,11 +23,16 @@ DIGITS_PATTERN = regex.compile(
           | \d+ )
         (?: [.,\u066b\uff0e] (?!(?:19|20)\d\d) (?P<fraction>\d+) )?   # Not the year of "03.2021".
     )
-    (?: (?P<abbreviation>[kK]|MM|[mM]n?|[bB]n|B)(?!\p{Latin}|[²³]) )?
     """,
     regex.VERBOSE,
 )
-SCALE_BY_INITIAL = {"k": 10**3, "m": 10**6, "b": 10**9}
+# Each follows digits. Case and spaces matter: "5 M" and "5m" are millions, and "5 m" is a length.
+UNIVERSAL_ABBREVIATIONS = {
+    "1000": r"\p{Zs}?[kK]",
+    "1000000": r"m|\p{Zs}?(?:MM?|[mM]n)",
+    "1000000000": r"B|\p{Zs}?[bB]n",
+}
+ABBREVIATION_END = r"(?!\p{Latin}|[²³&]|(?<=\p{Zs}.)-)"  # Not "5m²", "5 M&A" or "5 K-12".
 LETTER = r"[\p{L}\p{M}]"
 
 
@@ -35,7 +41,6 @@ class NumeralKind(Enum):
     NUMBER_WORD = auto()
     SCALE_WORD = auto()
     FACTOR_WORD = auto()
-    PERCENTAGE_WORD = auto()
 
 
 @dataclass(frozen=True)
@@ -47,17 +52,24 @@ class Numeral:
 
 
 def find_numerals(text: str, language: str) -> list[Numeral]:
-    numerals = [*_find_digit_groups(text), *_find_number_words(text, language)]
+    numerals = [*_find_digit_groups(text, language), *_find_number_words(text, language)]
     return sorted(numerals, key=lambda numeral: numeral.start)
 
 
-def _find_digit_groups(text: str) -> Iterator[Numeral]:
+def _find_digit_groups(text: str, language: str) -> Iterator[Numeral]:
     for match in DIGITS_PATTERN.finditer(text):
         integer_digits = "".join(filter(str.isdecimal, match["integer"]))
         value = Decimal(f"0{integer_digits}.{match['fraction'] or 0}")
-        if match["abbreviation"]:
-            value *= SCALE_BY_INITIAL[match["abbreviation"][0].lower()]
         yield Numeral(match.start(), match.end(), value, NumeralKind.DIGITS)
+        yield from _find_abbreviations(text, match.end(), language)
+
+
+def _find_abbreviations(text: str, start: int, language: str) -> Iterator[Numeral]:
+    for table in (UNIVERSAL_ABBREVIATIONS, load_lexicon(language).abbreviations):
+        for value, abbreviation in table.items():
+            pattern = compile_pattern(f"(?-i:{abbreviation}){ABBREVIATION_END}")
+            if match := pattern.match(text, start):
+                yield Numeral(start, match.end(), Decimal(value), NumeralKind.SCALE_WORD)
 
 
 def _find_number_words(text: str, language: str) -> Iterator[Numeral]:
@@ -67,20 +79,19 @@ def _find_number_words(text: str, language: str) -> Iterator[Numeral]:
             # The pattern also matches "İ" for "i", which casefold keeps distinct.
             if entry := entry_by_word.get(text[start:end].casefold()):
                 value, kind = entry
-                yield Numeral(start, end, Decimal(value), kind)
+                yield Numeral(start, end, value, kind)
 
 
 @cache
 def _build_word_matcher(
     language: str,
-) -> tuple[regex.Pattern[str], dict[str, tuple[int, NumeralKind]]]:
+) -> tuple[regex.Pattern[str], dict[str, tuple[Decimal, NumeralKind]]]:
     """Return a pattern for a word that consists of number words, and their values and kinds."""
     lexicon = load_lexicon(language)
     table_by_kind = {
         NumeralKind.NUMBER_WORD: lexicon.numbers,
         NumeralKind.SCALE_WORD: lexicon.scales,
         NumeralKind.FACTOR_WORD: lexicon.factors,
-        NumeralKind.PERCENTAGE_WORD: lexicon.percentages,
     }
     entry_by_word = {
         word: (value, kind)

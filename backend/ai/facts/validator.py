@@ -12,7 +12,6 @@ from ai.facts.names import find_names, is_name_supported
 from ats.keywords import Keyword, SkillKind, TextIndex, find_catalog_skills, index_text
 
 PLACEHOLDER = "[?]"
-FACTOR_PLACEHOLDER = f"{PLACEHOLDER}×"  # Replaces a word such as "doubled".
 
 
 class WarningKey(StrEnum):
@@ -103,6 +102,5 @@ def _format_figure(text: str, figure: Figure) -> str:
 
 def _replace_figures(text: str, figures: list[Figure]) -> str:
     for figure in reversed(figures):
-        placeholder = FACTOR_PLACEHOLDER if figure.is_factor else PLACEHOLDER
-        text = text[: figure.start] + placeholder + text[figure.end :]
+        text = text[: figure.start] + PLACEHOLDER + figure.implied_sign + text[figure.end :]
     return text

@@ -60,9 +60,8 @@ def _is_complete(text: str, original: str, keywords: KeywordGroups, language: st
         terms = _find_terms(keywords.matched, line, language)
         return {*terms, *find_emails(line), *find_phone_numbers(line)}
 
-    return any(map(str.isalpha, text)) and find_required_values(original) <= find_required_values(
-        text
-    )
+    has_letters = any(map(str.isalpha, text))
+    return has_letters and find_required_values(original) <= find_required_values(text)
 
 
 def _find_terms(keywords: Sequence[Keyword], text: str, language: str) -> list[str]:
