@@ -4777,6 +4777,12 @@ components:
           type: string
         text:
           type: string
+        url:
+          type: string
+        seniority:
+          allOf:
+          - $ref: '#/components/schemas/Seniority'
+          nullable: true
         createdAt:
           type: string
           format: date-time
@@ -4784,8 +4790,10 @@ components:
       - company
       - createdAt
       - id
+      - seniority
       - text
       - title
+      - url
     JobPosting:
       type: object
       description: A job posting. `matchPercent` is null without `cvId`, and when

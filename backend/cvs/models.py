@@ -5,6 +5,7 @@ from accounts.models import OwnedModel
 from ats.document import Cv
 from ats.keywords import Keyword
 from ats.scoring import Grade, Report, ScoreSection, get_grade
+from core.choices import Seniority
 from files.models import StoredFile
 
 MAX_TITLE_LENGTH = 80
@@ -37,6 +38,12 @@ class JobDescription(OwnedModel):
     company = models.CharField(max_length=200, blank=True)
     text = models.TextField()
     keywords = models.JSONField(default=list)
+    # Copied from a posting of the jobs feed; blank for a pasted post.
+    url = models.URLField(max_length=2000, blank=True)
+    seniority = models.CharField(max_length=10, choices=Seniority, blank=True)
+
+    def get_seniority(self) -> Seniority | None:
+        return Seniority(self.seniority) if self.seniority else None
 
     def get_keywords(self) -> list[Keyword]:
         return KEYWORDS_ADAPTER.validate_python(self.keywords)

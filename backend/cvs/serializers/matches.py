@@ -5,6 +5,7 @@ from rest_framework import serializers
 from ats.document import ParserRisk
 from ats.keywords import SkillKind
 from ats.scoring import Grade
+from core.choices import Seniority
 from core.serializers import EnumField
 from cvs.models import MAX_JOB_TEXT_LENGTH, JobDescription, MatchResult
 
@@ -16,6 +17,8 @@ class JobDescriptionSerializer(serializers.Serializer[JobDescription]):
     title = serializers.CharField()
     company = serializers.CharField()
     text = serializers.CharField()
+    url = serializers.CharField()
+    seniority = EnumField(Seniority, allow_null=True, source="get_seniority")
     created_at = serializers.DateTimeField()
 
 

@@ -47,5 +47,7 @@ def save_as_job_description(*, user: User, external_id: str) -> JobDescription:
     }
     job_description = JobDescription.objects.filter(**values).first() or JobDescription(**values)
     job_description.keywords = posting.keywords
+    job_description.url = posting.url
+    job_description.seniority = posting.seniority
     job_description.save()
     return job_description
