@@ -20,9 +20,13 @@ class Recorder {
   uri = null;
   isPrepared = false;
 
+  get isRecording() {
+    return audioDevice.isRecording;
+  }
+
   async prepareToRecordAsync() {
-    if (this.isPrepared || audioDevice.isMicrophoneBusy) {
-      throw new Error("Failed to prepare the recorder");
+    if (this.isPrepared) {
+      throw new Error("The recorder is already prepared");
     }
     this.uri = (await downloadSampleFile("answer.m4a")).uri;
     this.isPrepared = true;
@@ -31,6 +35,9 @@ class Recorder {
   record() {
     if (!audioDevice.allowsRecording) {
       throw new Error("The audio mode has allowsRecording=false");
+    }
+    if (audioDevice.isMicrophoneBusy) {
+      throw new Error("MediaRecorder.start failed");
     }
     audioDevice.isRecording = this.isPrepared;
   }
@@ -42,8 +49,7 @@ class Recorder {
 
   getStatus() {
     return {
-      canRecord: this.isPrepared,
-      isRecording: audioDevice.isRecording,
+      mediaServicesDidReset: audioDevice.mediaServicesDidReset,
       durationMillis: this.isPrepared ? audioDevice.recordedSeconds * 1000 : 0,
       metering: -20,
     };

@@ -1,7 +1,7 @@
 import { audioDevice } from "../tests/interviews/audioDevice";
 
-export function speak(text, { language, onStopped }) {
-  audioDevice.utterance = { text, language, onStopped };
+export function speak(text, { language, onStart, onStopped }) {
+  audioDevice.utterance = { text, language, onStart, onStopped };
 }
 
 export async function stop() {

@@ -22,6 +22,7 @@ import {
 import { useAccount } from "@/context/SessionContext";
 import { useRequestId } from "@/hooks/useRequestId";
 import { billingKeys } from "@/queries/billing";
+import { useFlushCvDraft } from "@/queries/cvDrafts";
 import { useServerEvent } from "@/queries/events";
 import { PERSISTED } from "@/queries/persistence";
 import { RecordingStore } from "@/services/RecordingStore";
@@ -62,9 +63,12 @@ export function useInterviewQuery(id: string) {
 export function useStartInterviewMutation() {
   const queryClient = useQueryClient();
   const withRequestId = useRequestId();
+  const flushCvDraft = useFlushCvDraft();
   return useMutation({
-    mutationFn: (input: Omit<StartInterviewRequest, "id">) =>
-      withRequestId(input, (id) => startInterview({ id, ...input })),
+    async mutationFn(input: Omit<StartInterviewRequest, "id">) {
+      if (input.cvId) await flushCvDraft(input.cvId);
+      return withRequestId(input, (id) => startInterview({ id, ...input }));
+    },
     onSuccess: (interview) => storeInterview(queryClient, interview),
   });
 }

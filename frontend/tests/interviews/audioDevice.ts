@@ -4,6 +4,7 @@ function createDefaultState() {
     allowsRecording: false,
     isMicrophoneBusy: false,
     isRecording: false,
+    mediaServicesDidReset: false,
     /** The duration that an active recording reports. */
     recordedSeconds: 20,
     playingContent: null,

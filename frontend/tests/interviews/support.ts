@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { existsSync, readdirSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 
-import { waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Directory, Paths } from "expo-file-system";
 
 import { createFileFormData } from "@/api/formData";
@@ -17,6 +17,9 @@ import {
 import { audioDevice } from "./audioDevice";
 
 export const UPLOAD_ROUTE = /^POST \/interviews\/.+\/answers$/;
+export const SAVED_TITLE = "Your answer (0:20) is saved on this phone";
+
+export const findTranscriptField = () => screen.findByDisplayValue(/^Um, in my last role/);
 
 /** Starts a 3-question interview on the server, and submits `answerCount` answers. */
 export async function createInterview(user: TestUser, { answerCount = 0, ...fields } = {}) {
@@ -49,13 +52,9 @@ export async function renderSession(options = {}) {
   return { user, interview };
 }
 
-export async function waitForRecording() {
-  await waitFor(() => expect(audioDevice.isRecording).toBe(true));
-}
-
 export async function startRecording() {
   await pressControl("Record answer");
-  await waitForRecording();
+  await waitFor(() => expect(audioDevice.isRecording).toBe(true));
 }
 
 export async function recordAnswer() {

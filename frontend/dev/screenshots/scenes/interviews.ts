@@ -25,14 +25,15 @@ const PRACTICE_HISTORY = [
   { role: "Platform Engineer", wordCount: 90 },
 ];
 
-async function startInterview(api: AxiosInstance, role = "Platform Engineer"): Promise<string> {
+async function startInterview(api: AxiosInstance, overrides = {}): Promise<string> {
   const id = randomUUID();
   await api.post("/interviews", {
     id,
-    role,
+    role: "Platform Engineer",
     seniority: "senior",
     style: "mixed",
     questionCount: 3,
+    ...overrides,
   });
   return id;
 }
@@ -98,9 +99,9 @@ export const scenes: Scenes = {
     await captureScreen();
   },
 
-  async results({ page, api, t, signIn, openRoute, waitForText, captureScreen }) {
+  async results({ page, api, t, language, signIn, openRoute, waitForText, captureScreen }) {
     await signIn();
-    const id = await startInterview(api);
+    const id = await startInterview(api, { language });
     for (const index of [0, 1, 2]) {
       await uploadAnswer(api, id);
       await api.post(`/interviews/${id}/answers/${index}/submit`, {});
@@ -124,7 +125,7 @@ export const scenes: Scenes = {
   async progress({ page, api, t, signIn, openRoute, waitForText, captureScreen }) {
     await signIn();
     for (const { role, wordCount } of PRACTICE_HISTORY) {
-      const id = await startInterview(api, role);
+      const id = await startInterview(api, { role });
       const words = `${await uploadAnswer(api, id)} `.repeat(3).split(" ");
       await api.post(`/interviews/${id}/answers/0/submit`, {
         transcript: words.slice(0, wordCount).join(" "),

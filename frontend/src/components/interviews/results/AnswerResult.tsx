@@ -62,7 +62,7 @@ export function AnswerResult({
             ),
           )}
         </DocumentText>
-        <DeliveryStats answer={answer} />
+        <DeliveryStats answer={answer} language={language} />
       </Card>
       <SampleAnswerCard answer={answer} language={language} />
     </View>

@@ -1,15 +1,14 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { IconButton, useConfirm, useToast } from "@/components/ui";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { IconButton, useConfirm, useErrorToast, useToast } from "@/components/ui";
 import { useDeleteInterviewMutation } from "@/queries/interviews";
 
 export function DeleteInterviewButton({ interviewId }: { interviewId: string }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const deleteInterview = useDeleteInterviewMutation(interviewId);
 
   async function deleteAfterConfirmation(): Promise<void> {
@@ -25,7 +24,7 @@ export function DeleteInterviewButton({ interviewId }: { interviewId: string }) 
           showToast({ message: t("interviews.delete.done") });
           router.dismissTo("/interviews");
         },
-        onError: (error) => showToast({ tone: "danger", message: getErrorMessage(error) }),
+        onError: showErrorToast,
       });
     }
   }

@@ -4,8 +4,7 @@ import { useEffect, useRef, useState } from "react";
 
 import type { InterviewAnswer } from "@/api/interviews";
 import { setAudioMode } from "@/components/interviews/audioMode";
-import { useToast } from "@/components/ui";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useErrorToast } from "@/components/ui";
 import { useIsMounted } from "@/hooks/useIsMounted";
 import { useDownloadAnswerAudioMutation } from "@/queries/interviews";
 
@@ -18,8 +17,7 @@ export type AnswerPlayback = ReturnType<typeof useAnswerPlayback>;
  * and would bypass the API client's token refresh.
  */
 export function useAnswerPlayback() {
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isMounted = useIsMounted();
   const download = useDownloadAnswerAudioMutation();
   const player = useAudioPlayer();
@@ -60,7 +58,7 @@ export function useAnswerPlayback() {
       else if (status.playing) player.pause();
       else await resumePlayback();
     } catch (error) {
-      showToast({ tone: "danger", message: getErrorMessage(error) });
+      showErrorToast(error);
     }
   }
 

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { Interview } from "@/api/interviews";
-import { Button, useConfirm, useToast } from "@/components/ui";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { Button, useConfirm, useErrorToast } from "@/components/ui";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useEndInterviewMutation } from "@/queries/interviews";
 
@@ -14,8 +13,7 @@ interface EndInterviewButtonProps {
 export function EndInterviewButton({ interview, isDisabled }: EndInterviewButtonProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isOnline = useIsOnline();
   const endInterview = useEndInterviewMutation(interview.id);
 
@@ -29,11 +27,7 @@ export function EndInterviewButton({ interview, isDisabled }: EndInterviewButton
       cancelLabel: t("interviews.end.cancel"),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      endInterview.mutate(undefined, {
-        onError: (error) => showToast({ tone: "danger", message: getErrorMessage(error) }),
-      });
-    }
+    if (isConfirmed) endInterview.mutate(undefined, { onError: showErrorToast });
   }
 
   return (

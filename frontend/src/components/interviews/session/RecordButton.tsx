@@ -1,12 +1,14 @@
 import { clsx } from "clsx";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
-import { Icon, Text, Touchable } from "@/components/ui";
+import { Icon, Text } from "@/components/ui";
+import { MIN_ANSWER_SECONDS } from "@/constants/interviews";
 import { triggerHaptic } from "@/utils/haptics";
 
-const HOLD_DELAY_MS = 250;
+/** A shorter touch cannot contain an answer, so it counts as a tap. */
+const MIN_HOLD_MS = MIN_ANSWER_SECONDS * 1000;
 /** A finger drifts during a long answer; only lifting it may end the recording. */
 const PRESS_RETENTION_OFFSET = 1000;
 
@@ -17,38 +19,53 @@ interface RecordButtonProps {
   onStop(): void;
 }
 
-/** Records while held, or from one tap to the next, which is how a screen reader operates it. */
+/**
+ * Records while held, or from one tap to the next. It starts on touch-down, because `onLongPress`
+ * is cancelled by 10 points of movement. A touch that the system cancels leaves it recording.
+ */
 export function RecordButton({ isRecording, isDisabled, onStart, onStop }: RecordButtonProps) {
   const { t } = useTranslation();
   const [isHeld, setIsHeld] = useState(false);
+  /** Null unless the current touch started the recording. */
+  const holdStartTime = useRef<number | null>(null);
   const stopHint = isHeld ? t("interviews.record.releaseHint") : t("interviews.record.tapHint");
 
-  function startHold(): void {
+  function toggleRecording(): void {
     triggerHaptic("primary");
-    setIsHeld(true);
-    if (!isRecording) onStart();
+    if (isRecording) onStop();
+    else onStart();
   }
 
-  function endHold(): void {
-    setIsHeld(false);
-    if (isHeld) onStop();
+  function handlePressIn(): void {
+    holdStartTime.current = isRecording ? null : Date.now();
+    setIsHeld(!isRecording);
+    if (!isRecording) toggleRecording();
+  }
+
+  /** TalkBack calls this with no `onPressIn` before it. */
+  function handlePress(): void {
+    const startTime = holdStartTime.current;
+    holdStartTime.current = null;
+    if (startTime === null) toggleRecording();
+    else if (Date.now() - startTime >= MIN_HOLD_MS) onStop();
   }
 
   return (
     <View className="items-center gap-2">
-      <Touchable
+      {/* `Touchable` vibrates on release, which the microphone would record after a tap. */}
+      <Pressable
+        accessibilityRole="button"
         accessibilityLabel={
           isRecording ? t("interviews.record.stop") : t("interviews.record.start")
         }
-        haptic="primary"
         disabled={isDisabled}
-        delayLongPress={HOLD_DELAY_MS}
+        android_disableSound
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
-        onPress={isRecording ? onStop : onStart}
-        onLongPress={startHold}
-        onPressOut={endHold}
+        onPressIn={handlePressIn}
+        onPressOut={() => setIsHeld(false)}
+        onPress={handlePress}
         className={clsx(
-          "h-24 w-24 rounded-full border-2 p-1.5",
+          "h-24 w-24 rounded-full border-2 p-1.5 active:opacity-80",
           isRecording ? "border-danger" : "border-accent",
           isDisabled && "opacity-40",
         )}
@@ -61,7 +78,7 @@ export function RecordButton({ isRecording, isDisabled, onStart, onStop }: Recor
         >
           <Icon name={isRecording ? "stop" : "mic"} size={36} />
         </View>
-      </Touchable>
+      </Pressable>
       <Text variant="small" tone="tertiary" align="center">
         {isRecording ? stopHint : t("interviews.record.startHint")}
       </Text>

@@ -1,5 +1,3 @@
-import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
 import { useTranslation } from "react-i18next";
 
 import { MicrophoneBanner } from "@/components/interviews/MicrophoneBanner";
@@ -12,6 +10,7 @@ import {
   useAnswerRecorder,
 } from "@/components/interviews/session/useAnswerRecorder";
 import type { QuestionSpeech } from "@/components/interviews/session/useQuestionSpeech";
+import { useRecordingGuard } from "@/components/interviews/session/useRecordingGuard";
 import { useMicrophonePermission } from "@/components/interviews/useMicrophonePermission";
 import { Banner, Button } from "@/components/ui";
 
@@ -32,17 +31,13 @@ export function RecordStage({
   ...stage
 }: RecordStageProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const permission = useMicrophonePermission();
-  const { recorder, status, failure, startRecording, stopRecording } = useAnswerRecorder(onFinish);
+  const { status, failure, readings, startRecording, stopRecording } = useAnswerRecorder(onFinish);
   const isBusy = status !== "idle";
   const idleActivity = speech.isSpeaking ? "speaking" : "waiting";
   const warning = failure ? t(`interviews.record.failures.${failure}`) : rejectionMessage;
 
-  usePreventRemove(isBusy, async ({ data }) => {
-    await stopRecording({ wasInterrupted: true });
-    navigation.dispatch(data.action);
-  });
+  useRecordingGuard(isBusy, () => stopRecording({ wasInterrupted: true }));
 
   function startAnswer(): void {
     speech.stopSpeaking();
@@ -59,16 +54,11 @@ export function RecordStage({
           {warning && !isBusy ? (
             <Banner tone="warning" message={warning} />
           ) : (
-            <RecordingMeter
-              recorder={recorder}
-              isRecording={status === "recording"}
-              onTimeLimit={() => stopRecording()}
-              onInterruption={() => stopRecording({ wasInterrupted: true })}
-            />
+            <RecordingMeter readings={readings} isRecording={status === "recording"} />
           )}
           <RecordButton
             isRecording={isBusy}
-            isDisabled={permission !== "granted"}
+            isDisabled={permission === "denied"}
             onStart={startAnswer}
             onStop={() => stopRecording()}
           />

@@ -1,59 +1,48 @@
 import { clsx } from "clsx";
-import type { AudioRecorder } from "expo-audio";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { formatDuration } from "@/components/interviews/formatDuration";
+import type { RecorderReading } from "@/components/interviews/session/useAnswerRecorder";
 import { Text } from "@/components/ui";
 import { MAX_ANSWER_SECONDS } from "@/constants/interviews";
+import type { Emitter } from "@/utils/emitter";
 
-const POLL_INTERVAL_MS = 100;
 const WARNING_SECONDS = MAX_ANSWER_SECONDS - 20;
 const SILENCE_DB = -55;
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 32;
-const INITIAL_READING = { seconds: 0, levels: Array<number>(28).fill(0) };
+const INITIAL_STATE = { seconds: 0, levels: Array<number>(28).fill(0) };
 
 interface RecordingMeterProps {
-  recorder: AudioRecorder;
+  readings: Emitter<RecorderReading>;
   isRecording: boolean;
-  onTimeLimit(): void;
-  /** The system paused the recorder, as iOS does for a call. expo-audio has no event for that. */
-  onInterruption(): void;
 }
 
-/** The timer and the recent input levels. Only this component renders on each poll. */
-export function RecordingMeter({
-  recorder,
-  isRecording,
-  onTimeLimit,
-  onInterruption,
-}: RecordingMeterProps) {
-  const { t } = useTranslation();
-  const [{ seconds, levels }, setReading] = useState(INITIAL_READING);
+/** Maps `SILENCE_DB` to 0 and full scale to 1. */
+function normalizeLevel(levelDb = SILENCE_DB): number {
+  return Math.min(1, Math.max(0, 1 - levelDb / SILENCE_DB));
+}
 
-  const pollRecorder = useEffectEvent(() => {
-    const status = recorder.getStatus();
-    const level = Math.min(1, Math.max(0, 1 - (status.metering ?? SILENCE_DB) / SILENCE_DB));
-    setReading({ seconds: status.durationMillis / 1000, levels: [...levels.slice(1), level] });
-    if (!status.isRecording) {
-      onInterruption();
-    } else if (status.durationMillis >= MAX_ANSWER_SECONDS * 1000) {
-      onTimeLimit();
-    }
-  });
+/** The timer and the recent input levels. Only this component renders on each reading. */
+export function RecordingMeter({ readings, isRecording }: RecordingMeterProps) {
+  const { t } = useTranslation();
+  const [{ seconds, levels }, setState] = useState(INITIAL_STATE);
 
   useEffect(() => {
-    if (!isRecording) {
-      return;
-    }
-    const timer = setInterval(() => pollRecorder(), POLL_INTERVAL_MS);
+    if (!isRecording) return;
+    const unsubscribe = readings.subscribe((reading) =>
+      setState((previous) => ({
+        seconds: reading.seconds,
+        levels: [...previous.levels.slice(1), normalizeLevel(reading.levelDb)],
+      })),
+    );
     return () => {
-      clearInterval(timer);
-      setReading(INITIAL_READING);
+      unsubscribe();
+      setState(INITIAL_STATE);
     };
-  }, [isRecording]);
+  }, [readings, isRecording]);
 
   const times = { elapsed: formatDuration(seconds), total: formatDuration(MAX_ANSWER_SECONDS) };
   const activeTone = seconds >= WARNING_SECONDS ? "warning" : "primary";

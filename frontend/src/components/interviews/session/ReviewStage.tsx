@@ -104,7 +104,7 @@ export function ReviewStage({ draft, onRecordAgain, ...stage }: ReviewStageProps
         value={transcript}
         onChangeText={setTranscript}
       />
-      <DeliveryStats answer={draft} />
+      <DeliveryStats answer={draft} language={interview.language} />
     </StageLayout>
   );
 }

@@ -1,19 +1,19 @@
 import { Redirect } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { hasErrorCode } from "@/api/errors";
 import { AnswerFlow } from "@/components/interviews/session/AnswerFlow";
 import { LoadingState, QueryView, Screen } from "@/components/ui";
 import { useInterviewQuery } from "@/queries/interviews";
 import { useUnsentRecordingQuery } from "@/queries/recordings";
+import { getExistingData } from "@/utils/queryData";
 
 export function SessionScreen({ interviewId }: { interviewId: string }) {
   const { t } = useTranslation();
   const interviewQuery = useInterviewQuery(interviewId);
   const { data: recording, isPending: isReadingRecording } = useUnsentRecordingQuery(interviewId);
-  const interview = interviewQuery.data;
+  const interview = getExistingData(interviewQuery);
 
-  if (!interview || isReadingRecording || hasErrorCode(interviewQuery.error, "not_found")) {
+  if (!interview || isReadingRecording) {
     return (
       <Screen title={t("common.tabs.interviews")}>
         <QueryView query={interviewQuery}>{() => <LoadingState />}</QueryView>

@@ -1,9 +1,12 @@
 import { type RecordingOptions, RecordingPresets, useAudioRecorder } from "expo-audio";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { AppState } from "react-native";
 
 import { setAudioMode } from "@/components/interviews/audioMode";
-import { MIN_ANSWER_SECONDS } from "@/constants/interviews";
+import { useAppStateEvent } from "@/components/interviews/useAppStateEvent";
+import { MAX_ANSWER_SECONDS, MIN_ANSWER_SECONDS } from "@/constants/interviews";
+import { createEmitter } from "@/utils/emitter";
+
+const POLL_INTERVAL_MS = 100;
 
 /** Mono AAC in m4a: 720 kB for three minutes. The low preset is 3gp on Android. */
 const RECORDING_OPTIONS: RecordingOptions = {
@@ -14,7 +17,7 @@ const RECORDING_OPTIONS: RecordingOptions = {
   isMeteringEnabled: true,
 };
 
-export type RecordingFailure = "tooShort" | "failed";
+type RecordingFailure = "tooShort" | "failed";
 
 export interface FinishedRecording {
   uri: string;
@@ -22,15 +25,23 @@ export interface FinishedRecording {
   wasInterrupted: boolean;
 }
 
+export interface RecorderReading {
+  seconds: number;
+  levelDb: number | undefined;
+}
+
 export function useAnswerRecorder(onFinish: (recording: FinishedRecording) => Promise<void>) {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const [status, setStatus] = useState<"idle" | "starting" | "recording" | "stopping">("idle");
   const [failure, setFailure] = useState<RecordingFailure | null>(null);
+  const [readings] = useState(createEmitter<RecorderReading>);
   // The button, the time limit and an interruption can each ask to stop, even during the start.
   const activeRun = useRef<{ hasStarted: Promise<boolean>; stopped?: Promise<void> } | null>(null);
+  const polledSeconds = useRef(0);
 
-  function resetRecorder(newFailure: RecordingFailure | null): void {
+  function resetState(newFailure: RecordingFailure | null): void {
     activeRun.current = null;
+    polledSeconds.current = 0;
     setStatus("idle");
     setFailure(newFailure);
   }
@@ -40,15 +51,14 @@ export function useAnswerRecorder(onFinish: (recording: FinishedRecording) => Pr
     setFailure(null);
     try {
       await setAudioMode("recording");
-      // Android refuses to prepare a recorder that a failed start left prepared.
-      if (!recorder.getStatus().canRecord) {
-        await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
-      }
+      await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
       recorder.record();
       setStatus("recording");
       return true;
     } catch {
-      resetRecorder("failed");
+      // After a failed start, Android's recorder is unusable until `stop` releases it.
+      await Promise.allSettled([recorder.stop(), setAudioMode("playback")]);
+      resetState("failed");
       return false;
     }
   }
@@ -56,17 +66,20 @@ export function useAnswerRecorder(onFinish: (recording: FinishedRecording) => Pr
   async function closeMicrophone(wasInterrupted: boolean): Promise<void> {
     setStatus("stopping");
     try {
-      // Stopping resets the duration.
-      const durationSeconds = recorder.getStatus().durationMillis / 1000;
+      // Any stop resets the duration, including one by iOS. A service reset replaces the file.
+      const { durationMillis, mediaServicesDidReset } = recorder.getStatus();
+      const durationSeconds = Math.max(durationMillis / 1000, polledSeconds.current);
       await recorder.stop();
-      if (durationSeconds < MIN_ANSWER_SECONDS || !recorder.uri) {
-        resetRecorder(wasInterrupted ? "failed" : "tooShort");
+      // The recording mode keeps a Bluetooth headset at call quality. The change can fail in a call.
+      await Promise.allSettled([setAudioMode("playback")]);
+      if (durationSeconds < MIN_ANSWER_SECONDS || mediaServicesDidReset || !recorder.uri) {
+        resetState(wasInterrupted ? "failed" : "tooShort");
         return;
       }
       await onFinish({ uri: recorder.uri, durationSeconds, wasInterrupted });
-      resetRecorder(null);
+      resetState(null);
     } catch {
-      resetRecorder("failed");
+      resetState("failed");
     }
   }
 
@@ -82,16 +95,28 @@ export function useAnswerRecorder(onFinish: (recording: FinishedRecording) => Pr
     }
   }
 
-  // In the background expo-audio only pauses, and a paused m4a is lost if the app is then killed.
-  const stopInBackground = useEffectEvent(() => stopRecording({ wasInterrupted: true }));
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (appStatus) => {
-      if (appStatus === "background") {
-        void stopInBackground();
-      }
-    });
-    return () => subscription.remove();
-  }, []);
+  const pollRecorder = useEffectEvent(() => {
+    // There is no interruption event. On iOS this property is AVAudioRecorder's own, whereas
+    // `getStatus().isRecording` can stay true after the system has taken the microphone.
+    if (!recorder.isRecording) {
+      void stopRecording({ wasInterrupted: true });
+      return;
+    }
+    const { durationMillis, metering } = recorder.getStatus();
+    const seconds = durationMillis / 1000;
+    polledSeconds.current = seconds;
+    readings.emit({ seconds, levelDb: metering });
+    if (seconds >= MAX_ANSWER_SECONDS) void stopRecording();
+  });
 
-  return { recorder, status, failure, startRecording, stopRecording };
+  useEffect(() => {
+    if (status !== "recording") return;
+    const timer = setInterval(() => pollRecorder(), POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [status]);
+
+  // In the background expo-audio only pauses, and a paused m4a is lost if the app is then killed.
+  useAppStateEvent("background", () => void stopRecording({ wasInterrupted: true }));
+
+  return { status, failure, readings, startRecording, stopRecording };
 }

@@ -2,6 +2,7 @@ import * as Speech from "expo-speech";
 import { useEffect, useState } from "react";
 
 import { setAudioMode } from "@/components/interviews/audioMode";
+import { useAppStateEvent } from "@/components/interviews/useAppStateEvent";
 
 interface QuestionSpeechOptions {
   text: string;
@@ -14,6 +15,7 @@ export type QuestionSpeech = ReturnType<typeof useQuestionSpeech>;
 
 export function useQuestionSpeech({ text, language, startsSpeaking }: QuestionSpeechOptions) {
   const [isSpeaking, setIsSpeaking] = useState(startsSpeaking);
+  const stopSpeaking = () => setIsSpeaking(false);
 
   useEffect(() => {
     if (!isSpeaking) {
@@ -23,11 +25,14 @@ export function useQuestionSpeech({ text, language, startsSpeaking }: QuestionSp
     const onFinish = () => {
       if (!isCancelled) setIsSpeaking(false);
     };
+    // Android queues an utterance while its engine starts, and `stop` does not clear that queue.
+    const onStart = () => {
+      if (isCancelled) void Speech.stop();
+    };
+    const callbacks = { onStart, onDone: onFinish, onStopped: onFinish, onError: onFinish };
     // The playback mode makes speech audible while an iPhone is set to silent.
     setAudioMode("playback").then(() => {
-      if (!isCancelled) {
-        Speech.speak(text, { language, onDone: onFinish, onStopped: onFinish, onError: onFinish });
-      }
+      if (!isCancelled) Speech.speak(text, { language, ...callbacks });
     }, onFinish);
     return () => {
       isCancelled = true;
@@ -35,9 +40,7 @@ export function useQuestionSpeech({ text, language, startsSpeaking }: QuestionSp
     };
   }, [isSpeaking, text, language]);
 
-  return {
-    isSpeaking,
-    startSpeaking: () => setIsSpeaking(true),
-    stopSpeaking: () => setIsSpeaking(false),
-  };
+  useAppStateEvent("background", stopSpeaking);
+
+  return { isSpeaking, startSpeaking: () => setIsSpeaking(true), stopSpeaking };
 }
