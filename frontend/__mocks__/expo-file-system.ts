@@ -36,13 +36,6 @@ export class Directory extends Entry {
     return fs.readdirSync(this.filePath).map((name) => new File(this, name));
   }
 
-  /** Throws if the file exists, as on iOS. */
-  createFile(name: string) {
-    const file = new File(this, name);
-    fs.writeFileSync(file.filePath, "", { flag: "wx" });
-    return file;
-  }
-
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && !idempotent) {
       throw new Error(`Directory already exists: ${this.uri}`);
@@ -72,6 +65,15 @@ export class File extends Entry {
 
   write(content) {
     fs.writeFileSync(this.filePath, content);
+  }
+
+  async copy(directory: Directory) {
+    const destination = new File(directory, this.name);
+    if (destination.exists) {
+      const error = new Error(`Destination already exists: ${destination.uri}`);
+      throw Object.assign(error, { code: "ERR_DESTINATION_ALREADY_EXISTS" });
+    }
+    fs.copyFileSync(this.filePath, destination.filePath);
   }
 
   async move(destination: File, { overwrite = false } = {}) {

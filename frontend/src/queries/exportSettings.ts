@@ -1,17 +1,28 @@
-import { skipToken, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  type QueryClient,
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
 import { useLocales } from "expo-localization";
 import { useEffect } from "react";
 
 import { type Cv, updateCv } from "@/api/cvs";
+import { isTransientError } from "@/api/errors";
+import { useIsForeground } from "@/hooks/useIsForeground";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { cvKeys, getCvQueryOptions } from "@/queries/cvs";
 import { PERSISTED } from "@/queries/persistence";
 import { getRegionPaperSize, type PaperSize } from "@/templates/paper";
 import { resolveTemplateId, type TemplateId } from "@/templates/styles";
 
+/** Template choices that the server does not have yet, by CV id. */
+type UnsentTemplates = Record<string, TemplateId>;
+
 const exportKeys = {
   paperSize: () => [PERSISTED, "paperSize"] as const,
-  unsentTemplate: (cvId: string) => [...cvKeys.item(cvId), "unsentTemplate"] as const,
+  unsentTemplates: () => [PERSISTED, "unsentTemplates"] as const,
 };
 
 /** The last choice on this device, or else the usual size in the device's region. */
@@ -26,39 +37,58 @@ export function usePaperSize() {
   };
 }
 
-function useUnsentTemplateId(cvId: string): TemplateId | null {
-  const queryKey = exportKeys.unsentTemplate(cvId);
-  return useQuery<TemplateId | null>({ queryKey, queryFn: skipToken }).data ?? null;
+function useUnsentTemplates(): UnsentTemplates {
+  const queryKey = exportKeys.unsentTemplates();
+  return useQuery<UnsentTemplates>({ queryKey, queryFn: skipToken }).data ?? {};
 }
 
 /** Returns the default template if `cvId` is null. */
 export function useTemplateId(cvId: string | null): TemplateId {
-  const unsentId = useUnsentTemplateId(cvId ?? "");
+  const unsentId = useUnsentTemplates()[cvId ?? ""];
   const { data: cv } = useQuery({ ...getCvQueryOptions(cvId ?? ""), enabled: cvId !== null });
   return resolveTemplateId(unsentId ?? cv?.templateId);
 }
 
-/** Returns a setter that applies at once. The choice stays on the device until the CV stores it. */
+/** Returns a setter that applies at once. `useTemplateSync` sends the choice. */
 export function useSetTemplateId(cvId: string): (templateId: TemplateId) => void {
   const queryClient = useQueryClient();
+  return (templateId) =>
+    void queryClient.setQueryData<UnsentTemplates>(exportKeys.unsentTemplates(), (unsent) => ({
+      ...unsent,
+      [cvId]: templateId,
+    }));
+}
+
+async function sendTemplateId(queryClient: QueryClient, cvId: string, templateId: TemplateId) {
+  const queryKey = cvKeys.detail(cvId);
+  try {
+    await updateCv(cvId, { templateId });
+    queryClient.setQueryData<Cv>(queryKey, (cv) => cv && { ...cv, templateId });
+    // A fetch that started before the change would overwrite it with older data.
+    if (queryClient.isFetching({ queryKey })) void queryClient.refetchQueries({ queryKey });
+  } catch (error) {
+    // Any other error is final, such as the 404 of a deleted CV.
+    if (isTransientError(error)) throw error;
+  }
+  queryClient.setQueryData<UnsentTemplates>(exportKeys.unsentTemplates(), (unsent = {}) => {
+    const { [cvId]: latestId, ...remaining } = unsent;
+    return latestId === templateId ? remaining : unsent;
+  });
+}
+
+/** Sends the unsent choices in turn. Reconnecting or returning to the app retries a failed one. */
+export function useTemplateSync(): void {
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const unsentId = useUnsentTemplateId(cvId);
-  const unsentKey = exportKeys.unsentTemplate(cvId);
-  const { mutate: sendTemplateId } = useMutation({
+  const isForeground = useIsForeground();
+  const [cvId, templateId] = Object.entries(useUnsentTemplates())[0] ?? [];
+  const { mutate: sendChoice } = useMutation({
     // Mutations in one scope run in order, so the last choice is the one stored.
-    scope: { id: `template/${cvId}` },
-    mutationFn: (templateId: TemplateId) => updateCv(cvId, { templateId }),
-    onSuccess({ templateId }) {
-      queryClient.setQueryData<Cv>(cvKeys.detail(cvId), (cv) => cv && { ...cv, templateId });
-      if (queryClient.getQueryData(unsentKey) === templateId) {
-        queryClient.setQueryData(unsentKey, null);
-      }
-    },
+    scope: { id: "templates" },
+    mutationFn: (choice: [string, TemplateId]) => sendTemplateId(queryClient, ...choice),
   });
 
   useEffect(() => {
-    if (unsentId && isOnline) sendTemplateId(unsentId);
-  }, [unsentId, isOnline, sendTemplateId]);
-
-  return (templateId) => void queryClient.setQueryData(unsentKey, templateId);
+    if (cvId && templateId && isOnline && isForeground) sendChoice([cvId, templateId]);
+  }, [cvId, templateId, isOnline, isForeground, sendChoice]);
 }

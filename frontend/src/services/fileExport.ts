@@ -2,7 +2,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 /** The codes with which `pickDirectoryAsync` rejects on Android and iOS when the user cancels. */
-const CANCELLATION_CODES: unknown[] = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
+const CANCELLATION_CODES = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
 
 export interface FileExport {
   /** With its extension; see `createFileName`. */
@@ -10,6 +10,10 @@ export interface FileExport {
   mimeType: string;
   /** Creates the file `destination`, which does not exist yet. */
   writeFile(destination: File): void | Promise<void>;
+}
+
+function hasNativeErrorCode(error: unknown, codes: unknown[]): boolean {
+  return error instanceof Error && "code" in error && codes.includes(error.code);
 }
 
 function getExportDirectory(): Directory {
@@ -29,22 +33,36 @@ async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    if (error instanceof Error && "code" in error && CANCELLATION_CODES.includes(error.code)) {
-      return null;
-    }
+    if (hasNativeErrorCode(error, CANCELLATION_CODES)) return null;
     throw error;
   }
 }
 
-/** On iOS `createFile` throws if the name is in use, so a duplicate becomes `Name (2).pdf`. */
-function findUnusedName(directory: Directory, file: File): string {
-  const usedNames = new Set(directory.list().map((entry) => entry.name.normalize()));
-  const baseName = file.name.slice(0, -file.extension.length);
-  let name = file.name;
-  for (let copyNumber = 2; usedNames.has(name.normalize()); copyNumber++) {
-    name = `${baseName} (${copyNumber})${file.extension}`;
+/** Returns false if `name` is in use. A copy into a directory takes the name of its source. */
+async function copyWithName(file: File, directory: Directory, name: string): Promise<boolean> {
+  if (file.name.normalize() !== name) {
+    await file.move(new File(getExportDirectory(), name), { overwrite: true });
   }
-  return name;
+  try {
+    await file.copy(directory);
+    return true;
+  } catch (error) {
+    // Some Android providers list files by id, so that only the copy detects a name in use.
+    if (hasNativeErrorCode(error, ["ERR_DESTINATION_ALREADY_EXISTS"])) return false;
+    throw error;
+  }
+}
+
+/** Returns the name of the copy, which is `Name (2).pdf` if `Name.pdf` is in use. */
+async function copyWithUnusedName(file: File, directory: Directory): Promise<string> {
+  const usedNames = new Set(directory.list().map((entry) => entry.name.normalize()));
+  const { extension } = file;
+  const baseName = file.name.normalize().slice(0, -extension.length);
+  for (let copyNumber = 1; ; copyNumber++) {
+    const name =
+      copyNumber === 1 ? baseName + extension : `${baseName} (${copyNumber})${extension}`;
+    if (!usedNames.has(name) && (await copyWithName(file, directory, name))) return name;
+  }
 }
 
 /** The file stays in the cache, because the receiving app can read it after the sheet closes. */
@@ -55,13 +73,14 @@ export async function shareFile(fileExport: FileExport): Promise<void> {
 
 /** Saves to a directory that the user picks. Returns the saved name, or null if they cancel. */
 export async function saveFile(fileExport: FileExport): Promise<string | null> {
-  const file = await createCachedFile(fileExport);
   const directory = await pickDirectory();
   if (!directory) return null;
-  const name = findUnusedName(directory, file);
-  const content = await file.bytes();
-  directory.createFile(name, fileExport.mimeType).write(content);
-  return name;
+  const file = await createCachedFile(fileExport);
+  try {
+    return await copyWithUnusedName(file, directory);
+  } finally {
+    file.delete();
+  }
 }
 
 export async function deleteCachedExports(): Promise<void> {

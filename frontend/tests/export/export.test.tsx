@@ -2,36 +2,10 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
 
 import { editJobTitle, openEditor } from "../editor/support";
-import {
-  anonymousApi,
-  createCv,
-  createTestUser,
-  device,
-  pressControl,
-  renderApp,
-  restartApp,
-  setOnline,
-} from "../support";
-import {
-  cancelDirectoryPicker,
-  pickDirectory,
-  waitForSavedFile,
-  waitForSharedFile,
-} from "./support";
-
-async function arrangeCv() {
-  const user = await createTestUser();
-  const cv = await createCv(user);
-  return { user, cv, route: `/cv/${cv.id}/export` };
-}
-
-async function openExport({ user, route }) {
-  await renderApp({ user, route });
-  await screen.findByRole("radio", { name: "Classic" });
-}
+import { device, pressControl, restartApp, setOnline } from "../support";
+import { arrangeCv, openExport, pickDirectory, sharePdf, waitForSharedFile } from "./support";
 
 async function arrangeCvWithPlaceholder() {
   const arrangement = await arrangeCv();
@@ -41,32 +15,11 @@ async function arrangeCvWithPlaceholder() {
   return arrangement;
 }
 
-async function sharePdf() {
-  await pressControl("Share PDF");
-  const file = await waitForSharedFile();
-  return { ...file, printOptions: jest.mocked(printToFileAsync).mock.lastCall[0] };
-}
-
 function waitForStoredTemplate({ user, cv }, expectedId: string) {
   return waitFor(async () => {
     expect((await user.api.get(`/cvs/${cv.id}`)).data.templateId).toBe(expectedId);
   });
 }
-
-it("acceptance 7: downloads the PDF of a saved CV for an expired user", async () => {
-  const { user, route } = await arrangeCv();
-  await anonymousApi.post("/dev/test-login", { email: user.email, tier: "pro", status: "expired" });
-  const directory = pickDirectory();
-  await openExport({ user, route });
-
-  await pressControl("Download PDF");
-
-  const { name, content } = await waitForSavedFile(directory);
-  expect((await user.api.get("/entitlements/current")).data.status).toBe("expired");
-  expect(name).toBe("Maya Lindqvist - CV.pdf");
-  expect(content.toString()).toContain("Cut checkout latency by 38%");
-  expect(await screen.findByText("Saved as Maya Lindqvist - CV.pdf")).toBeOnTheScreen();
-});
 
 it("shares the PDF offline after a restart", async () => {
   const arrangement = await arrangeCv();
@@ -89,15 +42,6 @@ it("prints edits that have not reached the server", async () => {
   const { content } = await sharePdf();
 
   expect(content.toString()).toContain("Staff Platform Engineer");
-});
-
-it("leaves the page margins to CSS on Android only", async () => {
-  await openExport(await arrangeCv());
-
-  const { printOptions } = await sharePdf();
-
-  expect(printOptions.margins).toEqual({ top: 48, right: 52, bottom: 48, left: 52 });
-  expect(printOptions.html.includes("@page")).toBe(Platform.OS === "android");
 });
 
 it("opens the whole CV in the preview", async () => {
@@ -131,11 +75,12 @@ describe("template choice", () => {
     expect(await screen.findByRole("radio", { name: "Compact" })).toBeChecked();
   });
 
-  it("is stored on the CV after reconnecting", async () => {
+  it("is stored on the CV after reconnecting on another screen", async () => {
     const arrangement = await arrangeCv();
     await openExport(arrangement);
     await setOnline(false);
     await pressControl("Executive", "radio");
+    await pressControl("Back");
 
     await setOnline(true);
 
@@ -197,18 +142,19 @@ describe("downloading", () => {
     expect(String(await existingFile.bytes())).toBe("earlier");
   });
 
-  it("shows no message when the picker is cancelled", async () => {
-    cancelDirectoryPicker();
+  it("finds an unused name when the directory lists its files by id", async () => {
+    const directory = pickDirectory();
+    new File(directory, "Maya Lindqvist - CV.pdf").write("earlier");
+    jest.spyOn(directory, "list").mockReturnValue([new File(directory, "msf:31")]);
     await openExport(await arrangeCv());
 
     await pressControl("Download PDF");
 
-    // Sharing is enabled again once the download has ended.
-    await sharePdf();
-    expect(screen.queryByText(/Saved as|couldn't/)).toBeNull();
+    expect(await screen.findByText("Saved as Maya Lindqvist - CV (2).pdf")).toBeOnTheScreen();
   });
 
   it("reports a printing failure", async () => {
+    pickDirectory();
     jest.mocked(printToFileAsync).mockRejectedValueOnce(new Error("No space left on device"));
     await openExport(await arrangeCv());
 

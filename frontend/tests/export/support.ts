@@ -1,9 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
+
+import { createCv, createTestUser, pressControl, renderApp } from "../support";
 
 /** Makes the next directory picker return a new, empty directory. */
 export function pickDirectory() {
@@ -33,4 +36,21 @@ export async function waitForSharedFile() {
 export async function waitForSavedFile(directory: Directory) {
   await waitFor(() => expect(directory.list()).toHaveLength(1));
   return readFile(directory.list()[0].uri);
+}
+
+export async function arrangeCv() {
+  const user = await createTestUser();
+  const cv = await createCv(user);
+  return { user, cv, route: `/cv/${cv.id}/export` };
+}
+
+export async function openExport({ user, route }) {
+  await renderApp({ user, route });
+  await screen.findByRole("radio", { name: "Classic" });
+}
+
+export async function sharePdf() {
+  await pressControl("Share PDF");
+  const file = await waitForSharedFile();
+  return { ...file, printOptions: jest.mocked(printToFileAsync).mock.lastCall[0] };
 }

@@ -3,6 +3,7 @@ import { useCoverLetterSync } from "@/queries/coverLetterSync";
 import { useCvDraftSync } from "@/queries/cvDrafts";
 import { useCvSync } from "@/queries/cvSync";
 import { useEventConnection } from "@/queries/events";
+import { useTemplateSync } from "@/queries/exportSettings";
 import { useInterviewEvents } from "@/queries/interviews";
 import { useLanguageSync } from "@/queries/language";
 import { useReceiptSync } from "@/queries/receipts";
@@ -15,6 +16,7 @@ export function AccountSync() {
   useLanguageSync();
   useCvSync();
   useCvDraftSync();
+  useTemplateSync();
   useCoverLetterSync();
   useShortlistSync();
   useApplicationSync();
