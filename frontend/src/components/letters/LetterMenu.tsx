@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import type { CoverLetter } from "@/api/coverLetters";
 import { PaperSizeSheet } from "@/components/export/PaperSizeSheet";
-import { ActionSheet, IconButton, useConfirm, useToast } from "@/components/ui";
+import { ActionSheet, IconButton, useConfirm, useErrorToast, useToast } from "@/components/ui";
 import { useDisclosure } from "@/hooks/useDisclosure";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useDeleteCoverLetterMutation } from "@/queries/coverLetters";
 import { usePaperSize } from "@/queries/exportSettings";
 
@@ -20,7 +19,7 @@ export function LetterMenu({ letter, onDeleted }: LetterMenuProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const menu = useDisclosure();
   const paperSizeSheet = useDisclosure();
   const { paperSize } = usePaperSize();
@@ -43,7 +42,7 @@ export function LetterMenu({ letter, onDeleted }: LetterMenuProps) {
     if (!isConfirmed) return;
     deletion.mutate(undefined, {
       onSuccess: closeDeletedLetter,
-      onError: (error) => showToast({ tone: "danger", message: getErrorMessage(error) }),
+      onError: showErrorToast,
     });
   }
 

@@ -1,17 +1,16 @@
 import { useTranslation } from "react-i18next";
 
-import { hasErrorCode } from "@/api/errors";
 import { QueryView, Screen } from "@/components/ui";
 import { useCoverLetterQuery } from "@/queries/coverLetters";
+import { getExistingData } from "@/utils/queryData";
 
 import { LetterEditor } from "./LetterEditor";
 
 export function LetterScreen({ letterId }: { letterId: string }) {
   const { t } = useTranslation();
   const letterQuery = useCoverLetterQuery(letterId);
-  if (letterQuery.data && !hasErrorCode(letterQuery.error, "not_found")) {
-    return <LetterEditor savedLetter={letterQuery.data} />;
-  }
+  const letter = getExistingData(letterQuery);
+  if (letter) return <LetterEditor savedLetter={letter} />;
   return (
     <Screen title={t("letters.title")}>
       <QueryView query={letterQuery}>{() => null}</QueryView>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { CoverLetter } from "@/api/coverLetters";
-import { isTransientError } from "@/api/errors";
+import { hasErrorCode } from "@/api/errors";
 import { MeteredActionButton } from "@/components/billing/MeteredActionButton";
 import { CvPicker } from "@/components/cvs/CvPicker";
 import { Banner, Sheet, useConfirm, useToast } from "@/components/ui";
@@ -30,6 +30,10 @@ export function RegenerateSheet({ letter, flushDraft, isOpen, onClose }: Regener
   const [style, setStyle] = useState<LetterStyle>({ tone: letter.tone, length: letter.length });
   const [replacementCvId, setReplacementCvId] = useState<string | null>(null);
   const cvId = letter.cvId ?? replacementCvId;
+  // An HTTP 402 opens the upgrade prompt instead.
+  const hasFailed =
+    regeneration.isError &&
+    !hasErrorCode(regeneration.error, "limit_reached", "entitlement_required");
 
   function confirmReplacement(): Promise<boolean> {
     return confirm({
@@ -53,7 +57,7 @@ export function RegenerateSheet({ letter, flushDraft, isOpen, onClose }: Regener
       {!isOpen && regeneration.isPending && (
         <Banner tone="accent" icon="sparkles-outline" message={t("letters.regenerate.pending")} />
       )}
-      {!isOpen && isTransientError(regeneration.error) && (
+      {!isOpen && hasFailed && (
         <Banner tone="danger" message={getErrorMessage(regeneration.error)} />
       )}
       <Sheet isOpen={isOpen} onClose={onClose} title={t("letters.regenerate.title")}>
