@@ -12,7 +12,7 @@ import { useAppFonts } from "@/hooks/useAppFonts";
 import { routes } from "@/routes";
 import type { Services } from "@/services/types";
 
-// Expo Router hides the splash screen when the first route has rendered.
+// After this call, the splash screen stays until the root layout hides it.
 void preventAutoHideAsync();
 
 interface AppProps {

@@ -3,7 +3,14 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { i18n } from "@/locales/i18n";
 
-import { createTestUser, pressControl, renderApp, type TestUser } from "../support";
+import {
+  createTestUser,
+  device,
+  pressControl,
+  renderApp,
+  restartApp,
+  type TestUser,
+} from "../support";
 
 export async function openAccount(user: TestUser, options = {}) {
   const services = await renderApp({ user, route: "/account", ...options });
@@ -38,4 +45,10 @@ export async function signOut() {
   await screen.findByText(i18n.t("account.signOut.message"));
   await pressControl(i18n.t("account.signOut.action"));
   await findSignInForm();
+}
+
+/** Waits for the app's first reload request, then starts it again as the native host would. */
+export async function completeReload() {
+  await waitFor(() => expect(device.reloadCount).toBe(1));
+  await restartApp();
 }

@@ -30,6 +30,7 @@ async function launchApp(route: string | undefined) {
   device.launchUrl = route ? createAppUrl(route) : null;
   // A new process starts with these values.
   device.isRtl = device.isRtlForced;
+  device.isSplashScreenVisible = true;
   AppState.currentState = "active";
   focusManager.setFocused(undefined);
   onlineManager.setOnline(true);

@@ -6,6 +6,7 @@ function createDefaultState() {
     /** The native direction of the running app, and the setting that the next launch reads. */
     isRtl: false,
     isRtlForced: false,
+    isSplashScreenVisible: false,
     keychain: new Map<string, string>(),
     languageTags: ["en-GB"],
     launchUrl: null as string | null,

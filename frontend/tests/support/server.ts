@@ -67,7 +67,7 @@ export async function createDeviceFile(name: string, content: string | Uint8Arra
 }
 
 export async function downloadSampleFile(
-  name: "cv.docx" | "cv.pdf" | "scanned.pdf" | "answer.m4a",
+  name: "cv.docx" | "cv.pdf" | "weak-cv.docx" | "scanned.pdf" | "answer.m4a",
 ) {
   const response = await anonymousApi.get(`/dev/samples/${name}`, { responseType: "arraybuffer" });
   return createDeviceFile(name, response.data);
