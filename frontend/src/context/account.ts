@@ -3,6 +3,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import { type Authorization, authorizeRequests } from "@/api/authorization";
 import { createQueryClient } from "@/queries/client";
 import { persistQueries, restoreQueries } from "@/queries/persistence";
+import { QueryStorage } from "@/queries/QueryStorage";
 import { AccountStorage } from "@/services/AccountStorage";
 import type { StoredSession, TokenStore } from "@/services/types";
 
@@ -31,8 +32,9 @@ export async function openAccount({
 }: OpenAccountOptions): Promise<Account> {
   const queryClient = createQueryClient();
   const cacheStorage = new AccountStorage(accountId, "cache");
-  await restoreQueries(queryClient, cacheStorage);
-  const stopPersisting = persistQueries(queryClient, cacheStorage);
+  const queryStorage = new QueryStorage(cacheStorage);
+  await restoreQueries(queryClient, queryStorage);
+  const stopPersisting = persistQueries(queryClient, queryStorage);
 
   const authorization = authorizeRequests({
     tokens,

@@ -29,6 +29,16 @@ export class AccountStorage {
     }
   }
 
+  /** Writes all `entries` in one operation, which is a transaction on Android. */
+  async writeEntries(entries: [key: string, value: unknown][]): Promise<void> {
+    // `multiSet` throws for an empty list.
+    if (!this.isDestroyed && entries.length > 0) {
+      await AsyncStorage.multiSet(
+        entries.map(([key, value]) => [this.keyPrefix + key, JSON.stringify(value)]),
+      );
+    }
+  }
+
   remove(key: string): Promise<void> {
     return AsyncStorage.removeItem(this.keyPrefix + key);
   }

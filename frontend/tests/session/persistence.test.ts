@@ -2,15 +2,17 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { createQueryClient } from "@/queries/client";
 import { PERSISTED, persistQueries, restoreQueries } from "@/queries/persistence";
+import { QueryStorage } from "@/queries/QueryStorage";
 import { AccountStorage } from "@/services/AccountStorage";
 
 const CV_KEY = [PERSISTED, "cvs", "1"];
-const REPORT_KEY = [PERSISTED, "reports", "1"];
+/** 16.8 MB in UTF-8, which needs more than 10 rows. */
+const LARGE_TEXT = "履歴書".repeat(1_870_000);
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 async function openCache(accountId = "first") {
   const queryClient = createQueryClient();
-  const storage = new AccountStorage(accountId, "cache");
+  const storage = new QueryStorage(new AccountStorage(accountId, "cache"));
   await restoreQueries(queryClient, storage);
   persistQueries(queryClient, storage);
   return queryClient;
@@ -60,11 +62,11 @@ it("deletes the row of a removed query", async () => {
 it("does not rewrite unchanged data", async () => {
   const queryClient = await openCache();
   queryClient.setQueryData(CV_KEY, { title: "Nurse" });
-  AsyncStorage.setItem.mockClear();
+  AsyncStorage.multiSet.mockClear();
 
   queryClient.setQueryData(CV_KEY, { title: "Nurse" });
 
-  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+  expect(AsyncStorage.multiSet).not.toHaveBeenCalled();
 });
 
 it("keeps unused data for a year", async () => {
@@ -84,14 +86,34 @@ it("restores nothing for another account", async () => {
   expect(await readAfterRestart(CV_KEY, "second")).toBeUndefined();
 });
 
-it("skips only the query that exceeds Android's row size in UTF-8", async () => {
-  const queryClient = await openCache();
-  queryClient.setQueryData(REPORT_KEY, "a".repeat(700_000));
+describe("a query above Android's row size", () => {
+  it("is restored", async () => {
+    const queryClient = await openCache();
 
-  queryClient.setQueryData(CV_KEY, "履".repeat(700_000));
+    queryClient.setQueryData(CV_KEY, LARGE_TEXT);
 
-  expect(await readAfterRestart(CV_KEY)).toBeUndefined();
-  expect(await readAfterRestart(REPORT_KEY)).toHaveLength(700_000);
+    expect(await readAfterRestart(CV_KEY)).toBe(LARGE_TEXT);
+  });
+
+  it("is stored in rows below 2 MB", async () => {
+    const queryClient = await openCache();
+
+    queryClient.setQueryData(CV_KEY, LARGE_TEXT);
+
+    const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(rows.map(([, json]) => Buffer.byteLength(json) < 2_000_000)).toEqual(
+      Array(12).fill(true),
+    );
+  });
+
+  it("leaves no surplus row when it shrinks after a restart", async () => {
+    (await openCache()).setQueryData(CV_KEY, LARGE_TEXT);
+    const queryClient = await openCache();
+
+    queryClient.setQueryData(CV_KEY, "cv");
+
+    expect(await AsyncStorage.getAllKeys()).toHaveLength(1);
+  });
 });
 
 it.each([
