@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { FakeBilling } from "../../dev/FakeBilling";
 import { pickDirectory, waitForSavedFile, waitForSharedFile } from "../export/support";
@@ -59,6 +59,18 @@ describe("plan card", () => {
     await pressControl("See plans");
 
     expect(await screen.findByText("Choose your plan")).toBeVisible();
+  });
+
+  it("opens one plan picker for a double tap", async () => {
+    await openNewAccount();
+    const button = await screen.findByRole("button", { name: "Change plan" });
+
+    await fireEventAsync.press(button);
+    await fireEventAsync.press(button);
+
+    expect(screen.getAllByText("Choose your plan", { includeHiddenElements: true })).toHaveLength(
+      1,
+    );
   });
 
   it("opens the store's subscription settings", async () => {

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useErrorToast } from "@/components/account/useErrorToast";
 import { useAiConsent } from "@/components/billing/useAiConsent";
-import { SwitchRow, Text, useToast } from "@/components/ui";
+import { SwitchRow, Text, useErrorToast, useToast } from "@/components/ui";
 import { useUpdateUserMutation } from "@/queries/users";
 
 export function AiConsentRow({ hasConsent }: { hasConsent: boolean }) {

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useErrorToast } from "@/components/account/useErrorToast";
-import { ListRow, type Option, OptionSheet, useConfirm } from "@/components/ui";
+import { ListRow, type Option, OptionSheet, useConfirm, useErrorToast } from "@/components/ui";
 import { useLanguageSetting } from "@/context/LanguageContext";
 import { useDisclosure } from "@/hooks/useDisclosure";
 import { useLayoutDirection } from "@/hooks/useLayoutDirection";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useErrorToast } from "@/components/account/useErrorToast";
+import { useErrorToast } from "@/components/ui";
 import { useManageSubscriptionMutation } from "@/queries/store";
 
 /** Returns the props of a button that opens the store's subscription settings. */

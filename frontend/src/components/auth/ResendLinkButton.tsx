@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { Button, useToast } from "@/components/ui";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { Button, useErrorToast, useToast } from "@/components/ui";
 import { useRequestLoginLinkMutation } from "@/queries/auth";
 
 interface ResendLinkButtonProps {
@@ -11,7 +10,7 @@ interface ResendLinkButtonProps {
 
 export function ResendLinkButton({ email, onSent }: ResendLinkButtonProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const showToast = useToast();
   const requestLink = useRequestLoginLinkMutation();
 
@@ -21,7 +20,7 @@ export function ResendLinkButton({ email, onSent }: ResendLinkButtonProps) {
         showToast({ message: t("auth.code.resent") });
         onSent();
       },
-      onError: (error) => showToast({ tone: "danger", message: getErrorMessage(error) }),
+      onError: showError,
     });
   }
 

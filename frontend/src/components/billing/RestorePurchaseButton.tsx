@@ -1,14 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import type { Entitlement } from "@/api/billing";
-import { Button, useToast } from "@/components/ui";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { Button, useErrorToast, useToast } from "@/components/ui";
 import { useRestorePurchaseMutation } from "@/queries/store";
 import { grantsAccess } from "@/utils/entitlement";
 
 export function RestorePurchaseButton({ onRestored }: { onRestored?: () => void }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const showToast = useToast();
   const restorePurchase = useRestorePurchaseMutation();
 
@@ -21,10 +20,6 @@ export function RestorePurchaseButton({ onRestored }: { onRestored?: () => void 
     }
   }
 
-  function reportError(error: Error): void {
-    showToast({ tone: "danger", message: getErrorMessage(error) });
-  }
-
   return (
     <Button
       variant="text"
@@ -32,7 +27,7 @@ export function RestorePurchaseButton({ onRestored }: { onRestored?: () => void 
       label={t("billing.restore.action")}
       isLoading={restorePurchase.isPending}
       onPress={() =>
-        restorePurchase.mutate(undefined, { onSuccess: reportResult, onError: reportError })
+        restorePurchase.mutate(undefined, { onSuccess: reportResult, onError: showError })
       }
     />
   );

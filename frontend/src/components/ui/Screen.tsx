@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useContext } from "react";
+import { type ReactNode, type RefObject, useContext, useRef } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,6 +9,7 @@ import { BottomInsetContext, getScrollContentStyle, TabNoticeContext } from "./s
 import { ScreenFooter } from "./ScreenFooter";
 import { ScreenHeader } from "./ScreenHeader";
 import { useRefreshControl } from "./useRefreshControl";
+import { useScrollToFocusedInput } from "./useScrollToFocusedInput";
 
 interface ScreenProps {
   title?: string;
@@ -20,7 +21,7 @@ interface ScreenProps {
   /** When false, `children` fill the height and receive no gutter. */
   isScrollable?: boolean;
   onRefresh?: () => Promise<unknown>;
-  scrollViewRef?: Ref<ScrollView>;
+  scrollViewRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -29,13 +30,16 @@ export function Screen({
   footer,
   isScrollable = true,
   onRefresh,
-  scrollViewRef,
+  scrollViewRef: externalRef,
   children,
   ...headerProps
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const tabNotice = useContext(TabNoticeContext);
   const refreshControl = useRefreshControl(onRefresh);
+  const internalRef = useRef<ScrollView>(null);
+  const scrollViewRef = externalRef ?? internalRef;
+  const scrollViewProps = useScrollToFocusedInput(scrollViewRef);
   const bottomInset = insets.bottom + (variant === "tab" ? TAB_BAR_HEIGHT : 0);
   const contentBottomInset = footer ? 0 : bottomInset;
   return (
@@ -57,6 +61,7 @@ export function Screen({
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               contentContainerStyle={getScrollContentStyle(contentBottomInset, spacing.section)}
+              {...scrollViewProps}
             >
               {children}
             </ScrollView>

@@ -1,8 +1,9 @@
 import { clsx } from "clsx";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
+import { navigateBack } from "@/utils/navigation";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -12,12 +13,6 @@ interface ScreenHeaderProps {
   title?: string;
   actions?: ReactNode;
   onBack?: () => void;
-}
-
-/** A screen opened by a deep link has no history, so it returns to the root route. */
-function navigateBack() {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
 }
 
 export function ScreenHeader({

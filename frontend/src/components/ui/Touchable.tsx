@@ -1,4 +1,6 @@
 import { clsx } from "clsx";
+import { NavigationContext } from "expo-router/react-navigation";
+import { use } from "react";
 import { Pressable, type PressableProps } from "react-native";
 
 import { type HapticKind, triggerHaptic } from "@/utils/haptics";
@@ -17,7 +19,11 @@ export function Touchable({
   className,
   ...pressableProps
 }: TouchableProps) {
+  const navigation = use(NavigationContext);
+
   function handlePress() {
+    // After the first tap of a double tap has navigated, the second would navigate again.
+    if (navigation && !navigation.isFocused()) return;
     triggerHaptic(haptic);
     onPress();
   }

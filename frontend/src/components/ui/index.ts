@@ -42,6 +42,7 @@ export { TextField } from "./TextField";
 export { Touchable } from "./Touchable";
 export { UiProvider } from "./UiProvider";
 export { useConfirm } from "./useConfirm";
+export { useErrorToast } from "./useErrorToast";
 export { useToast } from "./useToast";
 
 export type { SheetAction } from "./ActionSheet";
