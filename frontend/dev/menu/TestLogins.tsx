@@ -17,20 +17,16 @@ const TEST_LOGINS = [
 ];
 
 export function TestLogins({ onSignedIn }: { onSignedIn: () => void }) {
-  const { account, signIn, signOut } = useSession();
+  const { signIn, signOut } = useSession();
   const testLogin = useMutation({
     mutationFn: async (request: object) => {
       const response = await publicClient.post<Login>("/dev/test-login", request);
+      await signOut();
       await signIn(response.data);
     },
     onSuccess: onSignedIn,
   });
 
-  if (account) {
-    return (
-      <ListRow icon="log-out-outline" title="Sign out to use a test login" onPress={signOut} />
-    );
-  }
   return (
     <Section title="Test logins">
       {testLogin.error && <Banner tone="danger" message={testLogin.error.message} />}

@@ -38,6 +38,10 @@ export function createSessionStore(tokenStore: TokenStore): StoreApi<SessionStat
   }
 
   async function signIn({ user, accessToken, refreshToken, isNewUser }: Login): Promise<void> {
+    // The open account's bearer header would override the new one.
+    if (store.getState().account) {
+      throw new Error(`signIn was called for accountId=${user.id} while an account is signed in`);
+    }
     const session = { accountId: user.id, accessToken, refreshToken };
     await tokenStore.saveSession(session);
     const account = await openAccount({ session, tokenStore, onExpire: expireSession });

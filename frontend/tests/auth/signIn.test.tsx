@@ -131,6 +131,15 @@ describe("login link", () => {
     expect(await screen.findByLabelText("E-mail address")).toBeVisible();
   });
 
+  it("leads back to the e-mail form when it expired while the app waited for it", async () => {
+    await openCodeScreen(createTestEmail());
+    await openLink("/verify?token=expired");
+
+    await pressControl("Request a new link");
+
+    expect(await screen.findByLabelText("E-mail address")).toBeVisible();
+  });
+
   it("can be retried after a network failure", async () => {
     failNextRequest("POST /auth/verify", "offline");
     await renderApp({ route: await requestLinkRoute(createTestEmail()) });
@@ -139,24 +148,30 @@ describe("login link", () => {
 
     expect(await findPlanPicker()).toBeVisible();
   });
+});
 
-  it("is ignored when it launches a signed-in app", async () => {
+describe("login link while signed in", () => {
+  it("keeps the session and leaves the link unused by default", async () => {
     const route = await requestLinkRoute(createTestEmail());
-
     await renderApp({ user: await createTestUser(), route });
+    await screen.findByText("You're already signed in");
+
+    await pressControl("Stay signed in");
 
     expect(await findSelectedCvsTab()).toBeVisible();
     expect(getRequests("POST /auth/verify")).toEqual([]);
   });
 
-  it("is ignored while a signed-in app is running", async () => {
-    await renderApp({ user: await createTestUser() });
+  it("switches to the link's account after sign-out is confirmed", async () => {
+    const { email } = await createTestUser({ tier: "premium" });
+    await renderApp({ user: await createTestUser({ tier: "starter" }) });
     await findSelectedCvsTab();
+    await openLink(await requestLinkRoute(email));
+    await pressControl("Switch account");
 
-    await openLink(await requestLinkRoute(createTestEmail()));
+    await pressControl("Sign out");
 
-    expect(await findSelectedCvsTab()).toBeVisible();
-    expect(getRequests("POST /auth/verify")).toEqual([]);
+    expect(await screen.findByText("150 ATS scores left this month")).toBeVisible();
   });
 });
 

@@ -1,9 +1,11 @@
-import { router } from "expo-router";
-import { useEffect } from "react";
+import { Redirect, router } from "expo-router";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isTransientError } from "@/api/errors";
+import { AccountSwitchScreen } from "@/components/auth/AccountSwitchScreen";
 import { EmptyState, ErrorState, LoadingState, Screen } from "@/components/ui";
+import { useSession } from "@/context/SessionContext";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useSignInMutation } from "@/queries/auth";
 
@@ -32,7 +34,12 @@ function LoginLinkStatus({ token }: { token: string }) {
 
 export function LoginLinkScreen({ token }: { token: string }) {
   const { t } = useTranslation();
+  const { account } = useSession();
+  const [initialAccount] = useState(account);
 
+  if (account) {
+    return account === initialAccount ? <AccountSwitchScreen /> : <Redirect href="/" />;
+  }
   return (
     <Screen title={t("auth.link.title")}>
       <LoginLinkStatus token={token} />

@@ -30,7 +30,7 @@ export function SignInScreen() {
     onSubmit: (values) => {
       const email = values.email.trim();
       requestLink.mutate(email, {
-        onSuccess: () => router.push({ pathname: "/verify", params: { email } }),
+        onSuccess: () => router.push({ pathname: "/login-code", params: { email } }),
       });
     },
   });

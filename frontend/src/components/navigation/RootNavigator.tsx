@@ -10,6 +10,7 @@ export function RootNavigator() {
     <>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="index" options={{ animation: "none" }} />
+        <Stack.Screen name="verify" />
         <Stack.Protected guard={account === null}>
           <Stack.Screen name="(auth)" options={{ animation: "fade" }} />
         </Stack.Protected>
