@@ -2,7 +2,7 @@ import { CancelledError } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { type Entitlement, type StoreReceipt, syncEntitlement } from "@/api/billing";
-import { isTransientError } from "@/api/errors";
+import { hasErrorCode, isTransientError } from "@/api/errors";
 import type { Account } from "@/context/account";
 import { useServices } from "@/context/ServicesContext";
 import { useAccount } from "@/context/SessionContext";
@@ -60,9 +60,13 @@ async function syncReceipts(account: Account, billing: BillingService): Promise<
 }
 
 function logSyncFailure(error: unknown): void {
-  // Sign-out cancels the entitlement query.
   const isExpected =
-    isTransientError(error) || error instanceof BillingError || error instanceof CancelledError;
+    isTransientError(error) ||
+    error instanceof BillingError ||
+    // The phone's store account can belong to another Hirelight account.
+    hasErrorCode(error, "receipt_in_use") ||
+    // Sign-out cancels the entitlement query.
+    error instanceof CancelledError;
   if (!isExpected) {
     console.warn("Failed to sync a store receipt", error);
   }
