@@ -68,6 +68,13 @@ module.exports = defineConfig([
       "@typescript-eslint/no-restricted-imports": [
         "error",
         {
+          paths: [
+            {
+              name: "expo-router",
+              importNames: ["useGlobalSearchParams", "useLocalSearchParams"],
+              message: "Use useRouteParams, which does not decode values twice.",
+            },
+          ],
           patterns: [
             {
               group: ["axios", "@/api/*", "!@/api/errors"],

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { useLocalSearchParams } from "expo-router";
 
 import { apiClient } from "@/api/client";
 import { MeteredActionButton } from "@/components/billing/MeteredActionButton";
 import { useRequestId } from "@/hooks/useRequestId";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 import {
   addTestRoute,
@@ -23,7 +23,7 @@ const CREATE_REWRITE = "POST /rewrites";
 const onSuccess = jest.fn();
 
 function RewriteRoute() {
-  const input = { ...useLocalSearchParams(), prompt: "more leadership" };
+  const input = { ...useRouteParams(), prompt: "more leadership" };
   const withRequestId = useRequestId();
   const createRewrite = () =>
     withRequestId(input, (id) => apiClient.post("/rewrites", { id, ...input }));

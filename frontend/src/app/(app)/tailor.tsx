@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { TailorScreen } from "@/components/tailoring/TailorScreen";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function TailorRoute() {
-  const { matchId } = useLocalSearchParams<{ matchId: string }>();
+  const { matchId } = useRouteParams<{ matchId: string }>();
   return <TailorScreen matchId={matchId} />;
 }

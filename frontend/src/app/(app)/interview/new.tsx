@@ -1,9 +1,8 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { SetupScreen } from "@/components/interviews/setup/SetupScreen";
 import type { SetupParams } from "@/components/interviews/setup/useSetupForm";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function InterviewSetupRoute() {
-  const params = useLocalSearchParams<SetupParams>();
+  const params = useRouteParams<SetupParams>();
   return <SetupScreen params={params} />;
 }

@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { LetterScreen } from "@/components/letters/LetterScreen";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function LetterRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return <LetterScreen letterId={id} />;
 }

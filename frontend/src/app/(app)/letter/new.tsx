@@ -1,7 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { type NewLetterParams, NewLetterScreen } from "@/components/letters/NewLetterScreen";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function NewLetterRoute() {
-  return <NewLetterScreen {...useLocalSearchParams<NewLetterParams>()} />;
+  return <NewLetterScreen {...useRouteParams<NewLetterParams>()} />;
 }

@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { MatchResultScreen } from "@/components/match/MatchResultScreen";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function MatchResultRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return <MatchResultScreen matchId={id} />;
 }

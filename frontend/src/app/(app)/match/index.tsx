@@ -1,9 +1,8 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { MatchFormScreen } from "@/components/match/MatchFormScreen";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function MatchFormRoute() {
-  const { cvId, jobDescriptionId } = useLocalSearchParams<{
+  const { cvId, jobDescriptionId } = useRouteParams<{
     cvId?: string;
     jobDescriptionId?: string;
   }>();

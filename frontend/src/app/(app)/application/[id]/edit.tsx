@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { EditApplicationScreen } from "@/components/tracker/form/EditApplicationScreen";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function EditApplicationRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return <EditApplicationScreen key={id} applicationId={id} />;
 }

@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { ApplicationScreen } from "@/components/tracker/detail/ApplicationScreen";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function ApplicationRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return <ApplicationScreen key={id} applicationId={id} />;
 }

@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { ChangesScreen } from "@/components/tailoring/ChangesScreen";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function ChangesRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return <ChangesScreen cvId={id} />;
 }

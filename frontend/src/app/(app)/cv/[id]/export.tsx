@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { ExportScreen } from "@/components/export/ExportScreen";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function ExportRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return <ExportScreen cvId={id} />;
 }

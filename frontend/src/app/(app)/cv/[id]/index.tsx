@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { ReportScreen } from "@/components/report/ReportScreen";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function ReportRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return <ReportScreen cvId={id} />;
 }

@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { AtsTextScreen } from "@/components/report/AtsTextScreen";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function AtsTextRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return <AtsTextScreen cvId={id} />;
 }

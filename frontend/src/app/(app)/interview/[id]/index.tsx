@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { SessionScreen } from "@/components/interviews/session/SessionScreen";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function InterviewSessionRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return <SessionScreen key={id} interviewId={id} />;
 }

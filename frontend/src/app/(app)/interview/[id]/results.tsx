@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { ResultsScreen } from "@/components/interviews/results/ResultsScreen";
+import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function InterviewResultsRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return <ResultsScreen key={id} interviewId={id} />;
 }
