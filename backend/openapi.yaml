@@ -3569,6 +3569,9 @@ components:
         id:
           type: string
           format: uuid
+        userId:
+          type: string
+          format: uuid
         company:
           type: string
         title:
@@ -3953,9 +3956,11 @@ components:
           maxLength: 20000
         title:
           type: string
+          nullable: true
           maxLength: 200
         company:
           type: string
+          nullable: true
           maxLength: 200
       required:
       - text
@@ -3968,9 +3973,11 @@ components:
           maxLength: 20000
         title:
           type: string
+          nullable: true
           maxLength: 200
         company:
           type: string
+          nullable: true
           maxLength: 200
         id:
           type: string
@@ -4181,27 +4188,6 @@ components:
       - id
       - items
       - kind
-    CvSectionRequest:
-      type: object
-      properties:
-        id:
-          type: string
-          minLength: 1
-          maxLength: 64
-        heading:
-          type: string
-        kind:
-          $ref: '#/components/schemas/SectionKind'
-        items:
-          type: array
-          items:
-            $ref: '#/components/schemas/CvLineRequest'
-          maxItems: 5000
-      required:
-      - heading
-      - id
-      - items
-      - kind
     CvStatus:
       type: string
       enum:
@@ -4285,6 +4271,27 @@ components:
       - confidence
       - delivery
       - relevance
+    EditedCvSectionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          description: Generated if omitted.
+          maxLength: 64
+        heading:
+          type: string
+        kind:
+          $ref: '#/components/schemas/SectionKind'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/CvLineRequest'
+          maxItems: 5000
+      required:
+      - heading
+      - items
+      - kind
     Entitlement:
       type: object
       properties:
@@ -5241,7 +5248,7 @@ components:
         sections:
           type: array
           items:
-            $ref: '#/components/schemas/CvSectionRequest'
+            $ref: '#/components/schemas/EditedCvSectionRequest'
           maxItems: 500
         baseRevision:
           type: integer

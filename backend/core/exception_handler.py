@@ -23,7 +23,6 @@ CODE_BY_EXCEPTION_TYPE: dict[type[Exception], ErrorCode] = {
     exceptions.ParseError: ErrorCode.VALIDATION_ERROR,
     django_exceptions.ValidationError: ErrorCode.VALIDATION_ERROR,
     exceptions.NotAuthenticated: ErrorCode.NOT_AUTHENTICATED,
-    exceptions.AuthenticationFailed: ErrorCode.NOT_AUTHENTICATED,
     Http404: ErrorCode.NOT_FOUND,
     exceptions.NotFound: ErrorCode.NOT_FOUND,
     django_exceptions.ObjectDoesNotExist: ErrorCode.NOT_FOUND,
@@ -58,6 +57,8 @@ def convert_exception(exception: Exception) -> ApiError | None:
     if isinstance(exception, exceptions.ValidationError):
         fields = dict(flatten_field_errors(exception.detail))
         return ApiError(ErrorCode.VALIDATION_ERROR, "The request has invalid fields", fields=fields)
+    if isinstance(exception, exceptions.AuthenticationFailed):
+        return ApiError(ErrorCode.NOT_AUTHENTICATED, "accessToken is invalid, expired or revoked")
     if isinstance(exception.__cause__, ForeignKeyViolation):
         return ApiError(ErrorCode.NOT_FOUND, "A referenced resource was deleted during the request")
     if isinstance(exception, db.OperationalError | db.InterfaceError | RedisError):

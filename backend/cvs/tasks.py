@@ -19,12 +19,12 @@ FAILED_CV_LIFETIME = timedelta(days=1)
 
 
 @shared_task(time_limit=PROCESSING_TIMEOUT_SECONDS)
-def process_cv(cv_id: str, attempt_number: int) -> None:
+def run_cv_import(cv_id: str, attempt_number: int) -> None:
     """attempt_number is read by enqueue_failure_handling."""
     parse_and_score_cv(UUID(cv_id))
 
 
-@signals.task_failure.connect(sender=process_cv)
+@signals.task_failure.connect(sender=run_cv_import)
 def enqueue_failure_handling(args: tuple[str, int], **kwargs: Any) -> None:
     """After an exception or a killed process, retry at once instead of at the deadline.
 

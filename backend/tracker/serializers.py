@@ -13,6 +13,8 @@ class StageChangeSerializer(serializers.Serializer[StageChange]):
 
 class ApplicationSerializer(serializers.Serializer[Application]):
     id = serializers.UUIDField()
+    # Optional in the schema, because the app also uses this type for unsynced applications.
+    user_id = serializers.UUIDField(required=False)
     company = serializers.CharField()
     title = serializers.CharField()
     job_url = serializers.CharField(help_text="Empty when there is none.")

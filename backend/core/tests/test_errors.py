@@ -51,3 +51,12 @@ def test_unusable_json_is_a_validation_error(api_client, body, content_type):
 
 def test_interface_languages_equal_the_document_languages():
     assert tuple(Language.values) == SUPPORTED_LANGUAGES
+
+
+def test_invalid_access_token_message_names_the_cause(client):
+    response = client.get("/me", headers={"Authorization": "Bearer invalid"})
+
+    assert response.json() == {
+        "code": "not_authenticated",
+        "message": "accessToken is invalid, expired or revoked",
+    }

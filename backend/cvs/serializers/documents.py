@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import uuid4
 
 from pydantic import TypeAdapter
 from rest_framework import serializers
@@ -30,6 +31,12 @@ class CvSectionSerializer(serializers.Serializer[Any]):
     heading = serializers.CharField(allow_blank=True, trim_whitespace=False)
     kind = EnumField(SectionKind)
     items = serializers.ListField(child=CvLineSerializer(), max_length=MAX_LINE_COUNT)
+
+
+class EditedCvSectionSerializer(CvSectionSerializer):
+    id = serializers.CharField(
+        max_length=MAX_ID_LENGTH, default=lambda: uuid4().hex, help_text="Generated if omitted."
+    )
 
 
 class CvSummarySerializer(serializers.Serializer[CvDocument]):
@@ -75,7 +82,7 @@ class UpdateCvSerializer(serializers.Serializer[Any]):
     template_id = serializers.SlugField(max_length=40, required=False)
     target_role = serializers.CharField(required=False)
     sections = serializers.ListField(
-        child=CvSectionSerializer(), max_length=MAX_SECTION_COUNT, required=False
+        child=EditedCvSectionSerializer(), max_length=MAX_SECTION_COUNT, required=False
     )
     base_revision = serializers.IntegerField(
         required=False,

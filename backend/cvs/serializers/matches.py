@@ -24,8 +24,16 @@ class JobDescriptionSerializer(serializers.Serializer[JobDescription]):
 
 class CreateJobDescriptionSerializer(serializers.Serializer[Any]):
     text = serializers.CharField(min_length=MIN_JOB_TEXT_LENGTH, max_length=MAX_JOB_TEXT_LENGTH)
-    title = serializers.CharField(max_length=200, required=False, allow_blank=True)
-    company = serializers.CharField(max_length=200, required=False, allow_blank=True)
+    title = serializers.CharField(max_length=200, required=False, allow_blank=True, allow_null=True)
+    company = serializers.CharField(
+        max_length=200, required=False, allow_blank=True, allow_null=True
+    )
+
+    def validate_title(self, title: str | None) -> str:
+        return title or ""
+
+    def validate_company(self, company: str | None) -> str:
+        return company or ""
 
 
 class CreateMatchSerializer(CreateJobDescriptionSerializer):

@@ -4,6 +4,7 @@ from accounts.models import User
 from accounts.ownership import get_owned
 from ats.keywords import extract_keywords
 from cvs.models import KEYWORDS_ADAPTER, JobDescription
+from cvs.seniority import infer_seniority
 
 
 def get_job_description(*, user: User, job_description_id: UUID) -> JobDescription:
@@ -18,7 +19,11 @@ def build_job_description(
     if existing := JobDescription.objects.filter(**values).first():
         return existing
     keywords = extract_keywords(text, title=title, company=company)
-    return JobDescription(**values, keywords=KEYWORDS_ADAPTER.dump_python(keywords, mode="json"))
+    return JobDescription(
+        **values,
+        keywords=KEYWORDS_ADAPTER.dump_python(keywords, mode="json"),
+        seniority=infer_seniority(title) or "",
+    )
 
 
 def save_job_description(job_description: JobDescription) -> JobDescription:

@@ -1,6 +1,6 @@
 """Parses and scores an uploaded CV in a worker, with a deadline and one retry.
 
-Celery loses a task whose process is killed, so the deadline and the attempt count are on the row.
+The row holds the deadline and the attempt count, because a killed worker never retries its task.
 """
 
 from datetime import datetime, timedelta
@@ -33,7 +33,7 @@ def calculate_attempt_deadline() -> datetime:
 
 def enqueue_processing(cv: CvDocument) -> None:
     """Queue the task on commit. If the broker is unreachable, the deadline causes the retry."""
-    task = signature("cvs.tasks.process_cv", args=(str(cv.id), cv.attempt_count))
+    task = signature("cvs.tasks.run_cv_import", args=(str(cv.id), cv.attempt_count))
     transaction.on_commit(task.delay, robust=True)
 
 

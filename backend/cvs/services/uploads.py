@@ -35,7 +35,8 @@ def store_cv_file(*, user: User, file_name: str, content: bytes) -> StoredFile:
     try:
         file_type = detect_file_type(content)
     except DocumentError as error:
-        raise ApiError(ErrorCode(error.code), str(error), params=error.params) from error
+        message = f"file cannot be read as a PDF or DOCX: code={error.code}"
+        raise ApiError(ErrorCode(error.code), message, params=error.params) from error
 
     # React Native percent-encodes the file name of a multipart part.
     name = "".join(char for char in unquote(file_name) if unicodedata.category(char) != "Cc")

@@ -102,3 +102,11 @@ def test_delete_removes_file_reports_and_versions(api_client, user, list_stored_
 
     assert (CvDocument.objects.count(), AtsReport.objects.count()) == (0, 0)
     assert list_stored_files() == []
+
+
+def test_sections_without_ids_get_distinct_ids(api_client, cv):
+    section = {"heading": "Projects", "kind": "projects", "items": []}
+
+    saved_cv = api_client.patch(f"/cvs/{cv.id}", {"sections": [section, section]}).json()
+
+    assert len({saved_section["id"] for saved_section in saved_cv["sections"]}) == 2

@@ -9,7 +9,7 @@ from billing.plans import Tier
 from billing.tests.usage import get_used_count, set_used_count
 from core.choices import Counter
 from cvs.models import CvDocument
-from cvs.tasks import delete_failed_cvs, end_failed_attempt, process_cv, recover_overdue_cvs
+from cvs.tasks import delete_failed_cvs, end_failed_attempt, recover_overdue_cvs, run_cv_import
 from cvs.tests.uploads import import_cv, start_import, upload_file
 from dev.logins import prepare_test_user
 from dev.sample_cvs import (
@@ -103,16 +103,16 @@ def test_import_requires_an_entitlement(api_client, user):
 def test_limit_reached_during_processing_fails_the_cv(api_client, user, pending_cv_id):
     set_used_count(user, Counter.ATS_SCORES, 40)
 
-    process_cv(pending_cv_id, 1)
+    run_cv_import(pending_cv_id, 1)
 
     assert api_client.get(f"/cvs/{pending_cv_id}").json()["errorCode"] == "limit_reached"
     assert get_used_count(user, Counter.ATS_SCORES) == 40
 
 
 def test_duplicate_task_counts_once(user, pending_cv_id):
-    process_cv(pending_cv_id, 1)
+    run_cv_import(pending_cv_id, 1)
 
-    process_cv(pending_cv_id, 1)
+    run_cv_import(pending_cv_id, 1)
 
     assert get_used_count(user, Counter.ATS_SCORES) == 1
 
@@ -143,7 +143,7 @@ def test_crashing_parser_is_retried_once(api_client, pending_cv_id, settings):
     settings.CELERY_TASK_EAGER_PROPAGATES = False
 
     with patch("cvs.services.processing.parse_cv", side_effect=RuntimeError) as parse_cv:
-        process_cv.delay(pending_cv_id, 1)
+        run_cv_import.delay(pending_cv_id, 1)
 
     assert parse_cv.call_count == 2
     assert api_client.get(f"/cvs/{pending_cv_id}").json()["errorCode"] == "processing_failed"

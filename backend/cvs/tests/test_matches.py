@@ -66,3 +66,17 @@ def test_job_description_list_has_a_constant_query_count(
 
     with django_assert_num_queries(2):
         api_client.get("/job-descriptions")
+
+
+def test_null_title_and_company_are_stored_as_blank(api_client, cv):
+    match = create_match(api_client, cv, title=None, company=None).json()
+
+    assert (match["title"], match["company"]) == ("", "")
+
+
+def test_pasted_job_gets_the_seniority_of_its_title(api_client, cv):
+    match = create_match(api_client, cv, title="Senior Nurse").json()
+
+    job = api_client.get(f"/job-descriptions/{match['jobDescriptionId']}").json()
+
+    assert job["seniority"] == "senior"

@@ -9,9 +9,9 @@ from rest_framework import serializers
 
 from core.choices import Seniority
 from core.serializers import HttpUrlField
+from cvs.seniority import infer_seniority
 from jobs.importing.dates import DateError, parse_date
 from jobs.importing.html_text import convert_html_to_text, decode_entities
-from jobs.importing.seniority import infer_seniority
 
 MAX_DESCRIPTION_LENGTH = 200_000
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)

@@ -34,7 +34,8 @@ def run_log_audit(deployment: Deployment) -> str:
 
     log = "".join(service.read_log() for service in services)
     lines = log.splitlines()
-    task_record = f"{response.headers['X-Request-Id']} core.task_logging task=cvs.tasks.process_cv"
+    request_id = response.headers["X-Request-Id"]
+    task_record = f"{request_id} core.task_logging task=cvs.tasks.run_cv_import"
     check_equal("logged_private_texts", [text for text in private_texts if text in log], [])
     check_equal("lines_without_id", [line for line in lines if not has_request_id(line)], [])
     check_equal("has_request_id_in_task", task_record in log, True)

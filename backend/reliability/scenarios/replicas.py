@@ -8,7 +8,7 @@ from reliability.deployment import Deployment, run_services
 UPLOADS_PER_API = 10
 REWRITES_PER_API = 35
 AI_RATE_LIMIT = 60
-IMPORT_LOG_TEXT = "task=cvs.tasks.process_cv state=SUCCESS"
+IMPORT_LOG_TEXT = "task=cvs.tasks.run_cv_import state=SUCCESS"
 
 
 def run_two_replicas(deployment: Deployment) -> str:

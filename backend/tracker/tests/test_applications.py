@@ -174,3 +174,7 @@ def test_deletion_replayed_during_the_first_one_succeeds(api_client, user):
     )
 
     assert response.status_code == 204
+
+
+def test_application_has_the_id_of_its_user(api_client, user):
+    assert create_application(api_client).json()["userId"] == str(user.id)
