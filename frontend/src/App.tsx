@@ -8,7 +8,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { LanguageProvider } from "@/context/LanguageProvider";
 import { ServicesContext } from "@/context/ServicesContext";
 import { SessionProvider } from "@/context/SessionProvider";
-import { useAppFonts } from "@/hooks/useAppFonts";
+import { useAreFontsReady } from "@/hooks/useAreFontsReady";
 import { routes } from "@/routes";
 import type { Services } from "@/services/types";
 
@@ -22,7 +22,7 @@ interface AppProps {
 }
 
 export function App({ services, children }: AppProps) {
-  const areFontsReady = useAppFonts();
+  const areFontsReady = useAreFontsReady();
 
   return (
     <GestureHandlerRootView>

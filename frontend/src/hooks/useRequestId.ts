@@ -9,8 +9,8 @@ type WithRequestId = <Result>(
 
 /**
  * Returns a function that calls `sendRequest` with the UUID of the resource to create. The UUID is
- * reused until the request succeeds or `input` changes, so a Retry after a lost response returns
- * the stored resource and counts no usage.
+ * reused until the request succeeds or `input` changes, so the server recognises a repeated request
+ * and counts its usage once.
  */
 export function useRequestId(): WithRequestId {
   const pendingRequest = useRef<{ inputHash: string; id: string } | null>(null);

@@ -5,7 +5,7 @@ import { useRequestId } from "@/hooks/useRequestId";
 import { useFlushCvDraft } from "@/queries/cvDrafts";
 import { jobDescriptionKeys } from "@/queries/jobDescriptions";
 
-export const matchKeys = {
+const matchKeys = {
   all: ["matches"] as const,
   detail: (matchId: string) => [...matchKeys.all, "detail", matchId] as const,
 };

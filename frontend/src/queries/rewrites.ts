@@ -1,36 +1,56 @@
-import { skipToken, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  type QueryClient,
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
 
+import type { CvLine } from "@/api/cvs";
 import { createRewrite, resolveRewrite, type Rewrite } from "@/api/rewrites";
 import { useRequestId } from "@/hooks/useRequestId";
 import { useFlushCvDraft } from "@/queries/cvDrafts";
 import { cacheCv, cvKeys } from "@/queries/cvs";
 
-type LineReference = Pick<Rewrite, "cvId" | "lineId">;
-
-export const rewriteKeys = {
-  unresolved: ({ cvId, lineId }: LineReference) => ["rewrites", cvId, lineId] as const,
+const rewriteKeys = {
+  /** Under `cvKeys.item`, so the data is stored on the device and deleted with its CV. */
+  unresolved: (cvId: string) => [...cvKeys.item(cvId), "unresolvedRewrites"] as const,
 };
 
-/** Returns the line's suggestion until it is accepted or discarded. It outlives the sheet. */
-export function useUnresolvedRewrite(line: LineReference): Rewrite | null {
-  const query = useQuery<Rewrite | null>({
-    queryKey: rewriteKeys.unresolved(line),
-    queryFn: skipToken,
-    gcTime: Infinity,
-  });
-  return query.data ?? null;
+function addUnresolvedRewrite(queryClient: QueryClient, rewrite: Rewrite): void {
+  queryClient.setQueryData<Rewrite[]>(rewriteKeys.unresolved(rewrite.cvId), (rewrites = []) => [
+    ...rewrites.filter(({ id }) => id !== rewrite.id),
+    rewrite,
+  ]);
 }
 
-export function useCreateRewriteMutation(line: LineReference) {
+function removeUnresolvedRewrite(queryClient: QueryClient, rewrite: Rewrite): void {
+  queryClient.setQueryData<Rewrite[]>(rewriteKeys.unresolved(rewrite.cvId), (rewrites) =>
+    rewrites?.filter(({ id }) => id !== rewrite.id),
+  );
+}
+
+/** Returns the line's suggestion until it is accepted or discarded, also after a restart. */
+export function useUnresolvedRewrite(
+  cvId: string,
+  lineId: string | undefined,
+): Rewrite | undefined {
+  const query = useQuery<Rewrite[]>({ queryKey: rewriteKeys.unresolved(cvId), queryFn: skipToken });
+  return query.data?.find((rewrite) => rewrite.lineId === lineId);
+}
+
+export function useCreateRewriteMutation(cvId: string) {
   const queryClient = useQueryClient();
   const flushCvDraft = useFlushCvDraft();
   const withRequestId = useRequestId();
   return useMutation({
-    async mutationFn(prompt: string) {
-      await flushCvDraft(line.cvId);
-      return withRequestId(prompt, (id) => createRewrite({ id, prompt, ...line }));
+    async mutationFn({ line, prompt }: { line: CvLine; prompt: string }) {
+      await flushCvDraft(cvId);
+      return withRequestId({ line, prompt }, (id) =>
+        createRewrite({ id, cvId, lineId: line.id, prompt }),
+      );
     },
-    onSuccess: (rewrite) => queryClient.setQueryData(rewriteKeys.unresolved(rewrite), rewrite),
+    onSuccess: (rewrite) => addUnresolvedRewrite(queryClient, rewrite),
   });
 }
 
@@ -44,7 +64,7 @@ export function useAcceptRewriteMutation(rewrite: Rewrite) {
     },
     onSuccess({ cv }) {
       cacheCv(queryClient, cv);
-      queryClient.setQueryData(rewriteKeys.unresolved(rewrite), null);
+      removeUnresolvedRewrite(queryClient, rewrite);
     },
     onError: () => void queryClient.invalidateQueries({ queryKey: cvKeys.detail(rewrite.cvId) }),
   });
@@ -55,6 +75,6 @@ export function useDiscardRewriteMutation(rewrite: Rewrite) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => resolveRewrite(rewrite.id, { accepted: false }),
-    onMutate: () => queryClient.setQueryData(rewriteKeys.unresolved(rewrite), null),
+    onMutate: () => removeUnresolvedRewrite(queryClient, rewrite),
   });
 }

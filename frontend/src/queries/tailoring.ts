@@ -11,23 +11,23 @@ import { useRequestId } from "@/hooks/useRequestId";
 import { useFlushCvDraft } from "@/queries/cvDrafts";
 import { cacheCv, cvKeys, useCvQuery } from "@/queries/cvs";
 
-export const tailoringKeys = {
+const tailoringKeys = {
   detail: (cvId: string) => [...cvKeys.item(cvId), "tailoring"] as const,
 };
 
 /** Returns the changes and the match of a tailored CV, and refetches them when the CV is edited. */
 export function useTailoringQuery(cvId: string) {
   const queryClient = useQueryClient();
-  const cv = useCvQuery(cvId).data;
+  const cvRevision = useCvQuery(cvId).data?.revision ?? 0;
   const query = useQuery({
     queryKey: tailoringKeys.detail(cvId),
     queryFn: () => fetchTailoring(cvId),
   });
-  const newerRevision = cv && query.data && cv.revision > query.data.cv.revision && cv.revision;
+  const isOutdated = query.data !== undefined && query.data.cv.revision < cvRevision;
 
   useEffect(() => {
-    if (newerRevision) void queryClient.invalidateQueries({ queryKey: tailoringKeys.detail(cvId) });
-  }, [queryClient, cvId, newerRevision]);
+    if (isOutdated) void queryClient.invalidateQueries({ queryKey: tailoringKeys.detail(cvId) });
+  }, [queryClient, cvId, cvRevision, isOutdated]);
   return query;
 }
 

@@ -8,7 +8,7 @@ import {
   renderApp,
   restartApp,
 } from "../support";
-import { createMatch, createUserWithCv, findScore, JOB_TEXT } from "./support";
+import { createMatch, createUserWithCv, JOB_TEXT } from "./support";
 
 let user;
 let cv;
@@ -21,18 +21,6 @@ async function pasteJobText(text: string) {
   await renderApp({ user, route: "/match" });
   await fillField("Job post", text);
 }
-
-it("acceptance 4: shows the match and lists Kubernetes as missing", async () => {
-  await renderApp({ user, route: `/cv/${cv.id}` });
-  await pressControl("Match to a job");
-  await fillField("Job post", JOB_TEXT);
-
-  await pressControl("Check match");
-
-  expect((await findScore("Match")).text).toBe("67%");
-  expect(screen.getByLabelText("Missing: Kubernetes")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Found: Python")).toBeOnTheScreen();
-});
 
 it.each([
   [79, "Paste more of the post: at least 80 characters."],

@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 
 import { screen } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
 
-import { createCv, createTestUser } from "../support";
+import { createCv, createTestUser, pressControl, renderApp } from "../support";
 
 export const JOB_TEXT =
   "We are hiring a platform engineer. You need solid experience with Python, Docker and Kubernetes in production.";
@@ -23,8 +24,13 @@ export async function findScore(name: string) {
   return indicator.props.accessibilityValue;
 }
 
-/** Returns the priority of each listed fix, separated by spaces. */
-export async function findPriorities() {
-  const badges = await screen.findAllByText(/^(High|Medium|Low)$/);
-  return badges.map((badge) => badge.props.children).join(" ");
+export async function pickFile(file, buttonLabel = "Upload your first CV") {
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets: [file] });
+  await pressControl(buttonLabel);
+}
+
+export async function openMenuAction(user, label: string) {
+  await renderApp({ user });
+  await pressControl("Options for My CV");
+  await pressControl(label);
 }

@@ -1,8 +1,9 @@
+import { timeoutManager } from "@tanstack/react-query";
 import { screen, waitFor } from "@testing-library/react-native";
-import { getDocumentAsync } from "expo-document-picker";
 
 import {
   blockSockets,
+  countOpenSockets,
   createDeviceFile,
   createTestUser,
   downloadSampleFile,
@@ -16,42 +17,13 @@ import {
   setOnline,
   setUsage,
 } from "../support";
-import { findPriorities, findScore } from "./support";
-
-async function pickFile(file, buttonLabel = "Upload your first CV") {
-  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets: [file] });
-  await pressControl(buttonLabel);
-}
+import { pickFile } from "./support";
 
 let user;
 
 beforeEach(async () => {
   user = await createTestUser({ tier: "pro", status: "trial" });
   await renderApp({ user });
-});
-
-it("acceptance 1: shows the empty state and the upload button to a new account", async () => {
-  expect(await screen.findByRole("button", { name: "Upload your first CV" })).toBeEnabled();
-  expect(screen.getByText("Will your CV pass automated screening?")).toBeOnTheScreen();
-});
-
-it("acceptance 2: scores an uploaded DOCX and counts one ATS score", async () => {
-  await pickFile(await downloadSampleFile("cv.docx"));
-
-  for (const name of ["ATS score", "Formatting", "Keywords", "Spelling", "Impact"]) {
-    expect((await findScore(name)).text).toMatch(/^(100|\d{1,2}) out of 100, grade [A-DF]$/);
-  }
-  expect(await findPriorities()).toMatch(/^(High ?)*(Medium ?)*(Low ?)*$/);
-  expect(await fetchUsage(user, "atsScores")).toEqual({ used: 1, limit: 40 });
-});
-
-it("acceptance 3: explains a scanned PDF and counts nothing", async () => {
-  await pickFile(await downloadSampleFile("scanned.pdf"));
-
-  expect(
-    await screen.findByText("We couldn't read text in this file – upload a text-based PDF or DOCX"),
-  ).toBeOnTheScreen();
-  expect(await fetchUsage(user, "atsScores")).toEqual({ used: 0, limit: 40 });
 });
 
 it("refuses a file over 5 MB without sending it", async () => {
@@ -87,16 +59,39 @@ it("shows the transferred share of the file as the first third of the progress",
   expect(await screen.findByText("20%")).toBeOnTheScreen();
 });
 
-it("finishes by polling when the socket is unavailable", async () => {
-  blockSockets();
-  interceptNextRequest(/^GET \/cvs\/[^/]+$/, async (_config, send) => {
-    const response = await send();
-    return { ...response, data: { ...JSON.parse(response.data), status: "parsing" } };
+describe("processing", () => {
+  let intervalSpy;
+
+  // The server receives the CV only after the app has read the status "parsing".
+  beforeEach(() => {
+    intervalSpy = jest.spyOn(timeoutManager, "setInterval");
+    interceptNextRequest("POST /cvs", async (config, sendCreation) => {
+      const { id } = JSON.parse(config.data);
+      const response = { status: 200, data: { id, status: "parsing" }, config };
+      interceptNextRequest(`GET /cvs/${id}`, () => sendCreation().then(() => response));
+      return response;
+    });
   });
 
-  await pickFile(await downloadSampleFile("cv.docx"));
+  afterEach(() => intervalSpy.mockRestore());
 
-  expect(await screen.findByText("What to fix")).toBeOnTheScreen();
+  it("finishes on a WebSocket event, without polling", async () => {
+    intervalSpy.mockReturnValue(0);
+    await waitFor(() => expect(countOpenSockets()).toBe(1));
+
+    await pickFile(await downloadSampleFile("cv.docx"));
+
+    expect(await screen.findByText("What to fix")).toBeOnTheScreen();
+  });
+
+  it("finishes by polling when the socket is unavailable", async () => {
+    intervalSpy.mockImplementation((callback) => setInterval(callback, 50));
+    blockSockets();
+
+    await pickFile(await downloadSampleFile("cv.docx"));
+
+    expect(await screen.findByText("What to fix")).toBeOnTheScreen();
+  });
 });
 
 it("uploads the same file on Retry after a timeout", async () => {

@@ -8,9 +8,11 @@ import {
   getRequests,
   holdNextRequest,
   pressControl,
+  renderApp,
   restartApp,
   setAppState,
   setOnline,
+  setServerReachable,
 } from "../support";
 import {
   editJobTitle,
@@ -23,6 +25,11 @@ import {
   waitForSavedCv,
   waitForSavedText,
 } from "./support";
+
+jest.mock("@/constants/editor", () => ({
+  ...jest.requireActual("@/constants/editor"),
+  AUTOSAVE_DELAY_MS: 0,
+}));
 
 let user;
 let cv;
@@ -86,9 +93,12 @@ it("does not conflict with its own save after a lost response and a restart", as
   dropNextResponse(SAVE_ROUTE);
   await editJobTitle("Staff");
   await screen.findByText("Saved on this phone");
+  setServerReachable(false);
   await fillField("Line text", "Staff Engineer");
+  await screen.unmountAsync();
+  setServerReachable(true);
 
-  await restartApp();
+  await renderApp();
 
   await waitForSavedText(user, cv, "Staff Engineer");
 });

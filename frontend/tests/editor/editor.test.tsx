@@ -16,6 +16,11 @@ import {
   WEAK_BULLET,
 } from "./support";
 
+jest.mock("@/constants/editor", () => ({
+  ...jest.requireActual("@/constants/editor"),
+  AUTOSAVE_DELAY_MS: 0,
+}));
+
 const MISSPELT_BULLET = "Helped with the migration of the billing enviroment to AWS";
 
 let user;
@@ -59,6 +64,23 @@ describe("lines", () => {
     await pressControl("Done");
 
     expect((await waitForSavedCv(user, cv)).sections).toEqual(cv.sections);
+  });
+
+  it.each([
+    ["keeps", 0, ""],
+    ["removes", 1000, "Maya Lindqvist"],
+  ])("%s a line on a Backspace %i ms after it was emptied", async (_, delayMs, expectedText) => {
+    await openLine(JOB_TITLE);
+    const input = await screen.findByLabelText("Line text");
+    const startTime = Date.now();
+    const dateSpy = jest.spyOn(Date, "now").mockReturnValue(startTime);
+    await fireEventAsync.changeText(input, "");
+    dateSpy.mockReturnValue(startTime + delayMs);
+
+    await fireEventAsync(input, "keyPress", { nativeEvent: { key: "Backspace" } });
+
+    dateSpy.mockRestore();
+    expect(screen.getByLabelText("Line text")).toHaveDisplayValue(expectedText);
   });
 
   it("moves a line up", async () => {

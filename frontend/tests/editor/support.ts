@@ -4,6 +4,8 @@ import { fillField, pressControl, renderApp } from "../support";
 
 export const JOB_TITLE = "Senior Backend Engineer";
 export const WEAK_BULLET = "Worked on internal tools for the support team";
+export const SUGGESTION =
+  "Delivered internal tools for the support team, leading the team from planning to delivery";
 export const SAVE_ROUTE = /^PATCH \/cvs\//;
 
 export const listLines = (cv) => cv.sections.flatMap((section) => section.items);
@@ -44,4 +46,9 @@ export async function editOnOtherDevice(user, cv, oldText: string, text: string)
     items: section.items.map((line) => (line.text === oldText ? { ...line, text } : line)),
   }));
   await user.api.patch(`/cvs/${cv.id}`, { sections });
+}
+
+export async function requestRewrite(preset = "more leadership") {
+  await pressControl(preset, "radio");
+  await pressControl("Rewrite");
 }

@@ -1,9 +1,15 @@
 import { useTranslation } from "react-i18next";
 
 import type { CvSummary } from "@/api/cvs";
-import { ActionSheet, IconButton, Sheet, useConfirm, useToast } from "@/components/ui";
+import {
+  ActionSheet,
+  IconButton,
+  Sheet,
+  useConfirm,
+  useErrorToast,
+  useToast,
+} from "@/components/ui";
 import { useDisclosure } from "@/hooks/useDisclosure";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useCvListQuery, useDeleteCvMutation } from "@/queries/cvs";
 import { findVersions } from "@/utils/cvVersions";
 
@@ -18,7 +24,7 @@ export function CvMenu({ cv, onDeleted }: CvMenuProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const menu = useDisclosure();
   const renameSheet = useDisclosure();
   const { data: cvs = [] } = useCvListQuery();
@@ -40,7 +46,7 @@ export function CvMenu({ cv, onDeleted }: CvMenuProps) {
       await deletion.mutateAsync(undefined, { onSuccess: onDeleted });
       showToast({ message: t("cvs.delete.success") });
     } catch (error) {
-      showToast({ tone: "danger", message: getErrorMessage(error) });
+      showErrorToast(error);
     }
   }
 

@@ -2,9 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Banner, DocumentText, ListRow, Sheet, Text, useToast } from "@/components/ui";
+import { Banner, DocumentText, ListRow, Sheet, Text, useErrorToast } from "@/components/ui";
 import { useDisclosure } from "@/hooks/useDisclosure";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
 
 const MAX_VISIBLE_LINE_COUNT = 3;
 const VERSION_ICONS = {
@@ -64,12 +63,11 @@ interface ConflictBannerProps {
 
 export function ConflictBanner({ localLines, remoteLines, onResolve }: ConflictBannerProps) {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const sheet = useDisclosure();
   const resolution = useMutation({
     mutationFn: onResolve,
-    onError: (error) => showToast({ tone: "danger", message: getErrorMessage(error) }),
+    onError: showErrorToast,
   });
 
   function keepVersion(version: Version): void {

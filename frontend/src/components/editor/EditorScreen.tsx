@@ -2,11 +2,12 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Cv } from "@/api/cvs";
-import { hasErrorCode } from "@/api/errors";
 import { LoadingState, QueryView, Screen } from "@/components/ui";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useCvDraft } from "@/queries/cvDrafts";
 import { useCvQuery } from "@/queries/cvs";
 import { useCvReportQuery } from "@/queries/reports";
+import { getExistingData } from "@/utils/queryData";
 
 import { RowList } from "./document/RowList";
 import { groupFixesByRowId } from "./fixes";
@@ -25,6 +26,8 @@ function LoadedEditorScreen({ cv, initialRowId }: { cv: Cv; initialRowId?: strin
   const report = useCvReportQuery(cv.id).data;
   const fixes = report?.fixes;
   const fixesByRowId = useMemo(() => groupFixesByRowId(fixes ?? []), [fixes]);
+  // On a small phone, the banner and the keyboard together would hide the selected row.
+  const isBannerHidden = useIsShortWindow() && editor.selectedRow !== undefined;
 
   return (
     <Screen
@@ -39,7 +42,9 @@ function LoadedEditorScreen({ cv, initialRowId }: { cv: Cv; initialRowId?: strin
         )
       }
     >
-      <SaveProblemBanner draft={draft} listLines={listRowTexts} className="px-gutter py-2" />
+      {!isBannerHidden && (
+        <SaveProblemBanner draft={draft} listLines={listRowTexts} className="px-gutter py-2" />
+      )}
       {draft.isRestored ? (
         <RowList editor={editor} language={cv.language} fixesByRowId={fixesByRowId} />
       ) : (
@@ -53,9 +58,8 @@ function LoadedEditorScreen({ cv, initialRowId }: { cv: Cv; initialRowId?: strin
 export function EditorScreen({ cvId, initialRowId }: { cvId: string; initialRowId?: string }) {
   const { t } = useTranslation();
   const cvQuery = useCvQuery(cvId);
-  if (cvQuery.data && !hasErrorCode(cvQuery.error, "not_found")) {
-    return <LoadedEditorScreen cv={cvQuery.data} initialRowId={initialRowId} />;
-  }
+  const cv = getExistingData(cvQuery);
+  if (cv) return <LoadedEditorScreen cv={cv} initialRowId={initialRowId} />;
   return (
     <Screen title={t("report.actions.edit")}>
       <QueryView query={cvQuery}>{() => null}</QueryView>

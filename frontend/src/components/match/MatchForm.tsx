@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { FormikProvider, useFormik } from "formik";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,9 +20,10 @@ interface MatchFormProps {
   initialPost: JobPost;
   /** Null deletes the draft. */
   saveDraft: (post: JobPost | null) => void;
+  onMatched: (matchId: string) => void;
 }
 
-export function MatchForm({ initialCvId, initialPost, saveDraft }: MatchFormProps) {
+export function MatchForm({ initialCvId, initialPost, saveDraft, onMatched }: MatchFormProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
@@ -31,17 +31,17 @@ export function MatchForm({ initialCvId, initialPost, saveDraft }: MatchFormProp
   const form = useFormik({
     initialValues: { cvId: initialCvId, ...initialPost },
     validationSchema: createJobPostSchema(t),
-    onSubmit: (values) => creation.mutate(values, { onSuccess: openResult }),
+    onSubmit: (values) => creation.mutate(values, { onSuccess: handleMatch }),
   });
   const { cvId, text, title, company } = form.values;
 
   useEffect(() => saveDraft({ text, title, company }), [saveDraft, text, title, company]);
 
-  function openResult(match: MatchResult) {
+  function handleMatch(match: MatchResult) {
     // The server has saved the post as a job description.
     saveDraft(null);
     triggerHaptic("success");
-    router.push(`/match/${match.id}`);
+    onMatched(match.id);
   }
 
   function replacePost(post: JobPost) {

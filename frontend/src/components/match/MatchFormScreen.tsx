@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { FirstCvPrompt } from "@/components/cvs/FirstCvPrompt";
@@ -18,12 +19,19 @@ export function MatchFormScreen({ cvId, jobDescriptionId }: MatchFormScreenProps
   const { initialPostQuery, saveDraft } = useJobPostDraft(jobDescriptionId);
   const initialCvId = cvId ?? cvListQuery.data?.find((cv) => cv.parentCvId === null)?.id;
 
+  function openResult(matchId: string): void {
+    // With both inputs prefilled, Back returns to the screen that supplied them.
+    if (cvId && jobDescriptionId) router.replace(`/match/${matchId}`);
+    else router.push(`/match/${matchId}`);
+  }
+
   if (initialCvId && initialPostQuery.data) {
     return (
       <MatchForm
         initialCvId={initialCvId}
         initialPost={initialPostQuery.data}
         saveDraft={saveDraft}
+        onMatched={openResult}
       />
     );
   }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ParserRiskList } from "@/components/cvs/ParserRiskList";
 import { Button, QueryView, Screen, Section } from "@/components/ui";
 import { useMatchQuery } from "@/queries/matches";
+import { getExistingData } from "@/utils/queryData";
 
 import { KeywordSections } from "./KeywordSections";
 import { MatchShortcuts } from "./MatchShortcuts";
@@ -16,9 +17,9 @@ export function MatchResultScreen({ matchId }: { matchId: string }) {
     <Screen
       title={t("match.result.title")}
       footer={
-        matchQuery.data && (
+        getExistingData(matchQuery) && (
           <Button
-            label={t("match.result.tailor")}
+            label={t("tailoring.create")}
             icon="sparkles"
             onPress={() => router.push({ pathname: "/tailor", params: { matchId } })}
           />

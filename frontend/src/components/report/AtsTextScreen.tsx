@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button, QueryView, Screen } from "@/components/ui";
 import { useCvQuery } from "@/queries/cvs";
+import { getExistingData } from "@/utils/queryData";
 
 import { ExtractedText } from "./ExtractedText";
 
@@ -14,7 +15,7 @@ export function AtsTextScreen({ cvId }: { cvId: string }) {
       title={t("report.atsText.title")}
       isScrollable={false}
       footer={
-        cvQuery.data && (
+        getExistingData(cvQuery) && (
           <Button
             label={t("report.actions.edit")}
             icon="create-outline"

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { hasErrorCode } from "@/api/errors";
 import { CvMenu } from "@/components/cvs/CvMenu";
 import { Button, QueryView, Screen } from "@/components/ui";
 import { useCvQuery } from "@/queries/cvs";
 import { useCvReportQuery } from "@/queries/reports";
+import { getExistingData } from "@/utils/queryData";
 
 import { ReportContent } from "./ReportContent";
 
@@ -13,7 +13,7 @@ export function ReportScreen({ cvId }: { cvId: string }) {
   const { t } = useTranslation();
   const cvQuery = useCvQuery(cvId);
   const reportQuery = useCvReportQuery(cvId);
-  const existingCv = hasErrorCode(cvQuery.error, "not_found") ? undefined : cvQuery.data;
+  const existingCv = getExistingData(cvQuery);
   return (
     <Screen
       title={existingCv?.title ?? t("report.title")}

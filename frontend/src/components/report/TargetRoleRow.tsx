@@ -2,9 +2,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Cv } from "@/api/cvs";
-import { Button, OptionSheet, Text, useToast } from "@/components/ui";
+import { Button, OptionSheet, Text, useErrorToast, useToast } from "@/components/ui";
 import { useDisclosure } from "@/hooks/useDisclosure";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useUpdateCvMutation } from "@/queries/cvs";
 import { useRoleListQuery } from "@/queries/roles";
 
@@ -12,29 +11,26 @@ import { useRoleListQuery } from "@/queries/roles";
 export function TargetRoleRow({ cv }: { cv: Cv }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const sheet = useDisclosure();
   const roleListQuery = useRoleListQuery();
   const update = useUpdateCvMutation(cv.id);
   const options = roleListQuery.data?.map(({ id, title }) => ({ value: id, label: title })) ?? [];
   const roleTitle = options.find((option) => option.value === cv.targetRole)?.label;
-  const showError = (error: Error) =>
-    showToast({ tone: "danger", message: getErrorMessage(error) });
-
-  async function openSheet() {
-    const { data, error } = roleListQuery.data ? roleListQuery : await roleListQuery.refetch();
-    if (data) sheet.open();
-    else if (error) showError(error);
-  }
 
   function changeRole(targetRole: string) {
     if (targetRole === cv.targetRole) return;
     update.mutate(
       { targetRole },
-      { onSuccess: () => showToast({ message: t("report.role.changed") }), onError: showError },
+      {
+        onSuccess: () => showToast({ message: t("report.role.changed") }),
+        onError: showErrorToast,
+      },
     );
   }
 
+  // Without the role list there is no title to show. The query refetches on reconnection.
+  if (roleListQuery.isLoadingError) return null;
   return (
     <View className="-mb-2 mt-2 flex-row items-center border-t border-border pt-row">
       <View accessible className="flex-1">
@@ -50,8 +46,8 @@ export function TargetRoleRow({ cv }: { cv: Cv }) {
         size="compact"
         label={t("report.role.change")}
         accessibilityLabel={t("report.role.changeLabel")}
-        isLoading={update.isPending || roleListQuery.isLoading}
-        onPress={openSheet}
+        isLoading={update.isPending || roleListQuery.isPending}
+        onPress={sheet.open}
         className="-me-4"
       />
       <OptionSheet

@@ -6,7 +6,7 @@ import type { Cv } from "@/api/cvs";
 import type { TailoredLine } from "@/api/tailoring";
 import { FactWarnings } from "@/components/editor/FactWarnings";
 import { TextComparison } from "@/components/editor/TextComparison";
-import { Badge, Banner, Button, Card, DocumentText } from "@/components/ui";
+import { Badge, Banner, Button, Card, DocumentText, IconButton } from "@/components/ui";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useRevertLineMutation } from "@/queries/tailoring";
@@ -60,7 +60,7 @@ export function ChangeCard({ cv, change }: ChangeCardProps) {
       />
       <FactWarnings warnings={change.warnings} />
       {revert.error && <Banner tone="danger" message={getErrorMessage(revert.error)} />}
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row items-center gap-2">
         <Button
           variant="secondary"
           size="compact"
@@ -69,12 +69,12 @@ export function ChangeCard({ cv, change }: ChangeCardProps) {
           accessibilityLabel={t("tailoring.changes.revertLabel", { text: tailored })}
           isLoading={revert.isPending}
           onPress={() => revert.mutate(lineId)}
+          className="shrink"
         />
-        <Button
-          variant="text"
-          size="compact"
-          label={t("common.edit")}
-          accessibilityLabel={t("tailoring.changes.editLabel", { text: tailored })}
+        <IconButton
+          variant="filled"
+          icon="create-outline"
+          label={t("tailoring.changes.editLabel", { text: tailored })}
           onPress={() => router.push({ pathname: `/cv/${cv.id}/edit`, params: { lineId } })}
         />
       </View>

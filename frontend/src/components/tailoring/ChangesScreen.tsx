@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { hasErrorCode } from "@/api/errors";
 import type { Tailoring } from "@/api/tailoring";
 import { MatchShortcuts } from "@/components/match/MatchShortcuts";
 import { ActionTiles, Banner, Button, QueryView, Screen, Section } from "@/components/ui";
 import { useLayoutDirection } from "@/hooks/useLayoutDirection";
 import { useTailoringQuery } from "@/queries/tailoring";
+import { getExistingData } from "@/utils/queryData";
 import { isolateText } from "@/utils/textDirection";
 
 import { ChangeCard } from "./ChangeCard";
@@ -63,13 +63,12 @@ function ChangesContent({ tailoring }: { tailoring: Tailoring }) {
 export function ChangesScreen({ cvId }: { cvId: string }) {
   const { t } = useTranslation();
   const tailoringQuery = useTailoringQuery(cvId);
-  const canExport = tailoringQuery.data && !hasErrorCode(tailoringQuery.error, "not_found");
   return (
     <Screen
       title={t("tailoring.resultTitle")}
       onRefresh={tailoringQuery.refetch}
       footer={
-        canExport && (
+        getExistingData(tailoringQuery) && (
           <Button
             icon="download-outline"
             label={t("report.actions.export")}

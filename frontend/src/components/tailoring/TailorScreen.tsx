@@ -8,6 +8,7 @@ import { QueryView, Screen } from "@/components/ui";
 import { useMatchQuery } from "@/queries/matches";
 import { useCreateTailoredCvMutation } from "@/queries/tailoring";
 import { triggerHaptic } from "@/utils/haptics";
+import { getExistingData } from "@/utils/queryData";
 
 import { KeywordChecklist } from "./KeywordChecklist";
 import { TailoringRules } from "./TailoringRules";
@@ -39,13 +40,14 @@ function CreateVersionButton({ match, confirmedKeywords }: CreateVersionButtonPr
 export function TailorScreen({ matchId }: { matchId: string }) {
   const { t } = useTranslation();
   const matchQuery = useMatchQuery(matchId);
+  const existingMatch = getExistingData(matchQuery);
   const [confirmedKeywords, setConfirmedKeywords] = useState<string[]>([]);
   return (
     <Screen
       title={t("tailoring.title")}
       footer={
-        matchQuery.data && (
-          <CreateVersionButton match={matchQuery.data} confirmedKeywords={confirmedKeywords} />
+        existingMatch && (
+          <CreateVersionButton match={existingMatch} confirmedKeywords={confirmedKeywords} />
         )
       }
     >

@@ -1,11 +1,11 @@
 import type { QueryClient } from "@tanstack/react-query";
 
 import { hasErrorCode, isTransientError } from "@/api/errors";
+import { AUTOSAVE_DELAY_MS } from "@/constants/editor";
 
 import type { DraftSource, RevisionedDocument } from "./draftSource";
 import type { Draft, DraftStore } from "./draftStore";
 
-const DEBOUNCE_DELAY_MS = 800;
 const RETRY_DELAY_MS = 10_000;
 
 /** Sends the drafts of one document type, one request at a time for each document. */
@@ -38,7 +38,7 @@ export class Autosaver<Document extends RevisionedDocument, Content> {
     const draft = this.store.getDraft<Content>(documentId) ?? this.createDraft(documentId);
     if (!draft) return;
     this.store.setDraft(documentId, { ...draft, content: update(draft.content) });
-    this.scheduleFlush(DEBOUNCE_DELAY_MS);
+    this.scheduleFlush(AUTOSAVE_DELAY_MS);
   }
 
   /** Resolves when the document has no unsaved edit, including those made in the meantime. */
@@ -129,7 +129,7 @@ export class Autosaver<Document extends RevisionedDocument, Content> {
       const draft = this.store.getDraft(documentId);
       this.store.updateDraft(documentId, { error, sentContent: undefined });
       // The server refused older content, and may accept the current one.
-      if (draft?.content !== draft?.sentContent) this.scheduleFlush(DEBOUNCE_DELAY_MS);
+      if (draft?.content !== draft?.sentContent) this.scheduleFlush(AUTOSAVE_DELAY_MS);
     }
   }
 }

@@ -1,4 +1,5 @@
-import { TextInput } from "react-native";
+import { useRef } from "react";
+import { TextInput, type TextInputKeyPressEvent } from "react-native";
 
 import type { TextVariant } from "@/components/ui";
 import { getFontStyle, requiresSystemFont, TEXT_VARIANTS } from "@/components/ui/typography";
@@ -7,6 +8,8 @@ import { getLanguageDirection } from "@/utils/textDirection";
 
 /** A longer text scrolls inside the input, which keeps its caret above the keyboard. */
 const MAX_INPUT_HEIGHT = 188;
+/** A Backspace this soon after other input is a held key, or the one that emptied the text. */
+const KEY_REPEAT_THRESHOLD_MS = 150;
 
 interface RowInputProps {
   label: string;
@@ -31,6 +34,20 @@ export function RowInput({
   onEmptyBackspace,
 }: RowInputProps) {
   const direction = getLanguageDirection(language);
+  const lastInputTime = useRef(0);
+
+  function handleChangeText(newText: string): void {
+    // Android reports the key press of composed text after its text change.
+    lastInputTime.current = Date.now();
+    onChangeText(newText);
+  }
+
+  function handleKeyPress({ nativeEvent }: TextInputKeyPressEvent): void {
+    const isRepeat = Date.now() - lastInputTime.current < KEY_REPEAT_THRESHOLD_MS;
+    lastInputTime.current = Date.now();
+    if (nativeEvent.key === "Backspace" && text === "" && !isRepeat) onEmptyBackspace();
+  }
+
   return (
     <TextInput
       accessibilityLabel={label}
@@ -42,10 +59,8 @@ export function RowInput({
       placeholderTextColor={colors.foreground.hint}
       selectionColor={colors.accent.DEFAULT}
       value={text}
-      onChangeText={onChangeText}
-      onKeyPress={({ nativeEvent }) => {
-        if (nativeEvent.key === "Backspace" && text === "") onEmptyBackspace();
-      }}
+      onChangeText={handleChangeText}
+      onKeyPress={handleKeyPress}
       style={{
         ...getFontStyle(variant, requiresSystemFont(text, language)),
         flex: 1,

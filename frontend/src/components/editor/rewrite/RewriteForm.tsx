@@ -7,22 +7,24 @@ import { object, string } from "yup";
 import { MeteredActionButton } from "@/components/billing/MeteredActionButton";
 import { ChipGroup, FormTextField } from "@/components/ui";
 import { MAX_REWRITE_PROMPT_LENGTH } from "@/constants/editor";
-import { useCreateRewriteMutation } from "@/queries/rewrites";
 import { validateForm } from "@/utils/validateForm";
 
 const PRESETS = ["quantified", "leadership", "concise", "verbs"] as const;
 
 interface RewriteFormProps {
-  cvId: string;
-  lineId: string;
   initialPrompt: string;
   onChangePrompt(prompt: string): void;
+  onSubmit(prompt: string): Promise<unknown>;
   onClose(): void;
 }
 
-export function RewriteForm({ initialPrompt, onChangePrompt, onClose, ...line }: RewriteFormProps) {
+export function RewriteForm({
+  initialPrompt,
+  onChangePrompt,
+  onSubmit,
+  onClose,
+}: RewriteFormProps) {
   const { t } = useTranslation();
-  const creation = useCreateRewriteMutation(line);
   const form = useFormik({
     initialValues: { prompt: initialPrompt },
     validationSchema: object({
@@ -33,7 +35,7 @@ export function RewriteForm({ initialPrompt, onChangePrompt, onClose, ...line }:
     }),
     onSubmit(values) {
       Keyboard.dismiss();
-      return creation.mutateAsync(values.prompt.trim());
+      return onSubmit(values.prompt.trim());
     },
   });
   const { prompt } = form.values;

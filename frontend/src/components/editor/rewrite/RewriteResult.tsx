@@ -4,18 +4,18 @@ import { useWindowDimensions, View } from "react-native";
 
 import type { CvLine } from "@/api/cvs";
 import type { Rewrite } from "@/api/rewrites";
-import { Banner, Button, TextField, useToast } from "@/components/ui";
+import { Banner, Button, useToast } from "@/components/ui";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useAcceptRewriteMutation, useDiscardRewriteMutation } from "@/queries/rewrites";
 
 import { FactWarnings } from "../FactWarnings";
 import { TextComparison } from "../TextComparison";
+import { FigureFields } from "./FigureFields";
 import { countPlaceholders, fillPlaceholders } from "./figures";
 
 /** The window width that two columns need at the default text size. */
 const MIN_SIDE_BY_SIDE_WIDTH = 280;
-const MAX_FIGURE_LENGTH = 30;
 
 interface RewriteResultProps {
   rewrite: Rewrite;
@@ -38,10 +38,6 @@ export function RewriteResult({ rewrite, line, language, onClose }: RewriteResul
   const hasLineChanged = line.text !== rewrite.original && line.text !== text;
   const error = hasLineChanged ? { code: "line_changed" } : acceptance.error;
   useAnnouncement(t("editor.rewrite.ready"));
-
-  function setFigure(index: number, figure: string): void {
-    setFigures(figures.map((other, otherIndex) => (otherIndex === index ? figure : other)));
-  }
 
   function acceptSuggestion(): void {
     acceptance.mutate(text, {
@@ -66,23 +62,12 @@ export function RewriteResult({ rewrite, line, language, onClose }: RewriteResul
         language={language}
         isSideBySide={width >= MIN_SIDE_BY_SIDE_WIDTH * fontScale}
       />
-      <FactWarnings warnings={rewrite.warnings} />
-      {figures.map((figure, index) => (
-        <TextField
-          key={index}
-          label={
-            figures.length === 1
-              ? t("editor.rewrite.figure")
-              : t("editor.rewrite.numberedFigure", { position: index + 1 })
-          }
-          hint={index === figures.length - 1 ? t("editor.rewrite.figureHint") : undefined}
-          icon="create-outline"
-          keyboardType="numbers-and-punctuation"
-          maxLength={MAX_FIGURE_LENGTH}
-          value={figure}
-          onChangeText={(value) => setFigure(index, value)}
-        />
-      ))}
+      {!hasLineChanged && (
+        <>
+          <FactWarnings warnings={rewrite.warnings} />
+          <FigureFields figures={figures} onChange={setFigures} />
+        </>
+      )}
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       <View className="flex-row flex-wrap gap-2 pt-1">
         <Button

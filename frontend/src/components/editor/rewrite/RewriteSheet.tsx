@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Cv, CvLine } from "@/api/cvs";
+import type { Cv } from "@/api/cvs";
 import type { AtsFix } from "@/api/reports";
 import { Sheet } from "@/components/ui";
-import { useUnresolvedRewrite } from "@/queries/rewrites";
+import { useCreateRewriteMutation, useUnresolvedRewrite } from "@/queries/rewrites";
 
 import type { CvEditor } from "../useCvEditor";
 import { LinePreview } from "./LinePreview";
@@ -17,52 +17,46 @@ interface RewriteSheetProps {
   fixesByRowId: Map<string | null, AtsFix[]>;
 }
 
-interface RewriteContentProps extends RewriteSheetProps {
-  line: CvLine;
-  initialPrompt: string;
-  onChangePrompt(prompt: string): void;
-  onClose(): void;
-}
-
-function RewriteContent({ cv, editor, fixesByRowId, line, ...formProps }: RewriteContentProps) {
-  const { onClose } = formProps;
-  const rewrite = useUnresolvedRewrite({ cvId: cv.id, lineId: line.id });
-  if (rewrite) {
-    return <RewriteResult rewrite={rewrite} line={line} language={cv.language} onClose={onClose} />;
-  }
-  return (
-    <>
-      <LinePreview
-        text={line.text}
-        language={cv.language}
-        fixes={fixesByRowId.get(line.id) ?? []}
-        onChangeText={(text) => editor.handleChangeText(line.id, text)}
-        onEdit={() => {
-          onClose();
-          editor.selectRow(line.id);
-        }}
-      />
-      <RewriteForm cvId={cv.id} lineId={line.id} {...formProps} />
-    </>
-  );
-}
-
-export function RewriteSheet(props: RewriteSheetProps) {
+export function RewriteSheet({ cv, editor, fixesByRowId }: RewriteSheetProps) {
   const { t } = useTranslation();
-  // Held outside the sheet, so that closing it loses no typed text.
+  const { rewriteLine: line, setRewriteLineId } = editor;
+  // Both outlive the sheet: closing it loses no prompt, and a repeated request keeps its id.
   const [lastPrompt, setLastPrompt] = useState("");
-  const { rewriteLine, setRewriteLineId } = props.editor;
+  const creation = useCreateRewriteMutation(cv.id);
+  const rewrite = useUnresolvedRewrite(cv.id, line?.id);
   const closeSheet = () => setRewriteLineId(undefined);
-  if (!rewriteLine) return null;
+
+  if (!line) return null;
   return (
     <Sheet isOpen onClose={closeSheet} title={t("editor.rewrite.title")}>
-      <RewriteContent
-        {...props}
-        line={rewriteLine}
-        initialPrompt={lastPrompt}
-        onChangePrompt={setLastPrompt}
-        onClose={closeSheet}
-      />
+      {rewrite ? (
+        <RewriteResult
+          key={rewrite.id}
+          rewrite={rewrite}
+          line={line}
+          language={cv.language}
+          onClose={closeSheet}
+        />
+      ) : (
+        <>
+          <LinePreview
+            text={line.text}
+            language={cv.language}
+            fixes={fixesByRowId.get(line.id) ?? []}
+            onChangeText={(text) => editor.handleChangeText(line.id, text)}
+            onEdit={() => {
+              closeSheet();
+              editor.selectRow(line.id);
+            }}
+          />
+          <RewriteForm
+            initialPrompt={lastPrompt}
+            onChangePrompt={setLastPrompt}
+            onSubmit={(prompt) => creation.mutateAsync({ line, prompt })}
+            onClose={closeSheet}
+          />
+        </>
+      )}
     </Sheet>
   );
 }

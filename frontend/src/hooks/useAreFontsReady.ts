@@ -9,7 +9,7 @@ import { useFonts } from "expo-font";
 import { fontFamilies } from "@/constants/theme";
 
 /** Returns true once loading has ended. After a load error, text renders in the system font. */
-export function useAppFonts(): boolean {
+export function useAreFontsReady(): boolean {
   const [isLoaded, error] = useFonts({
     [fontFamilies.heading]: Nunito_600SemiBold,
     [fontFamilies.headingBold]: Nunito_700Bold,
