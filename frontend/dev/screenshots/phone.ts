@@ -13,6 +13,8 @@ const ACTION_TIMEOUT_MS = 30_000;
 const NATIVE_CSS = `
   .text-left { text-align: start !important; }
   .text-right { text-align: end !important; }
+  div:has(> input[role="switch"]) > :nth-child(2) { background-color: white !important; }
+  [dir="rtl"] div:has(> input[role="switch"]) { direction: ltr; transform: scaleX(-1); }
   * { outline: none !important; }
   [data-testid="dev-menu-button"] { display: none !important; }
 `;

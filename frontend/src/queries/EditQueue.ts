@@ -2,6 +2,7 @@ import { createStore } from "zustand";
 
 import type { Application } from "@/api/applications";
 import { ApiError, isTransientError } from "@/api/errors";
+import { MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS } from "@/constants/tracker";
 import type { Account } from "@/context/account";
 import {
   addRejection,
@@ -14,8 +15,6 @@ import { applicationKeys } from "@/queries/applicationKeys";
 
 /** The suffix is the version of `StoredQueue`. A new version must migrate the previous row. */
 const STORAGE_KEY = "tracker/queue/v1";
-const MIN_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 60_000;
 
 interface StoredQueue {
   pendingEdits: ApplicationEdit[];

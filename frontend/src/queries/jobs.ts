@@ -20,20 +20,24 @@ import {
 import type { Page } from "@/api/pagination";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { jobDescriptionKeys } from "@/queries/jobDescriptions";
-import { useMatchCv } from "@/queries/matchCv";
+import { fetchForMatchCv, useMatchCv } from "@/queries/matchCv";
 
 const SEARCH_STALE_TIME_MS = 10 * 60_000;
 
 type SearchPages = InfiniteData<Page<JobPosting>>;
 
-const jobKeys = {
-  /** A posting's match percent depends on the CV's text, so the key has its revision. */
-  all: (cv: CvSummary | undefined) => ["jobs", { cvId: cv?.id, revision: cv?.revision }] as const,
-  searches: (cv: CvSummary | undefined) => [...jobKeys.all(cv), "search"] as const,
+/** A posting's match percent depends on the CV's text, so its query key has the revision. */
+function getCvKey(cv: CvSummary | undefined) {
+  return { cvId: cv?.id, revision: cv?.revision };
+}
+
+export const jobKeys = {
+  searches: (cv: CvSummary | undefined) => ["jobs", "search", getCvKey(cv)] as const,
   search: (cv: CvSummary | undefined, filters: JobFilters) =>
     [...jobKeys.searches(cv), filters] as const,
+  item: (externalId: string) => ["jobs", "detail", externalId] as const,
   detail: (cv: CvSummary | undefined, externalId: string) =>
-    [...jobKeys.all(cv), "detail", externalId] as const,
+    [...jobKeys.item(externalId), getCvKey(cv)] as const,
 };
 
 function selectPostings({ pages }: SearchPages): JobPosting[] {
@@ -46,7 +50,8 @@ export function useJobSearchQuery(filters: JobFilters) {
   const isFocused = useIsFocused();
   return useInfiniteQuery({
     queryKey: jobKeys.search(cv, filters),
-    queryFn: ({ pageParam }) => searchJobs(filters, cv?.id, pageParam),
+    queryFn: ({ client, pageParam }) =>
+      fetchForMatchCv(client, cv, (matchCv) => searchJobs(filters, matchCv?.id, pageParam)),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
     select: selectPostings,
@@ -74,7 +79,8 @@ export function useJobQuery(externalId: string) {
   const isFocused = useIsFocused();
   return useQuery({
     queryKey: jobKeys.detail(cv, externalId),
-    queryFn: () => fetchJob(externalId, cv?.id),
+    queryFn: ({ client }) =>
+      fetchForMatchCv(client, cv, (matchCv) => fetchJob(externalId, matchCv?.id)),
     initialData: () => findSearchResult(queryClient, cv, externalId),
     placeholderData: keepPreviousData,
     enabled: isResolved && isFocused,

@@ -1,6 +1,8 @@
-import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
+import { type QueryClient, skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 
-import { useCvListQuery } from "@/queries/cvs";
+import type { CvSummary } from "@/api/cvs";
+import { hasErrorCode } from "@/api/errors";
+import { cvKeys, useCvListQuery } from "@/queries/cvs";
 import { PERSISTED } from "@/queries/persistence";
 
 const SELECTED_CV_KEY = [PERSISTED, "matchCvId"] as const;
@@ -16,4 +18,22 @@ export function useMatchCv() {
     isResolved: !isPending,
     selectCv: (cvId: string) => void queryClient.setQueryData(SELECTED_CV_KEY, cvId),
   };
+}
+
+/**
+ * A 404 can mean that another device deleted `cv`. The request is then repeated without a CV, and
+ * the CV list is refetched, so that `useMatchCv` selects another.
+ */
+export async function fetchForMatchCv<Data>(
+  queryClient: QueryClient,
+  cv: CvSummary | undefined,
+  fetchData: (cv: CvSummary | undefined) => Promise<Data>,
+): Promise<Data> {
+  try {
+    return await fetchData(cv);
+  } catch (error) {
+    if (!cv || !hasErrorCode(error, "not_found")) throw error;
+    void queryClient.invalidateQueries({ queryKey: cvKeys.list() });
+    return fetchData(undefined);
+  }
 }

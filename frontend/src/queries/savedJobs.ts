@@ -12,13 +12,14 @@ import {
   type SavedJob,
   type SkillGapSummary,
 } from "@/api/savedJobs";
-import { useMatchCv } from "@/queries/matchCv";
+import { jobKeys } from "@/queries/jobs";
+import { fetchForMatchCv, useMatchCv } from "@/queries/matchCv";
 import { PERSISTED } from "@/queries/persistence";
 
 /** The key omits the CV, so the shortlist stays readable offline after that CV changes. */
 const SHORTLIST_KEY = [PERSISTED, "shortlist"] as const;
 
-export interface Shortlist {
+interface Shortlist {
   savedJobs: SavedJob[];
   skillGaps: SkillGapSummary | null;
   /** The CV that the match percents and `skillGaps` were calculated for. */
@@ -35,7 +36,10 @@ async function fetchShortlist(cv: CvSummary | undefined): Promise<Shortlist> {
 }
 
 function getShortlistQueryOptions(cv: CvSummary | undefined) {
-  return queryOptions({ queryKey: SHORTLIST_KEY, queryFn: () => fetchShortlist(cv) });
+  return queryOptions({
+    queryKey: SHORTLIST_KEY,
+    queryFn: ({ client }) => fetchForMatchCv(client, cv, fetchShortlist),
+  });
 }
 
 function removeMatches(shortlist: Shortlist): Shortlist {
@@ -98,6 +102,8 @@ export function useSetJobSavedMutation(job: JobPosting) {
         return { ...shortlist, savedJobs: savedJob ? [savedJob, ...otherJobs] : otherJobs };
       });
       void queryClient.invalidateQueries({ queryKey: SHORTLIST_KEY });
+      // An expired posting exists only as its snapshot.
+      if (!savedJob) void queryClient.invalidateQueries({ queryKey: jobKeys.item(job.externalId) });
     },
   });
 }

@@ -1,6 +1,7 @@
 import { lightFormat } from "date-fns/lightFormat";
 
 import type { Application, ApplicationValues } from "@/api/applications";
+import type { CvSummary } from "@/api/cvs";
 import { shortenJobUrl } from "@/utils/jobUrl";
 
 /** Returns the local day of `date` as `YYYY-MM-DD`. */
@@ -51,13 +52,17 @@ export function findDuplicate(
   return applications.find((application) => isSameJob(application, values));
 }
 
-/** Returns the changes that add the notes and links in `values` to `existing`, replacing nothing. */
-export function mergeDuplicate(existing: Application, values: ApplicationValues) {
+/**
+ * Returns the changes that add the notes and links in `values` to `existing`. The only value that
+ * they replace is a CV, by one of its own tailored versions.
+ */
+export function mergeDuplicate(existing: Application, values: ApplicationValues, cvs: CvSummary[]) {
+  const isVersion = cvs.some((cv) => cv.id === values.cvId && cv.parentCvId === existing.cvId);
   const newNotes = existing.notes.includes(values.notes.trim()) ? "" : values.notes;
   return {
     notes: [existing.notes, newNotes].filter(Boolean).join("\n\n"),
     jobUrl: existing.jobUrl || values.jobUrl,
-    cvId: existing.cvId ?? values.cvId,
+    cvId: isVersion ? values.cvId : (existing.cvId ?? values.cvId),
     coverLetterId: existing.coverLetterId ?? values.coverLetterId,
     jobDescriptionId: existing.jobDescriptionId ?? values.jobDescriptionId,
   };

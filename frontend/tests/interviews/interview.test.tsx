@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { editJobTitle, fetchCv, listTexts, openEditor, SAVE_ROUTE } from "../editor/support";
+import { JOB_POST } from "../letters/support";
 import {
   createCv,
   createTestUser,
@@ -14,7 +15,7 @@ import {
   setAppState,
 } from "../support";
 import { audioDevice, resetAudioDevice } from "./audioDevice";
-import { createInterview, recordAnswer, renderSession } from "./support";
+import { createInterview, renderSession } from "./support";
 
 beforeEach(resetAudioDevice);
 
@@ -59,6 +60,30 @@ describe("setup", () => {
 
     await screen.findByText("Question 1 of 5");
     expect(listTexts(await fetchCv(user, cv))).toContain("Staff Platform Engineer");
+  });
+
+  it.each([
+    ["the linked job", "", "Senior Nurse", "Senior"],
+    ["the link before the job", "&role=Chef&seniority=entry", "Chef", "Entry"],
+  ])("takes the role and seniority from %s", async (_name, query, expectedRole, expectedLabel) => {
+    const user = await createTestUser();
+    const post = { ...JOB_POST, title: "Senior Nurse" };
+    const { data: job } = await user.api.post("/job-descriptions", post);
+
+    await renderApp({ user, route: `/interview/new?jobDescriptionId=${job.id}${query}` });
+
+    await screen.findByText("Senior Nurse");
+    expect(await screen.findByDisplayValue(expectedRole)).toBeVisible();
+    expect(screen.getByRole("radio", { name: expectedLabel })).toBeChecked();
+  });
+
+  it("asks before leaving with a typed role", async () => {
+    await renderApp({ user: await createTestUser(), route: "/interview/new" });
+    await fillField("Role title", "Nurse");
+
+    await pressControl("Back");
+
+    expect(await screen.findByRole("button", { name: "Discard" })).toBeOnTheScreen();
   });
 
   it("uses valid link parameters and ignores invalid ones", async () => {

@@ -199,6 +199,19 @@ it("opens a letter offline that was never opened on this device", async () => {
   expect(await screen.findByLabelText("Your letter")).toHaveDisplayValue(/^Dear Hiring Manager,/);
 });
 
+it("adds its job to the tracker with the letter and its CV", async () => {
+  const { user, letter, cv } = await openLetter();
+  await pressControl("Add to tracker");
+
+  await pressControl("Save");
+
+  await waitFor(async () => {
+    expect((await user.api.get("/applications")).data.results).toMatchObject([
+      { company: "Brightwave", coverLetterId: letter.id, cvId: cv.id },
+    ]);
+  });
+});
+
 it("copies the letter's text", async () => {
   const { letter, clipboard } = await openLetter();
 

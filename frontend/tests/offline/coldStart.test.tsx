@@ -1,41 +1,26 @@
-import { randomUUID } from "node:crypto";
-
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import {
-  createCv,
-  createTestUser,
-  pressControl,
-  renderApp,
-  restartApp,
-  setOnline,
-} from "../support";
+import { createLetterForJob, saveJobs } from "../jobs/support";
+import { createCv, createTestUser, device, pressControl, renderApp } from "../support";
+import { abandonRequests } from "../support/network";
 import { createApplication } from "../tracker/support";
 
 let user;
 let cv;
 let letter;
+let storageRows;
 
 beforeAll(async () => {
   user = await createTestUser();
   cv = await createCv(user, { title: "Backend CV" });
-  const { data: jobDescription } = await user.api.post("/job-descriptions/from-posting", {
-    externalId: "sample-1",
-  });
-  ({ data: letter } = await user.api.post("/cover-letters", {
-    id: randomUUID(),
-    cvId: cv.id,
-    jobDescriptionId: jobDescription.id,
-    tone: "formal",
-    length: "short",
-  }));
-  await user.api.post("/saved-jobs", { externalId: "sample-1" });
+  letter = await createLetterForJob(user, cv, "sample-1");
+  await saveJobs(user, ["sample-1"]);
   await createApplication(user, { notes: "Referred by Sam" });
 });
 
-// The first launch opens none of the saved items. It only waits for their background download.
-beforeEach(async () => {
+/** Returns the device storage after an online launch that opens none of the saved items. */
+async function downloadSavedItems() {
   await renderApp({ user, route: "/interviews" });
   await waitFor(async () => {
     const storageKeys = (await AsyncStorage.getAllKeys()).join();
@@ -43,11 +28,19 @@ beforeEach(async () => {
       expect(storageKeys).toContain(keyPart);
     }
   });
-  await setOnline(false);
+  abandonRequests();
+  await screen.unmountAsync();
+  return AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+}
+
+beforeEach(async () => {
+  storageRows ??= await downloadSavedItems();
+  await AsyncStorage.multiSet(storageRows);
+  device.hasNetwork = false;
 });
 
 it("shows a CV's report", async () => {
-  await restartApp();
+  await renderApp({ user });
 
   await pressControl(/^Backend CV,/);
 
@@ -55,19 +48,19 @@ it("shows a CV's report", async () => {
 });
 
 it("shows a CV's text", async () => {
-  await restartApp({ route: `/cv/${cv.id}/text` });
+  await renderApp({ user, route: `/cv/${cv.id}/text` });
 
   expect(await screen.findByText("Maya Lindqvist")).toBeOnTheScreen();
 });
 
 it("shows a letter", async () => {
-  await restartApp({ route: `/letter/${letter.id}` });
+  await renderApp({ user, route: `/letter/${letter.id}` });
 
   expect((await screen.findByLabelText("Your letter")).props.value).toBe(letter.body);
 });
 
 it("shows the shortlist's skill gaps", async () => {
-  await restartApp({ route: "/jobs" });
+  await renderApp({ user, route: "/jobs" });
 
   await pressControl("Open shortlist");
 
@@ -75,7 +68,7 @@ it("shows the shortlist's skill gaps", async () => {
 });
 
 it("shows a saved job's description", async () => {
-  await restartApp({ route: "/jobs" });
+  await renderApp({ user, route: "/jobs" });
   await pressControl("Shortlist", "tab");
 
   await pressControl(/^Senior Backend Engineer, Fernway/);
@@ -84,7 +77,7 @@ it("shows a saved job's description", async () => {
 });
 
 it("shows an application's notes", async () => {
-  await restartApp({ route: "/tracker" });
+  await renderApp({ user, route: "/tracker" });
 
   await pressControl(/^Analyst, Acme/);
 
@@ -92,7 +85,7 @@ it("shows an application's notes", async () => {
 });
 
 it("disables job search", async () => {
-  await restartApp({ route: "/jobs" });
+  await renderApp({ user, route: "/jobs" });
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByLabelText("Keywords")).toBeDisabled();
@@ -100,7 +93,7 @@ it("disables job search", async () => {
 });
 
 it("adds a saved job to the tracker", async () => {
-  await restartApp({ route: "/job/sample-1" });
+  await renderApp({ user, route: "/job/sample-1" });
   await pressControl("Add to tracker");
 
   await pressControl("Save");

@@ -48,6 +48,12 @@ export async function openTracker(user) {
   return services;
 }
 
+/** Creates an application and opens its detail screen. */
+export async function openApplication(user) {
+  const { id } = await createApplication(user);
+  await renderApp({ user, route: `/application/${id}` });
+}
+
 export async function moveCard(title: string, stage: string) {
   await pressControl(`Move ${title} to…`);
   await pressControl(stage, "radio");

@@ -1,7 +1,7 @@
 import { parse } from "papaparse";
 
 import { findGridStage } from "@/components/tracker/board/boardLayout";
-import { findDuplicate } from "@/utils/applications";
+import { findDuplicate, mergeDuplicate } from "@/utils/applications";
 import { formatCsv } from "@/utils/csv";
 import { getInitials } from "@/utils/initials";
 import { isValidJobUrl, normalizeJobUrl } from "@/utils/jobUrl";
@@ -55,6 +55,25 @@ describe("findDuplicate", () => {
     const duplicate = findDuplicate([existing], { ...existing, jobDescriptionId: null, ...values });
 
     expect(duplicate === existing).toBe(isExpectedDuplicate);
+  });
+});
+
+describe("mergeDuplicate", () => {
+  const cvs = [
+    { id: "base", parentCvId: null },
+    { id: "version", parentCvId: "base" },
+    { id: "other", parentCvId: null },
+  ];
+
+  it.each([
+    [null, "version", "version"],
+    ["base", "version", "version"],
+    ["version", "base", "version"],
+    ["other", "version", "other"],
+  ])("merges the linked CV %s and the new CV %s to %s", (linkedCvId, cvId, expectedCvId) => {
+    const changes = mergeDuplicate({ notes: "", cvId: linkedCvId }, { notes: "", cvId }, cvs);
+
+    expect(changes.cvId).toBe(expectedCvId);
   });
 });
 

@@ -1,6 +1,9 @@
 import { randomInt } from "node:crypto";
 
+import type { Route } from "playwright-core";
+
 import type { Scenes } from "../sceneContext";
+import { API_HOSTNAME } from "../webExport";
 
 export const scenes: Scenes = {
   async signIn({ t, openRoute, fillField, pressControl, waitForText, captureScreen }) {
@@ -17,6 +20,26 @@ export const scenes: Scenes = {
   async expiredLink({ t, openRoute, waitForText, captureScreen }) {
     await openRoute("/verify?token=expired");
     await waitForText(t("errors.link_expired"));
+    await captureScreen();
+  },
+
+  async accountSwitch({ t, signIn, openRoute, waitForText, captureScreen }) {
+    await signIn();
+    await openRoute("/verify?token=unused");
+    await waitForText(t("auth.link.signedInTitle"));
+    await captureScreen();
+  },
+
+  async plansFailure({ page, t, signIn, openRoute, waitForText, captureScreen }) {
+    await signIn({ tier: "none" });
+    const plansRequest = new Promise<Route>((resolve) => {
+      void page.route(`http://${API_HOSTNAME}/plans`, resolve);
+    });
+    await openRoute("/plans");
+    await waitForText(t("billing.picker.title"));
+    await captureScreen("loading");
+    await (await plansRequest).fulfill({ status: 503, json: { code: "service_unavailable" } });
+    await waitForText(t("common.retry"));
     await captureScreen();
   },
 

@@ -33,25 +33,19 @@ export const scenes: Scenes = {
     await captureScreen();
   },
 
-  async list({ api, t, signIn, openRoute, waitForText, captureScreen }) {
+  async list({ api, t, signIn, openRoute, pressControl, waitForText, captureScreen }) {
     await signIn();
     const olderCv = await createSampleCv(api, "Data engineering CV");
     await api.patch(`/cvs/${olderCv.id}`, { sections: olderCv.sections.slice(1, 3) });
     await api.post(`/cvs/${olderCv.id}/reports`, { id: randomUUID() });
-    const { id: cvId } = await createSampleCv(api);
+    const { id: cvId, title } = await createSampleCv(api);
     const { jobDescriptionId } = await createSampleMatch(api, cvId);
     await api.post("/tailored-cvs", { id: randomUUID(), cvId, jobDescriptionId });
     await openRoute("/cvs");
     await waitForText(t("cvs.upload.action"));
     await captureScreen();
-  },
-
-  async menu({ api, t, signIn, openRoute, pressControl, captureScreen }) {
-    await signIn();
-    const { title } = await createSampleCv(api);
-    await openRoute("/cvs");
     await pressControl(t("cvs.menu", { title }));
-    await captureScreen();
+    await captureScreen("menu");
     await pressControl(t("common.delete"));
     await captureScreen("delete");
     await pressControl(t("common.cancel"));

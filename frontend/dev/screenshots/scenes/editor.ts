@@ -23,8 +23,8 @@ async function openEditor(
 
 export const scenes: Scenes = {
   async rewrite(context) {
-    const { t, pressControl, waitForText, captureScreen } = context;
-    await openEditor(context);
+    const { api, t, pressControl, waitForText, captureScreen } = context;
+    const cv = await openEditor(context);
     await waitForText(t("editor.score.current"));
     await captureScreen("document");
     await pressControl(WEAK_BULLET);
@@ -33,6 +33,11 @@ export const scenes: Scenes = {
     await pressControl(t("editor.rewrite.submit"));
     await waitForText(t("editor.rewrite.accept"));
     await captureScreen("suggestion");
+    const sections = JSON.parse(JSON.stringify(cv.sections).replace(WEAK_BULLET, "Built 6 tools"));
+    await api.patch(`/cvs/${cv.id}`, { sections });
+    await pressControl(t("editor.rewrite.accept"));
+    await waitForText(t("errors.line_changed"));
+    await captureScreen("line-changed");
   },
 
   async fix(context) {
@@ -93,11 +98,16 @@ export const scenes: Scenes = {
   },
 
   async conflict(context) {
-    const { api, t, pressControl, fillField, waitForText, captureScreen } = context;
+    const { page, api, t, pressControl, fillField, waitForText, captureScreen } = context;
     const cv = await openEditor(context);
     await api.patch(`/cvs/${cv.id}`, { sections: cv.sections.slice(0, -1) });
     await pressControl("Summary");
+    await page.route(`**/cvs/${cv.id}`, (route) => route.fulfill({ status: 500 }));
     await fillField(t("editor.section.input"), "Profile");
+    await waitForText(t("editor.failure.message"));
+    await captureScreen("failed-save");
+    await page.unrouteAll();
+    await fillField(t("editor.section.input"), "My profile");
     await waitForText(t("editor.conflict.message"));
     await captureScreen("banner");
     await pressControl(t("editor.conflict.choose"));

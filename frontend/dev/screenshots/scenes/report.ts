@@ -2,7 +2,7 @@ import { createSampleCv } from "../sampleData";
 import type { Scenes } from "../sceneContext";
 
 export const scenes: Scenes = {
-  async score({ api, t, signIn, openRoute, pressControl, waitForText, captureScreen }) {
+  async score({ page, api, t, signIn, openRoute, pressControl, waitForText, captureScreen }) {
     await signIn();
     const cv = await createSampleCv(api);
     await openRoute(`/cv/${cv.id}`);
@@ -10,6 +10,12 @@ export const scenes: Scenes = {
     await captureScreen();
     await pressControl(t("report.role.changeLabel"));
     await captureScreen("roles");
+    await pressControl(t("common.close"));
+    await page.getByText(t("report.fixes.description")).scrollIntoViewIfNeeded();
+    await captureScreen("fixes");
+    await pressControl(new RegExp(t("report.atsText.title")));
+    await waitForText(t("report.atsText.introduction"));
+    await captureScreen("text");
   },
 
   async outdated({ api, t, signIn, openRoute, pressControl, waitForText, captureScreen }) {
@@ -26,11 +32,21 @@ export const scenes: Scenes = {
     await captureScreen("rescored");
   },
 
-  async text({ api, t, signIn, openRoute, waitForText, captureScreen }) {
+  async states({ page, api, t, signIn, openRoute, pressControl, waitForText, captureScreen }) {
     await signIn();
     const cv = await createSampleCv(api);
-    await openRoute(`/cv/${cv.id}/text`);
-    await waitForText(t("report.atsText.introduction"));
-    await captureScreen();
+    await page.route("**/cvs/**", () => {});
+    await openRoute(`/cv/${cv.id}`);
+    await waitForText(t("report.title"));
+    await captureScreen("loading");
+    await page.route("**/cvs/**", (route) => route.fulfill({ status: 500 }));
+    await page.reload();
+    await waitForText(t("errors.server_error"));
+    await captureScreen("error");
+    await page.route("**/cvs/**", (route) => route.abort());
+    await page.context().setOffline(true);
+    await pressControl(t("common.retry"));
+    await waitForText(t("ui.offlineMessage"));
+    await captureScreen("offline");
   },
 };

@@ -1,3 +1,5 @@
+import type { Tailoring } from "@/api/tailoring";
+
 import { createSampleCv, createSampleMatch } from "../sampleData";
 import type { Scenes } from "../sceneContext";
 
@@ -16,5 +18,19 @@ export const scenes: Scenes = {
     await page.getByText(t("tailoring.changes.revert"), { exact: true }).nth(2).click();
     await waitForText(t("tailoring.changes.reverted"));
     await captureScreen("reverted");
+
+    // The fake provider always changes a line, so the response is replaced.
+    const versionId = page.url().split("/").at(-2);
+    const { data: tailoring } = await api.get<Tailoring>(`/tailored-cvs/${versionId}`);
+    const json: Tailoring = {
+      ...tailoring,
+      matchPercentAfter: tailoring.matchPercentBefore,
+      changes: [],
+      warnings: [{ key: "unsupported_skill", value: "Kafka" }],
+    };
+    await page.route("**/tailored-cvs/*", (route) => route.fulfill({ json }));
+    await page.reload();
+    await page.getByText(t("tailoring.changes.none")).scrollIntoViewIfNeeded();
+    await captureScreen("unchanged");
   },
 };

@@ -78,6 +78,23 @@ export const scenes: Scenes = {
     await pressControl(/^Senior Backend Engineer,/);
     await waitForText(t("tracker.detail.history"));
     await captureScreen("detail");
+    await page.getByText(t("tracker.delete.action")).scrollIntoViewIfNeeded();
+    await captureScreen("detail-end");
+    await pressControl(t("tracker.form.editTitle"));
+    await waitForText(t("tracker.fields.appliedAt"));
+    await captureScreen("edit");
+  },
+
+  async states({ page, t, signIn, openRoute, waitForText, captureScreen }) {
+    await signIn();
+    await page.route("**/applications", () => {});
+    await openRoute("/tracker");
+    await waitForText(t("tracker.add"));
+    await captureScreen("loading");
+    await page.route("**/applications", (route) => route.fulfill({ status: 500 }));
+    await page.reload();
+    await waitForText(t("errors.server_error"));
+    await captureScreen("error");
   },
 
   async sync({ page, api, t, signIn, openRoute, pressControl, waitForText, captureScreen }) {

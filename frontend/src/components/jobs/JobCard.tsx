@@ -12,7 +12,8 @@ import { MetadataItem } from "./MetadataItem";
 import { type ListedJobProps, StarButton } from "./StarButton";
 import { useJobMetadata } from "./useJobMetadata";
 
-export const JobCard = memo(function JobCard({ job, isSaved, isExpired = false }: ListedJobProps) {
+export const JobCard = memo(function JobCard(props: ListedJobProps) {
+  const { job, isExpired = false } = props;
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const { attributes, postedDate } = useJobMetadata(job);
@@ -50,13 +51,13 @@ export const JobCard = memo(function JobCard({ job, isSaved, isExpired = false }
         </View>
         <View className="min-h-10 flex-row flex-wrap content-center items-center gap-x-3 gap-y-1 py-1.5 pe-9 ps-1">
           {attributes.map((item) => (
-            <MetadataItem key={item.icon} {...item} />
+            <MetadataItem key={item.icon} numberOfLines={2} {...item} />
           ))}
           {isExpired && <Badge tone="warning" label={t("jobs.expired")} />}
         </View>
       </Touchable>
       <View className="absolute bottom-1 end-2">
-        <StarButton job={job} isSaved={isSaved} isExpired={isExpired} />
+        <StarButton {...props} />
       </View>
     </View>
   );

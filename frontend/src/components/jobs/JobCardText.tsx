@@ -1,4 +1,5 @@
 import { clsx } from "clsx";
+import { differenceInMonths } from "date-fns/differenceInMonths";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -6,6 +7,12 @@ import { Text } from "@/components/ui";
 import { useFormatters } from "@/hooks/useFormatters";
 
 import { AlignedText } from "./AlignedText";
+
+const MAX_MONTHS_WITHOUT_YEAR = 6;
+
+function needsYear(date: string): boolean {
+  return differenceInMonths(new Date(), date) > MAX_MONTHS_WITHOUT_YEAR;
+}
 
 interface JobCardTextProps {
   title: string;
@@ -24,7 +31,7 @@ export function JobCardText({
   date,
   trailing,
 }: JobCardTextProps) {
-  const { formatShortDate } = useFormatters();
+  const { formatDate, formatShortDate } = useFormatters();
   return (
     <View className="flex-1 items-start gap-0.5">
       <AlignedText
@@ -41,7 +48,7 @@ export function JobCardText({
           {company}
         </AlignedText>
         <Text variant="small" tone="hint" className="shrink-0">
-          {formatShortDate(date)}
+          {needsYear(date) ? formatDate(date) : formatShortDate(date)}
         </Text>
         {trailing}
       </View>

@@ -4,6 +4,7 @@ import { hasErrorCode } from "@/api/errors";
 import { EmptyState, QueryView, Screen } from "@/components/ui";
 import { useJobQuery } from "@/queries/jobs";
 import { useShortlistQuery } from "@/queries/savedJobs";
+import { getExistingData } from "@/utils/queryData";
 
 import { JobDetail } from "./JobDetail";
 
@@ -13,7 +14,7 @@ export function JobDetailScreen({ externalId }: { externalId: string }) {
   const savedJob = useShortlistQuery().data?.savedJobs.find(
     (saved) => saved.externalId === externalId,
   );
-  const job = jobQuery.data ?? savedJob?.snapshot;
+  const job = getExistingData(jobQuery) ?? savedJob?.snapshot;
   const isUnlisted = hasErrorCode(jobQuery.error, "not_found");
 
   if (job)

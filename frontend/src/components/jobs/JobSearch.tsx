@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner, EmptyState, List, QueryView } from "@/components/ui";
+import { SEARCH_DEBOUNCE_DELAY_MS } from "@/constants/jobs";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
@@ -13,8 +14,6 @@ import { JobCard } from "./JobCard";
 import { EMPTY_FILTERS, type FilterProps } from "./jobFilters";
 import { MatchCvSelector } from "./MatchCvSelector";
 import { SearchControls } from "./SearchControls";
-
-const DEBOUNCE_DELAY_MS = 300;
 
 function NoResults({ filters, onChange }: FilterProps) {
   const { t } = useTranslation();
@@ -37,7 +36,8 @@ export function JobSearch({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
-  const searchQuery = useJobSearchQuery(useDebouncedValue(filterProps.filters, DEBOUNCE_DELAY_MS));
+  const filters = useDebouncedValue(filterProps.filters, SEARCH_DEBOUNCE_DELAY_MS);
+  const searchQuery = useJobSearchQuery(filters);
   const { data: jobs, error, hasNextPage, isFetching, isPlaceholderData } = searchQuery;
   const savedIds = new Set(useShortlistQuery().data?.savedJobs.map((job) => job.externalId));
   const canFetchNextPage =

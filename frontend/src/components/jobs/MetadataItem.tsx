@@ -10,11 +10,16 @@ export interface Metadata {
   tone?: Tone;
 }
 
-export function MetadataItem({ icon, text, tone = "tertiary" }: Metadata) {
+export function MetadataItem({
+  icon,
+  text,
+  tone = "tertiary",
+  numberOfLines,
+}: Metadata & { numberOfLines?: number }) {
   return (
     <View className="max-w-full flex-row items-center gap-1">
       <Icon name={icon} size={14} tone={tone} />
-      <AlignedText variant="small" tone={tone} className="shrink">
+      <AlignedText variant="small" tone={tone} numberOfLines={numberOfLines} className="shrink">
         {text}
       </AlignedText>
     </View>

@@ -11,34 +11,31 @@ import { SkillGapCard } from "./SkillGapCard";
 export function ShortlistView({ onOpenSearch }: { onOpenSearch: () => void }) {
   const { t } = useTranslation();
   const shortlistQuery = useShortlistQuery();
+  const { savedJobs = [], skillGaps } = shortlistQuery.data ?? {};
+  const header = (
+    <View className="-my-2 gap-1">
+      <MatchCvSelector />
+      {skillGaps && <SkillGapCard {...skillGaps} />}
+    </View>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="star-outline"
+      title={t("jobs.shortlist.emptyTitle")}
+      message={t("jobs.shortlist.emptyMessage")}
+      action={{ label: t("jobs.shortlist.findJobs"), onPress: onOpenSearch }}
+    />
+  );
   return (
-    <QueryView query={shortlistQuery}>
-      {({ savedJobs, skillGaps }) => (
-        <List
-          data={savedJobs}
-          keyExtractor={(savedJob) => savedJob.externalId}
-          renderItem={({ item }) => (
-            <JobCard job={item.snapshot} isSaved isExpired={item.isExpired} />
-          )}
-          onRefresh={shortlistQuery.refetch}
-          ListHeaderComponent={
-            savedJobs.length > 0 ? (
-              <View className="-my-2 gap-1">
-                <MatchCvSelector />
-                {skillGaps && <SkillGapCard {...skillGaps} />}
-              </View>
-            ) : null
-          }
-          ListEmptyComponent={
-            <EmptyState
-              icon="star-outline"
-              title={t("jobs.shortlist.emptyTitle")}
-              message={t("jobs.shortlist.emptyMessage")}
-              action={{ label: t("jobs.shortlist.findJobs"), onPress: onOpenSearch }}
-            />
-          }
-        />
+    <List
+      data={savedJobs}
+      keyExtractor={(savedJob) => savedJob.externalId}
+      renderItem={({ item }) => (
+        <JobCard job={item.snapshot} isSaved isExpired={item.isExpired} hasUndo />
       )}
-    </QueryView>
+      onRefresh={shortlistQuery.refetch}
+      ListHeaderComponent={savedJobs.length > 0 ? header : null}
+      ListEmptyComponent={<QueryView query={shortlistQuery}>{() => emptyState}</QueryView>}
+    />
   );
 }

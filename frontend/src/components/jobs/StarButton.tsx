@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { JobPosting } from "@/api/jobs";
-import { IconButton, useConfirm, useToast } from "@/components/ui";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { IconButton, useConfirm, useErrorToast, useToast } from "@/components/ui";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSetJobSavedMutation } from "@/queries/savedJobs";
 
@@ -10,13 +9,15 @@ export interface ListedJobProps {
   job: JobPosting;
   isSaved: boolean;
   isExpired?: boolean;
+  /** Offers Undo after a removal, for a list from which the job disappears. */
+  hasUndo?: boolean;
 }
 
-export function StarButton({ job, isSaved, isExpired = false }: ListedJobProps) {
+export function StarButton({ job, isSaved, isExpired = false, hasUndo = false }: ListedJobProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const isOnline = useIsOnline();
   const saving = useSetJobSavedMutation(job);
   const isStarred = saving.isPending ? saving.variables : isSaved;
@@ -30,12 +31,20 @@ export function StarButton({ job, isSaved, isExpired = false }: ListedJobProps) 
     });
   }
 
-  async function toggleStar() {
+  // Unlike the callbacks of `mutate`, `mutateAsync` also settles after this button unmounts.
+  function addJob() {
+    saving.mutateAsync(true).catch(showError);
+  }
+
+  function offerUndo() {
+    const action = { label: t("common.undo"), onPress: addJob };
+    showToast({ tone: "info", message: t("jobs.shortlist.removed"), action });
+  }
+
+  async function removeJob() {
     if (isExpired && !(await confirmRemoval())) return;
-    // Unlike the callbacks of `mutate`, this also reports a failure after the screen is closed.
-    await saving.mutateAsync(!isStarred).catch((error: unknown) => {
-      showToast({ tone: "danger", message: getErrorMessage(error) });
-    });
+    await saving.mutateAsync(false);
+    if (hasUndo && !isExpired) offerUndo();
   }
 
   return (
@@ -44,7 +53,7 @@ export function StarButton({ job, isSaved, isExpired = false }: ListedJobProps) 
       tone={isStarred ? "warning" : "tertiary"}
       label={t(isStarred ? "jobs.shortlist.remove" : "jobs.shortlist.add", { title: job.title })}
       isDisabled={!isOnline}
-      onPress={() => void toggleStar()}
+      onPress={isStarred ? () => void removeJob().catch(showError) : addJob}
     />
   );
 }

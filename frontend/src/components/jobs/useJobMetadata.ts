@@ -7,7 +7,7 @@ import type { Metadata } from "./MetadataItem";
 
 export function useJobMetadata(job: JobPosting): { attributes: Metadata[]; postedDate: Metadata } {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const attributes: Metadata[] = [
     { icon: "location-outline", text: job.location },
     { icon: "globe-outline", text: job.remote ? t("jobs.remote") : "" },
@@ -20,7 +20,7 @@ export function useJobMetadata(job: JobPosting): { attributes: Metadata[]; poste
     attributes: attributes.filter(({ text }) => text !== ""),
     postedDate: {
       icon: "time-outline",
-      text: t("jobs.posted", { date: formatShortDate(job.postedAt) }),
+      text: t("jobs.posted", { date: formatDate(job.postedAt) }),
     },
   };
 }

@@ -2,13 +2,12 @@ import { router } from "expo-router";
 import { useState } from "react";
 
 import type { JobPosting } from "@/api/jobs";
-import { useToast } from "@/components/ui";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useErrorToast } from "@/components/ui";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSaveAsJobDescriptionMutation } from "@/queries/jobs";
 import { useMatchCv } from "@/queries/matchCv";
 
-export type FormPath = "/match" | "/letter/new" | "/interview/new" | "/application/new";
+type FormPath = "/match" | "/letter/new" | "/interview/new" | "/application/new";
 
 function getFormParams(pathname: FormPath, job: JobPosting) {
   switch (pathname) {
@@ -23,8 +22,7 @@ function getFormParams(pathname: FormPath, job: JobPosting) {
 
 /** Opens a form that is prefilled with `job` and the CV that it is matched to. */
 export function useJobShortcuts(job: JobPosting) {
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const isOnline = useIsOnline();
   const { cv } = useMatchCv();
   const saving = useSaveAsJobDescriptionMutation(job.externalId);
@@ -46,7 +44,7 @@ export function useJobShortcuts(job: JobPosting) {
       onSuccess: ({ id }) => pushForm(pathname, id),
       onError(error) {
         if (isTrackerForm) pushForm(pathname);
-        else showToast({ tone: "danger", message: getErrorMessage(error) });
+        else showError(error);
       },
     });
   }

@@ -15,6 +15,7 @@ import { hasPlaceholder } from "@/utils/placeholder";
 import { LetterActions } from "./LetterActions";
 import { LetterHeading } from "./LetterHeading";
 import { LetterMenu } from "./LetterMenu";
+import { LetterShortcuts } from "./LetterShortcuts";
 import { SenderRow } from "./SenderRow";
 import { useLetterPdf } from "./useLetterPdf";
 
@@ -71,6 +72,7 @@ export function LetterEditor({ savedLetter }: { savedLetter: CoverLetter }) {
         />
         <SenderRow sender={letter} onChange={editLetter} />
       </View>
+      <LetterShortcuts letter={letter} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { BlurView } from "expo-blur";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/ui";
 import { TAB_BAR_HEIGHT } from "@/constants/theme";
@@ -14,8 +14,13 @@ export const TABS = [
   { name: "account", icon: "person-circle" },
 ] as const;
 
-/** The bar's height is fixed, so its labels scale less than other text. */
-const MAX_LABEL_SCALE = 1.2;
+/** The width that the labels of every language need at the default text size. */
+const MIN_BAR_WIDTH = 320;
+const MAX_LABEL_SCALE = 1.3;
+
+function calculateMaxLabelScale(barWidth: number): number {
+  return Math.min(Math.max(barWidth / MIN_BAR_WIDTH, 1), MAX_LABEL_SCALE);
+}
 
 interface TabButtonProps {
   tab: (typeof TABS)[number];
@@ -25,6 +30,7 @@ interface TabButtonProps {
 
 function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const label = t(`common.tabs.${tab.name}`);
   const tone = isSelected ? "accent" : "tertiary";
 
@@ -33,16 +39,20 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
       accessibilityRole="tab"
       accessibilityLabel={label}
       accessibilityState={{ selected: isSelected }}
-      className="flex-1 items-center justify-center gap-0.5 px-0.5"
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      className="shrink grow items-center justify-center gap-0.5"
       onPress={onPress}
     >
       <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={24} tone={tone} />
+      {/* Tabs with short labels are equally wide; a longer label widens its own tab. */}
       <Text
         variant="captionStrong"
         tone={tone}
+        align="center"
         numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={calculateMaxLabelScale(width)}
+        className="min-w-12"
       >
         {label}
       </Text>

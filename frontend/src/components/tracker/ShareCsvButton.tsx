@@ -1,3 +1,4 @@
+import { parseISO } from "date-fns/parseISO";
 import { useLocales } from "expo-localization";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
@@ -5,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { Application } from "@/api/applications";
 import { useFileExport } from "@/components/export/useFileExport";
 import { IconButton } from "@/components/ui";
-import { formatIsoDate } from "@/utils/applications";
+import { formatIsoDate, getStageDate } from "@/utils/applications";
 import { formatCsv } from "@/utils/csv";
 import { createFileName } from "@/utils/fileName";
 
@@ -17,7 +18,7 @@ function buildRows(applications: Application[], t: TFunction): string[][] {
     [t("tracker.fields.appliedAt"), ({ appliedAt }) => appliedAt],
     [
       t("tracker.csv.stageChangedAt"),
-      ({ stageChangedAt }) => formatIsoDate(new Date(stageChangedAt)),
+      (application) => formatIsoDate(parseISO(getStageDate(application))),
     ],
     [t("tracker.fields.jobUrl"), ({ jobUrl }) => jobUrl],
     [t("tracker.fields.notes"), ({ notes }) => notes],

@@ -1,7 +1,5 @@
-import {
-  type NewApplicationParams,
-  NewApplicationScreen,
-} from "@/components/tracker/form/NewApplicationScreen";
+import { NewApplicationScreen } from "@/components/tracker/form/NewApplicationScreen";
+import type { NewApplicationParams } from "@/components/tracker/form/usePrefilledValues";
 import { useRouteParams } from "@/hooks/useRouteParams";
 
 export default function NewApplicationRoute() {

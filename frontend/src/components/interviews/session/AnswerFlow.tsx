@@ -5,7 +5,7 @@ import { RecordStage } from "@/components/interviews/session/RecordStage";
 import { ReviewStage } from "@/components/interviews/session/ReviewStage";
 import type { StageProps } from "@/components/interviews/session/StageLayout";
 import { UnsentStage } from "@/components/interviews/session/UnsentStage";
-import { UploadStage } from "@/components/interviews/session/UploadStage";
+import { TranscribingStage } from "@/components/interviews/session/TranscribingStage";
 import type { FinishedRecording } from "@/components/interviews/session/useAnswerRecorder";
 import { useQuestionSpeech } from "@/components/interviews/session/useQuestionSpeech";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
@@ -59,7 +59,7 @@ export function AnswerFlow({ unsentRecording, ...stage }: AnswerFlowProps) {
   }
 
   if (isUploading) {
-    return <UploadStage {...stage} />;
+    return <TranscribingStage {...stage} />;
   }
   if (unsentRecording && !isRecordingAgain) {
     return (

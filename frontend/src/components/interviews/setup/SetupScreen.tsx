@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { FormikProvider } from "formik";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,6 +9,7 @@ import { MicrophoneBanner } from "@/components/interviews/MicrophoneBanner";
 import { type SetupParams, useSetupForm } from "@/components/interviews/setup/useSetupForm";
 import { useMicrophonePermission } from "@/components/interviews/useMicrophonePermission";
 import { JobDescriptionPicker } from "@/components/match/JobDescriptionPicker";
+import { useCloseScreen, useDiscardGuard } from "@/components/navigation/useDiscardGuard";
 import {
   ChipGroup,
   FormTextField,
@@ -34,8 +34,15 @@ export function SetupScreen({ params }: { params: SetupParams }) {
   const permission = useMicrophonePermission();
   const startInterview = useStartInterviewMutation();
   const scrollView = useRef<ScrollView>(null);
-  const form = useSetupForm(params);
+  const { form, hasTypedRole } = useSetupForm(params);
   const { values, setFieldValue } = form;
+  const { closeScreen, isClosing } = useCloseScreen();
+  useDiscardGuard(hasTypedRole, isClosing);
+
+  function selectSeniority(seniority: string): void {
+    void form.setFieldTouched("seniority");
+    void setFieldValue("seniority", seniority);
+  }
 
   async function validateAndRevealError(): Promise<boolean> {
     const isValid = await validateForm(form);
@@ -58,7 +65,7 @@ export function SetupScreen({ params }: { params: SetupParams }) {
           isDisabled={permission !== "granted"}
           validate={validateAndRevealError}
           action={() => startInterview.mutateAsync(values)}
-          onSuccess={({ id }) => router.replace(`/interview/${id}`)}
+          onSuccess={({ id }) => closeScreen(`/interview/${id}`)}
         />
       }
     >
@@ -80,7 +87,7 @@ export function SetupScreen({ params }: { params: SetupParams }) {
           label: t(`common.seniority.${value}`),
         }))}
         value={values.seniority}
-        onChange={(value) => setFieldValue("seniority", value)}
+        onChange={selectSeniority}
       />
       <View className="gap-2">
         <ChipGroup

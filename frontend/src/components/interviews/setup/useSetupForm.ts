@@ -1,7 +1,9 @@
 import { useFormik } from "formik";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { object, string } from "yup";
 
+import type { JobDescription } from "@/api/jobDescriptions";
 import {
   DEFAULT_QUESTION_COUNT,
   INTERVIEW_SENIORITIES,
@@ -12,6 +14,7 @@ import {
 } from "@/constants/interviews";
 import { useLanguage } from "@/hooks/useLanguage";
 import { SUPPORTED_LANGUAGES } from "@/locales/languages";
+import { useJobDescriptionQuery } from "@/queries/jobDescriptions";
 
 /** Query parameters that prefill the form. An invalid value is ignored. */
 export type SetupParams = {
@@ -31,19 +34,22 @@ function parseQuestionCount(param: string | undefined): number {
   return isValid ? count : DEFAULT_QUESTION_COUNT;
 }
 
+/** The linked job supplies the role and the seniority, unless the user or `params` set them. */
 export function useSetupForm(params: SetupParams) {
   const { t } = useTranslation();
   const interfaceLanguage = useLanguage();
-  return useFormik({
+  const seniority = INTERVIEW_SENIORITIES.find((value) => value === params.seniority);
+  const form = useFormik({
     initialValues: {
       role: params.role ?? "",
-      seniority: INTERVIEW_SENIORITIES.find((value) => value === params.seniority) ?? "mid",
+      seniority: seniority ?? "mid",
       style: INTERVIEW_STYLES.find((value) => value === params.style) ?? "mixed",
       questionCount: parseQuestionCount(params.questionCount),
       language: SUPPORTED_LANGUAGES.find((value) => value === params.language) ?? interfaceLanguage,
       cvId: params.cvId || null,
       jobDescriptionId: params.jobDescriptionId || null,
     },
+    initialTouched: { seniority: seniority !== undefined },
     validationSchema: object({
       role: string()
         .trim()
@@ -53,4 +59,24 @@ export function useSetupForm(params: SetupParams) {
     // `MeteredActionButton` validates the form and sends the request.
     onSubmit: () => {},
   });
+  const { data: job } = useJobDescriptionQuery(form.values.jobDescriptionId);
+  const previousJobTitle = useRef("");
+  const role = form.values.role.trim();
+
+  const prefillFromJob = useEffectEvent((linkedJob: JobDescription) => {
+    if (role === "" || role === previousJobTitle.current) {
+      void form.setFieldValue("role", linkedJob.title);
+    }
+    if (linkedJob.seniority && !form.touched.seniority) {
+      // Validating here would use the role from before the call above.
+      void form.setFieldValue("seniority", linkedJob.seniority, false);
+    }
+    previousJobTitle.current = linkedJob.title;
+  });
+
+  useEffect(() => {
+    if (job) prefillFromJob(job);
+  }, [job]);
+
+  return { form, hasTypedRole: !["", params.role, job?.title].includes(role) };
 }

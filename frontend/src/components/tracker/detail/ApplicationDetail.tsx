@@ -10,7 +10,7 @@ import { useApplicationActions } from "@/queries/applications";
 
 import { StagePicker } from "../StagePicker";
 import { SyncProblemBanner } from "../SyncProblemBanner";
-import { useCloseScreen, useDiscardGuard } from "../useDiscardGuard";
+import { useCloseScreen, useDiscardGuard } from "@/components/navigation/useDiscardGuard";
 import { ApplicationHeading } from "./ApplicationHeading";
 import { DeleteApplicationButton } from "./DeleteApplicationButton";
 import { LinkedDocuments } from "./LinkedDocuments";
@@ -82,7 +82,7 @@ export function ApplicationDetail({ application, isMissing, onRefresh }: Applica
         characterLimit={MAX_NOTES_LENGTH}
         error={areNotesTooLong ? t("ui.tooLong", { limit: MAX_NOTES_LENGTH }) : undefined}
         value={notes}
-        onChangeText={setDraftNotes}
+        onChangeText={(text) => setDraftNotes(text === application.notes ? null : text)}
       />
       <StageHistory application={application} />
       <LinkedDocuments application={application} />

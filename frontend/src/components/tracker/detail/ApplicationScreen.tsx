@@ -1,7 +1,7 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QueryView, Screen } from "@/components/ui";
-import { useFirstDefinedValue } from "@/hooks/useFirstDefinedValue";
 import { useApplicationQuery } from "@/queries/applications";
 
 import { SyncProblemBanner } from "../SyncProblemBanner";
@@ -12,8 +12,9 @@ export function ApplicationScreen({ applicationId }: { applicationId: string }) 
   const applicationQuery = useApplicationQuery(applicationId);
   const { data, refetch } = applicationQuery;
   // The detail stays mounted after a deletion on another device, so typed notes are not lost.
-  const firstVersion = useFirstDefinedValue(data);
-  const application = data ?? firstVersion;
+  const [lastVersion, setLastVersion] = useState(data);
+  if (data && data !== lastVersion) setLastVersion(data);
+  const application = data ?? lastVersion;
 
   if (application)
     return <ApplicationDetail application={application} isMissing={!data} onRefresh={refetch} />;

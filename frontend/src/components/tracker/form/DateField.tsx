@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { endOfToday } from "date-fns/endOfToday";
 import { parseISO } from "date-fns/parseISO";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
@@ -18,7 +19,7 @@ interface DateFieldProps {
   onChange: (value: string) => void;
 }
 
-/** Opens the platform's date picker: a dialog on Android, a calendar in a sheet on iOS. */
+/** Picks today or a past day: in a dialog on Android, and in a sheet with a calendar on iOS. */
 export function DateField({ label, value, onChange }: DateFieldProps) {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -27,6 +28,7 @@ export function DateField({ label, value, onChange }: DateFieldProps) {
   const pickerProps = {
     // Unlike `new Date`, `parseISO` reads a date-only value in the device's time zone.
     value: parseISO(value),
+    maximumDate: endOfToday(),
     onValueChange: (_event: unknown, date: Date) => onChange(formatIsoDate(date)),
   };
 

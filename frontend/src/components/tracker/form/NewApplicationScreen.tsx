@@ -1,59 +1,49 @@
 import { randomUUID } from "expo-crypto";
 import { Redirect } from "expo-router";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Application, ApplicationValues } from "@/api/applications";
-import { QueryView, Screen, useToast } from "@/components/ui";
+import { LoadingState, QueryView, Screen, useToast } from "@/components/ui";
 import { MAX_NOTES_LENGTH } from "@/constants/tracker";
 import { useApplicationActions, useApplicationListQuery } from "@/queries/applications";
-import { findDuplicate, formatIsoDate, mergeDuplicate } from "@/utils/applications";
+import { useCvListQuery } from "@/queries/cvs";
+import { findDuplicate, mergeDuplicate } from "@/utils/applications";
 
 import { ApplicationForm } from "./ApplicationForm";
 import type { SubmitHelpers } from "./useApplicationForm";
+import { type NewApplicationParams, usePrefilledValues } from "./usePrefilledValues";
 
-/** Query parameters that prefill the form. */
-export type NewApplicationParams = Partial<
-  Record<"title" | "company" | "jobUrl" | "cvId" | "coverLetterId" | "jobDescriptionId", string>
->;
-
-function createInitialValues(params: NewApplicationParams): ApplicationValues {
-  return {
-    title: params.title ?? "",
-    company: params.company ?? "",
-    jobUrl: params.jobUrl ?? "",
-    stage: "applied",
-    appliedAt: formatIsoDate(new Date()),
-    notes: "",
-    cvId: params.cvId || null,
-    coverLetterId: params.coverLetterId || null,
-    jobDescriptionId: params.jobDescriptionId || null,
-  };
-}
-
-function DuplicateRedirect({ applicationId }: { applicationId: string }) {
-  const { t } = useTranslation();
-  const showToast = useToast();
-  useEffect(
-    () => showToast({ tone: "info", message: t("tracker.form.duplicate") }),
-    [showToast, t],
-  );
-  return <Redirect href={`/application/${applicationId}`} />;
+function DuplicateRedirect({
+  duplicate,
+  onMerge,
+}: {
+  duplicate: Application;
+  onMerge: () => void;
+}) {
+  const mergeValues = useEffectEvent(onMerge);
+  useEffect(() => mergeValues(), []);
+  return <Redirect href={`/application/${duplicate.id}`} />;
 }
 
 interface NewApplicationProps {
-  params: NewApplicationParams;
+  initialValues: ApplicationValues;
   applications: Application[];
 }
 
-function NewApplication({ params, applications }: NewApplicationProps) {
+function NewApplication({ initialValues, applications }: NewApplicationProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { createApplication, updateApplication } = useApplicationActions();
+  const { data: cvs = [] } = useCvListQuery();
   // One id for the screen's lifetime makes a double tap on Save create one application.
   const [newId] = useState(() => randomUUID());
-  const [initialValues] = useState(() => createInitialValues(params));
   const [initialDuplicate] = useState(() => findDuplicate(applications, initialValues));
+
+  function updateDuplicate(duplicate: Application, values: ApplicationValues) {
+    updateApplication(duplicate, mergeDuplicate(duplicate, values, cvs));
+    showToast({ tone: "info", message: t("tracker.form.duplicate") });
+  }
 
   function saveApplication(
     values: ApplicationValues,
@@ -65,26 +55,34 @@ function NewApplication({ params, applications }: NewApplicationProps) {
       showToast({ message: t("tracker.form.added") });
       return closeScreen(`/application/${newId}`);
     }
-    const changes = mergeDuplicate(duplicate, values);
-    if (changes.notes.length > MAX_NOTES_LENGTH) {
+    if (mergeDuplicate(duplicate, values, cvs).notes.length > MAX_NOTES_LENGTH) {
       return setFieldError("notes", t("tracker.form.mergedNotesTooLong"));
     }
-    updateApplication(duplicate, changes);
-    showToast({ tone: "info", message: t("tracker.form.duplicate") });
+    updateDuplicate(duplicate, values);
     closeScreen(`/application/${duplicate.id}`);
   }
 
-  if (initialDuplicate) return <DuplicateRedirect applicationId={initialDuplicate.id} />;
+  if (initialDuplicate) {
+    return (
+      <DuplicateRedirect
+        duplicate={initialDuplicate}
+        onMerge={() => updateDuplicate(initialDuplicate, initialValues)}
+      />
+    );
+  }
   return <ApplicationForm initialValues={initialValues} onSubmit={saveApplication} isNew />;
 }
 
 export function NewApplicationScreen({ params }: { params: NewApplicationParams }) {
   const { t } = useTranslation();
   const listQuery = useApplicationListQuery();
-  if (listQuery.data) return <NewApplication params={params} applications={listQuery.data} />;
+  const initialValues = usePrefilledValues(params);
+  if (listQuery.data && initialValues) {
+    return <NewApplication initialValues={initialValues} applications={listQuery.data} />;
+  }
   return (
     <Screen title={t("tracker.form.newTitle")}>
-      <QueryView query={listQuery}>{() => null}</QueryView>
+      <QueryView query={listQuery}>{() => <LoadingState />}</QueryView>
     </Screen>
   );
 }

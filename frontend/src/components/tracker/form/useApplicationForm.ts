@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ApplicationValues } from "@/api/applications";
 
-import { useCloseScreen, useDiscardGuard } from "../useDiscardGuard";
+import { useCloseScreen, useDiscardGuard } from "@/components/navigation/useDiscardGuard";
 import { createApplicationSchema } from "./applicationSchema";
 
 export interface SubmitHelpers {

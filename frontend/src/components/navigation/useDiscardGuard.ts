@@ -4,6 +4,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useConfirm } from "@/components/ui";
+import { navigateBack } from "@/utils/navigation";
 
 /** `closeScreen` goes back, or replaces the screen with `href`. Only its first call has an effect. */
 export function useCloseScreen() {
@@ -13,7 +14,7 @@ export function useCloseScreen() {
     if (hasClosed.current) return;
     hasClosed.current = true;
     if (href) router.replace(href);
-    else router.back();
+    else navigateBack();
   }
 
   return { closeScreen, isClosing: () => hasClosed.current };

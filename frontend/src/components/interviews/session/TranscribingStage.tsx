@@ -7,7 +7,7 @@ import { Text } from "@/components/ui";
 import { colors } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
-export function UploadStage(stage: StageProps) {
+export function TranscribingStage(stage: StageProps) {
   const { t } = useTranslation();
   const message = t("interviews.session.uploading");
   useAnnouncement(message);
