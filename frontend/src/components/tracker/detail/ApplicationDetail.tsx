@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import type { Application } from "@/api/applications";
+import { useCloseScreen, useDiscardGuard } from "@/components/navigation/useDiscardGuard";
 import { Banner, Button, IconButton, Screen, TextField, useToast } from "@/components/ui";
 import { MAX_NOTES_LENGTH } from "@/constants/tracker";
 import { useApplicationActions } from "@/queries/applications";
 
 import { StagePicker } from "../StagePicker";
 import { SyncProblemBanner } from "../SyncProblemBanner";
-import { useCloseScreen, useDiscardGuard } from "@/components/navigation/useDiscardGuard";
 import { ApplicationHeading } from "./ApplicationHeading";
 import { DeleteApplicationButton } from "./DeleteApplicationButton";
 import { LinkedDocuments } from "./LinkedDocuments";

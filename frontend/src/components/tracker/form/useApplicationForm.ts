@@ -2,8 +2,8 @@ import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
 
 import type { ApplicationValues } from "@/api/applications";
-
 import { useCloseScreen, useDiscardGuard } from "@/components/navigation/useDiscardGuard";
+
 import { createApplicationSchema } from "./applicationSchema";
 
 export interface SubmitHelpers {
