@@ -11,8 +11,11 @@ RANKED_WORD_COUNT = 20_000
 
 def get_word_rank(word: str, language: str) -> int:
     """Return the lower of the ranks of word in language and English, up to RANKED_WORD_COUNT."""
-    languages = ("en", language) if language in RANKED_LANGUAGES else ("en",)
-    return min(load_word_ranks(code).get(word.casefold(), RANKED_WORD_COUNT) for code in languages)
+    word = word.casefold()
+    english_rank = load_word_ranks("en").get(word, RANKED_WORD_COUNT)
+    if language not in RANKED_LANGUAGES:
+        return english_rank
+    return min(english_rank, load_word_ranks(language).get(word, RANKED_WORD_COUNT))
 
 
 def is_common_word(word: str) -> bool:

@@ -6,6 +6,7 @@ from itertools import filterfalse, takewhile
 
 from ats.keywords.phrases import PhraseTable, collect_indexes, find_word_indexes
 from ats.keywords.post import Post
+from ats.keywords.stemming import join_stems
 from ats.keywords.tokenizer import tokenize
 from ats.keywords.vocabulary import CueKind, select_cues
 
@@ -20,8 +21,10 @@ def find_given_name_indexes(post: Post, company: str, location: str) -> set[int]
     names = [tokenize(part).normalized_words for part in parts]
     names += [name[:-1] for name in names if name and name[-1] in post.vocabulary.legal_forms]
     names = [name for name in names if name and post.tokens.distinct_words.issuperset(name)]
-    table = PhraseTable((name, None) for name in names)
-    return collect_indexes(table.find_spans(post.tokens.normalized_words)) if names else set()
+    if not names:
+        return set()
+    table = PhraseTable((join_stems(name), None) for name in names)
+    return collect_indexes(table.find_spans(join_stems(post.tokens.normalized_words)))
 
 
 def find_department_indexes(post: Post) -> set[int]:

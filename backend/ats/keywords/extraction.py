@@ -1,6 +1,6 @@
 """The selection and ranking of the keywords of a job post."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Iterable, Iterator
 from itertools import islice
 from typing import NamedTuple
@@ -69,10 +69,12 @@ def _find_catalogued(post: Post, name_indexes: set[int], acronyms: set[str]) -> 
             groups[label.skill.id].append(mention)
     for degree_id in get_alternative_degree_ids(groups):
         del groups[degree_id]
-    for mentions in groups.values():
-        mention = max(mentions, key=lambda item: post.passages[item.start])
+    importances: Counter[str] = Counter()
+    for skill_id, mentions in groups.items():
+        importances[skill_id] = _calculate_importance(post, [item.start for item in mentions])
+    for skill_id, importance in importances.most_common(MAX_KEYWORDS):
+        mention = max(groups[skill_id], key=lambda item: post.passages[item.start])
         keyword = mention.value.skill.create_keyword(get_mention_term(post.tokens, mention))
-        importance = _calculate_importance(post, [item.start for item in mentions])
         yield Candidate(keyword, importance + CATALOG_POINTS)
 
 

@@ -8,7 +8,7 @@ from functools import cache
 from ats.keywords.inflections import ARABIC_ARTICLE, is_inflection, is_same_noun
 from ats.keywords.phrases import PhraseTable, Span
 from ats.keywords.skills import Skill, load_skills
-from ats.keywords.stemming import LATIN_ALGORITHMS, stem_tokens
+from ats.keywords.stemming import LATIN_ALGORITHMS, join_stems, stem_tokens
 from ats.keywords.tokenizer import HANGUL, KATAKANA, Tokens, tokenize
 
 MIN_JOINED_LABEL_LENGTH = 5
@@ -46,7 +46,7 @@ def load_label_table(language: str) -> PhraseTable[Label]:
     )
 
 
-def find_label_spans(tokens: Tokens, stems: list[str], language: str) -> list[Mention]:
+def find_label_spans(tokens: Tokens, stems: str, language: str) -> list[Mention]:
     """Return the occurrences of the labels of language, exact spellings before inflected ones."""
     spans = load_label_table(language).find_spans(stems)
     return sorted(
@@ -69,7 +69,7 @@ def get_mention_term(tokens: Tokens, mention: Mention) -> str:
     return term
 
 
-def _create_entries(skill: Skill, text: str, language: str) -> Iterator[tuple[list[str], Label]]:
+def _create_entries(skill: Skill, text: str, language: str) -> Iterator[tuple[str, Label]]:
     """Yield the label, and its joined spelling (NodeJS, PowerBI, frontend) where one is usual."""
     tokens = tokenize(text)
     word_count = len(tokens.words)
@@ -82,7 +82,7 @@ def _create_entries(skill: Skill, text: str, language: str) -> Iterator[tuple[li
         has_punctuation=not tokens.is_phrase(0, word_count),
     )
     for stems in _vary_article(stem_tokens(tokens, language), language):
-        yield stems, label
+        yield join_stems(stems), label
     joined_text = "".join(tokens.words)
     is_separated = word_count == 2 and joined_text != text
     is_joinable = is_separated and joined_text.isascii() and joined_text.isalnum()

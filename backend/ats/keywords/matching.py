@@ -7,6 +7,8 @@ from functools import lru_cache
 
 from ats.keywords.mentions import find_mentions, get_satisfied_skill_ids
 from ats.keywords.phrases import stem_text
+from ats.keywords.stemming import join_stems, stem_tokens
+from ats.keywords.tokenizer import tokenize
 from ats.keywords.types import Keyword, KeywordMatch, MatchedKeyword
 from ats.rounding import round_half_up
 
@@ -17,28 +19,26 @@ TERM_CACHE_SIZE = 20_000
 @dataclass(frozen=True)
 class TextIndex:
     skill_ids: frozenset[str]
-    joined_stems: str  # Each stem has a space on both sides.
+    joined_stems: str
 
     def contains(self, keyword: Keyword) -> bool:
         if keyword.key in self.skill_ids:
             return True
         # A term that index_text cannot resolve to its key in a CV of any language, such as an
         # uncatalogued skill or a German label, is compared by its stems.
-        term_index = _index_term(keyword.term)
-        is_resolvable = keyword.key in term_index.skill_ids
-        return not is_resolvable and term_index.joined_stems in self.joined_stems
+        has_stems = _stem_term(keyword.term) in self.joined_stems
+        return has_stems and keyword.key not in _resolve_term(keyword.term)
 
 
 def index_text(text: str, language: str) -> TextIndex:
     """Index the text of a CV once, for any number of match_keywords calls."""
     stemmed_text = stem_text(text, language)
-    stems = stemmed_text.stems_by_language["en"]
-    all_indexes = range(len(stems))
+    all_indexes = range(len(stemmed_text.tokens.words))
     mentions = find_mentions(
         stemmed_text, trusted_indexes=all_indexes, literal_indexes=all_indexes, allows_overlap=True
     )
     skill_ids = (get_satisfied_skill_ids(mention.value) for mention in mentions)
-    return TextIndex(frozenset().union(*skill_ids), f" {' '.join(stems)} ")
+    return TextIndex(frozenset().union(*skill_ids), stemmed_text.stems_by_language["en"])
 
 
 def match_keywords(keywords: Iterable[Keyword], index: TextIndex) -> KeywordMatch:
@@ -59,5 +59,10 @@ def match_keywords(keywords: Iterable[Keyword], index: TextIndex) -> KeywordMatc
 
 
 @lru_cache(maxsize=TERM_CACHE_SIZE)
-def _index_term(term: str) -> TextIndex:
-    return index_text(term, "en")
+def _stem_term(term: str) -> str:
+    return join_stems(stem_tokens(tokenize(term), "en"))
+
+
+@lru_cache(maxsize=TERM_CACHE_SIZE)
+def _resolve_term(term: str) -> frozenset[str]:
+    return index_text(term, "en").skill_ids

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from functools import lru_cache
 
-from ats.keywords.phrases import collect_indexes, find_indexes
+from ats.keywords.phrases import collect_indexes
 from ats.keywords.post import Post
 from ats.keywords.sections import Passage
 from ats.keywords.tokenizer import WORD_CACHE_SIZE, Tokens
@@ -27,12 +27,14 @@ _DISCIPLINE_ENDINGS = ("ology", "graphy", "scopy", "metry", "omics", "onics", "t
 def find_names(post: Post) -> Iterator[range]:
     """Yield the word indexes of each name that is required or is listed with catalog products."""
     words = post.tokens.words
-    name_words = {
-        word
-        for word in set(words)
-        if _is_uncommon_word(word, post.language) and not post.vocabulary.is_generic(word.lower())
-    }
-    indexes = [i for i in find_indexes(words, name_words) if i not in post.mention_indexes]
+    indexes = [
+        index
+        for index, word in enumerate(words)
+        if word.isascii()
+        and _is_uncommon_word(word, post.language)
+        and not post.vocabulary.is_generic(word.lower())
+        and index not in post.mention_indexes
+    ]
     hard_mentions = [item for item in post.mentions if item.value.skill.kind is SkillKind.HARD]
     products = collect_indexes(item for item in hard_mentions if item.value.skill.is_proper_name)
     context = collect_indexes(select_cues(post.cues, *LIST_CUE_KINDS))

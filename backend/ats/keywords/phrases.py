@@ -1,12 +1,15 @@
 """Search for known phrases in a text by their stems, in each language that the text uses."""
 
 import re
-from collections.abc import Container, Iterable, Iterator
+from collections.abc import Container, Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import chain, compress, count
+from operator import itemgetter
 from typing import Generic, NamedTuple, TypeVar
 
-from ats.keywords.stemming import LATIN_ALGORITHMS, stem_tokens
+from ahocorasick_rs import BytesAhoCorasick
+
+from ats.keywords.stemming import LATIN_ALGORITHMS, join_stems, stem_tokens
 from ats.keywords.tokenizer import (
     ARABIC,
     CYRILLIC,
@@ -35,7 +38,7 @@ _HAN_CHARACTER = re.compile(f"[{HAN}]")
 @dataclass(frozen=True)
 class StemmedText:
     tokens: Tokens
-    stems_by_language: dict[str, list[str]]  # English is always present, and first.
+    stems_by_language: dict[str, str]  # See join_stems. English is always present, and first.
 
 
 class Span(NamedTuple, Generic[Value]):
@@ -47,34 +50,30 @@ class Span(NamedTuple, Generic[Value]):
 
 
 class PhraseTable(Generic[Value]):
-    """A trie from stem sequences to values."""
+    """A searchable map from phrases to values. Phrases and texts come from join_stems."""
 
-    __slots__ = ("children", "values")
+    def __init__(self, entries: Iterable[tuple[str, Value]]) -> None:
+        self._values_by_phrase: dict[str, list[Value]] = {}
+        for phrase, value in entries:
+            self._values_by_phrase.setdefault(phrase, []).append(value)
+        self._phrases = list(self._values_by_phrase)
+        self._automaton = BytesAhoCorasick(phrase.encode() for phrase in self._phrases)
 
-    def __init__(self, entries: Iterable[tuple[list[str], Value]] = ()) -> None:
-        self.children: dict[str, PhraseTable[Value]] = {}
-        self.values: tuple[Value, ...] = ()
-        for stems, value in entries:
-            node = self
-            for stem in stems:
-                if stem not in node.children:
-                    node.children[stem] = PhraseTable()
-                node = node.children[stem]
-            node.values += (value,)
+    def get_word_values(self, stem: str) -> Sequence[Value]:
+        return self._values_by_phrase.get(join_stems([stem]), ())
 
-    def get_word_values(self, stem: str) -> tuple[Value, ...]:
-        return self.children[stem].values if stem in self.children else ()
-
-    def find_spans(self, stems: list[str]) -> Iterator[Span[Value]]:
-        """Yield every occurrence of every phrase, including overlapping ones."""
-        terminated_stems = [*stems, "\n"]  # No stem is a newline, so each walk ends in the list.
-        for start in find_indexes(stems, self.children):
-            children, end = self.children, start
-            while (stem := terminated_stems[end]) in children:
-                node = children[stem]
-                children, end = node.children, end + 1
-                for value in node.values:
-                    yield Span(start, end, value)
+    def find_spans(self, text: str) -> Iterator[Span[Value]]:
+        """Yield every occurrence of every phrase in text order, including overlapping ones."""
+        encoded_text = text.encode()
+        matches = self._automaton.find_matches_as_indexes(encoded_text, overlapping=True)
+        start = previous_offset = 0
+        for phrase_index, offset, _ in sorted(matches, key=itemgetter(1)):
+            # The index of a word is the number of spaces before its own leading space.
+            start += encoded_text.count(b" ", previous_offset, offset)
+            previous_offset = offset
+            phrase = self._phrases[phrase_index]
+            for value in self._values_by_phrase[phrase]:
+                yield Span(start, start + phrase.count(" ") - 1, value)
 
 
 def find_indexes(values: list[Value], targets: Container[Value]) -> Iterator[int]:
@@ -91,13 +90,13 @@ def find_word_indexes(tokens: Tokens, words: frozenset[str]) -> Iterable[int]:
 def stem_text(text: str, language: str) -> StemmedText:
     """Tokenize text and stem it for English, for language and for each script that it uses."""
     tokens = tokenize(text)
-    english_stems = stem_tokens(tokens, "en")
+    english_stems = join_stems(stem_tokens(tokens, "en"))
     stems_by_language = {"en": english_stems}
     # Short Spanish or Portuguese texts are often identified as a related, unsupported language.
     for latin_language in LATIN_ALGORITHMS:
         is_candidate = language == latin_language or language not in SUPPORTED_LANGUAGES
         if is_candidate and latin_language != "en":
-            stems_by_language[latin_language] = stem_tokens(tokens, latin_language)
+            stems_by_language[latin_language] = join_stems(stem_tokens(tokens, latin_language))
     for script_language in _detect_script_languages("".join(tokens.distinct_words), language):
         stems_by_language[script_language] = english_stems
     return StemmedText(tokens, stems_by_language)

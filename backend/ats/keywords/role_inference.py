@@ -10,7 +10,7 @@ from ats.keywords.inflections import is_inflection, is_same_noun
 from ats.keywords.matching import index_text
 from ats.keywords.phrases import PhraseTable, Span, StemmedText, select_longest_spans, stem_text
 from ats.keywords.roles import Role, get_role_keywords, list_roles
-from ats.keywords.stemming import stem_tokens
+from ats.keywords.stemming import join_stems, stem_tokens
 from ats.keywords.tokenizer import remove_links, tokenize
 from ats.keywords.types import SkillKind
 from ats.keywords.vocabulary import get_vocabulary
@@ -41,7 +41,8 @@ def load_title_table(language: str) -> PhraseTable[tuple[Role, list[str]]]:
         for form in ((title, f"{title}in") if language == "de" else (title,))
     )
     return PhraseTable(
-        (stem_tokens(tokens, language), (role, tokens.normalized_words)) for role, tokens in titles
+        (join_stems(stem_tokens(tokens, language)), (role, tokens.normalized_words))
+        for role, tokens in titles
     )
 
 

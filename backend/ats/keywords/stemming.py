@@ -55,6 +55,11 @@ def stem_tokens(tokens: Tokens, language: str) -> list[str]:
     return [stems[word] for word in tokens.normalized_words]
 
 
+def join_stems(stems: list[str]) -> str:
+    """Put a space on both sides of each stem, so that a substring search matches whole words."""
+    return f" {' '.join(stems)} "
+
+
 @lru_cache(maxsize=WORD_CACHE_SIZE)
 def stem_word(word: str, stemming_language: str) -> str:
     """Return the stem of a normalized word. A non-Latin script selects its own stemmer."""

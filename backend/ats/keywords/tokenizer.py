@@ -23,10 +23,11 @@ SENTENCE_END = re.compile(r"[\n\r•●▪!?。।؟]|\.[\s)]")
 _ACCENTS = "\u0300-\u036f\u0640\u064b-\u065f\u0670"  # With Arabic vowel marks and tatweel.
 _TOKEN = re.compile(
     rf"""(
-        [{CJK}&]
+        [A-Za-z]++ (?=[ ,.])                                       # The usual case, for speed.
+      | [{CJK}&]
       | [{ARABIC}]++                                               # Also before a Latin word.
       | [A-Za-z]{{5,}}+ (?=\d{{3}})                                # TOEIC600, Excel2019
-      | (?: [^\W_{CJK}]++ | [{_ACCENTS}{DEVANAGARI}] )++
+      | (?: [^\W_{CJK}]++ | [{_ACCENTS}{DEVANAGARI}]++ )++
         (?: \+\+ | (?<=[CcFf])\# | (?<=[A-Za-z])\+(?!\w) )?        # C++, C#, Security+
       | (?: \.NET | \.Net | (?: (?<!\w) | (?<=(?i:asp|ado)) | (?<=(?i:vb)) ) \.net ) (?![A-Za-z])
     )""",
@@ -93,14 +94,18 @@ def tokenize(text: str) -> Tokens:
 @lru_cache(maxsize=WORD_CACHE_SIZE)
 def normalize_word(word: str) -> str:
     """Fold the case, accents and Arabic letter variants of word."""
+    if word.isascii() and word != "&":
+        return word.lower()
     unaccented_word = _ACCENT.sub("", unicodedata.normalize("NFD", word.casefold()))
     return unicodedata.normalize("NFC", unaccented_word).translate(_LETTER_VARIANTS)
 
 
 def remove_links(text: str) -> str:
     """Replace each URL and e-mail address with a separator that ends a phrase."""
-    has_link = any(marker in text for marker in ("://", "www.", "@"))
-    return _LINK.sub(";", text) if has_link else text
+    return "\n".join(
+        _LINK.sub(";", line) if "://" in line or "www." in line or "@" in line else line
+        for line in text.split("\n")
+    )
 
 
 def is_cjk(word: str) -> bool:

@@ -7,7 +7,7 @@ from functools import cache
 from pathlib import Path
 
 from ats.keywords.phrases import PhraseTable, Span, StemmedText
-from ats.keywords.stemming import stem_tokens
+from ats.keywords.stemming import join_stems, stem_tokens
 from ats.keywords.tokenizer import normalize_word, tokenize
 
 WORD_LIST_DIRECTORY = Path(__file__).parent / "word_lists"
@@ -89,7 +89,7 @@ def select_cues(cues: list[Cue], *kinds: CueKind) -> list[Cue]:
 @cache
 def load_cue_table(language: str) -> PhraseTable[CueKind]:
     return PhraseTable(
-        (stem_tokens(tokenize(phrase), language), kind)
+        (join_stems(stem_tokens(tokenize(phrase), language)), kind)
         for kind in CueKind
         for phrase in _read_entries(language, "cues", kind)
     )
