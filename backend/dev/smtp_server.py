@@ -1,6 +1,7 @@
 """An SMTP server on loopback that records its messages."""
 
 import email.policy
+import re
 from collections.abc import Iterator
 from contextlib import contextmanager
 from email.message import EmailMessage
@@ -29,3 +30,9 @@ def run_smtp_server(port: int, reply: str = "250 OK") -> Iterator[list[EmailMess
         yield handler.messages
     finally:
         controller.stop()
+
+
+def read_login_token(message: EmailMessage) -> str:
+    text_part = next(message.iter_parts())
+    [token] = re.findall(r"token=(\S+)", text_part.get_content())
+    return str(token)
