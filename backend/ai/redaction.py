@@ -55,5 +55,5 @@ class ContactMask:
 
 
 def redact_cv(cv: Cv) -> str:
-    """Return the text of cv without contact data, for a reply that needs none restored."""
-    return ContactMask(cv).mask_cv()
+    """Return the text of cv with neither contact data nor tokens, which a reply could repeat."""
+    return TOKEN_PATTERN.sub("", ContactMask(cv).mask_cv())

@@ -4,6 +4,7 @@ Strings have validators instead of Field constraints, because not every server s
 minLength, maxLength and pattern in a strict schema.
 """
 
+import re
 from typing import Annotated, TypeVar
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, ValidationError
@@ -12,11 +13,18 @@ from ai.errors import AiUnavailableError
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
+MARKDOWN_BOLD_PATTERN = re.compile(r"(?<![A-Za-z\d])\*\*(?=\S)([^*\n]+?)(?<=\S)\*\*")
+
 
 def _reject_nul(text: str) -> str:
     if "\x00" in text:
         raise ValueError("text contains U+0000, which PostgreSQL cannot store")
     return text
+
+
+def _convert_to_plain_text(text: str) -> str:
+    """Remove Markdown bold, and U+2011, which a search for a hyphenated keyword does not match."""
+    return MARKDOWN_BOLD_PATTERN.sub(r"\1", text).replace("\N{NON-BREAKING HYPHEN}", "-")
 
 
 def _reject_empty(text: str) -> str:
@@ -35,7 +43,8 @@ def limit_length(max_length: int) -> AfterValidator:
 
 
 StorableText = Annotated[str, AfterValidator(_reject_nul)]
-ReplyText = Annotated[StorableText, AfterValidator(_reject_empty)]
+PlainText = Annotated[StorableText, AfterValidator(_convert_to_plain_text)]
+ReplyText = Annotated[PlainText, AfterValidator(_reject_empty)]
 
 
 class Reply(BaseModel):

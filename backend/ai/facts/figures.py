@@ -1,6 +1,6 @@
 """Figures: the quantities in a text, in a form that is independent of their notation."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from decimal import Decimal
 from enum import Enum, auto
@@ -13,7 +13,7 @@ from ai.facts.numbers import Number, find_numbers
 PERCENT_SIGN = r"[%\u066a\uff05]"
 FACTOR_SIGN = r"(?<!\p{Latin})[x\u00d7](?!\p{Latin})"
 UNIVERSAL_IDIOM = r"\b(?:1:1|1-on-1|1-to-1|six sigma|covid[- ]19|K-12)s?\b|\b401\(?k"
-RANGE_SEPARATOR = r"\s*(?:\p{Pd}|[~\uff5e]|\p{L}{1,4})\s*"  # As in "10-20" or "10 to 20".
+RANGE_SIGN = r"\p{Pd}|[~\uff5e]"
 
 
 class Unit(Enum):
@@ -43,26 +43,27 @@ class Figure:
 
 def find_figures(text: str, language: str) -> list[Figure]:
     lexicon = load_lexicon(language)
-    idioms = compile_pattern(f"{UNIVERSAL_IDIOM}|{lexicon.idiom}").finditer(text)
+    idiom_pattern = compile_pattern(f"{UNIVERSAL_IDIOM}|{lexicon.idiom}|{lexicon.rhetorical_count}")
+    idiom_spans = [match.span() for match in idiom_pattern.finditer(text)]
     phrases = list(_find_percentage_phrases(text, lexicon))
     # "two-thirds" is one phrase, so its "two" is not a figure.
-    excluded_spans = [match.span() for match in idioms] + [
-        (phrase.start, phrase.end) for phrase in phrases
-    ]
-    numeric_figures = [
-        figure
-        for figure in _find_numeric_figures(text, language)
-        if not is_inside_any_span(figure, excluded_spans)
-    ]
-    return sorted([*phrases, *numeric_figures], key=lambda figure: figure.start)
+    phrase_spans = [(phrase.start, phrase.end) for phrase in phrases]
+    numeric_figures = exclude_spans(_find_numeric_figures(text, language), phrase_spans)
+    figures = exclude_spans([*phrases, *numeric_figures], idiom_spans)
+    return sorted(figures, key=lambda figure: figure.start)
 
 
 def find_quantities(text: str, language: str) -> set[Quantity]:
     return {quantity for figure in find_figures(text, language) for quantity in figure.quantities}
 
 
-def is_inside_any_span(figure: Figure, spans: list[tuple[int, int]]) -> bool:
-    return any(start <= figure.start and figure.end <= end for start, end in spans)
+def exclude_spans(figures: Iterable[Figure], spans: list[tuple[int, int]]) -> list[Figure]:
+    """Return the figures that lie inside none of spans."""
+    return [
+        figure
+        for figure in figures
+        if not any(start <= figure.start and figure.end <= end for start, end in spans)
+    ]
 
 
 def _find_percentage_phrases(text: str, lexicon: Lexicon) -> Iterator[Figure]:
@@ -81,7 +82,7 @@ def _find_numeric_figures(text: str, language: str) -> Iterator[Figure]:
         if number.is_ambiguous and not has_unit:
             continue
         quantities = {quantity}
-        if next_number and _is_range(text, number, next_number):
+        if next_number and _is_range(text, number, next_number, lexicon):
             # The start of "2-3%" or "2-3M" can share the unit and the scale of the end.
             unit = _read_quantity(text, next_number, lexicon).unit
             quantities.add(Quantity(number.value * next_number.scale, unit))
@@ -105,8 +106,9 @@ def _read_quantity(text: str, number: Number, lexicon: Lexicon) -> Quantity:
     return Quantity(number.value, Unit.FACTOR if is_factor else Unit.COUNT)
 
 
-def _is_range(text: str, first: Number, second: Number) -> bool:
-    return compile_pattern(RANGE_SEPARATOR).fullmatch(text[first.end : second.start]) is not None
+def _is_range(text: str, first: Number, second: Number, lexicon: Lexicon) -> bool:
+    separator_pattern = compile_pattern(rf"\s*(?:{RANGE_SIGN}|{lexicon.range_word})\s*")
+    return separator_pattern.fullmatch(text[first.end : second.start]) is not None
 
 
 def _is_preceded_by(pattern: str, text: str, number: Number) -> bool:

@@ -2,7 +2,7 @@
 
 import regex
 
-from ai.facts.figures import Figure, is_inside_any_span
+from ai.facts.figures import Figure
 from ai.facts.lexicon import compile_pattern, load_lexicon
 
 UNIVERSAL_TECHNICAL_LABEL = (
@@ -15,23 +15,17 @@ CURRENCY_PATTERN = regex.compile(r"\p{Sc}")
 SENTENCE_PATTERN = regex.compile(r".+?(?:[.!?\u061f\u0964](?=\s)|[\u3002\uff01\uff1f]|$)", regex.M)
 
 
-def filter_personal_figures(figures: list[Figure], text: str, language: str) -> list[Figure]:
-    """Drop identifiers, and the figures of impersonal or hypothetical sentences.
-
-    Percentages and money are always returned, because they usually state a personal result.
-    """
-    general_spans = [
-        sentence.span()
-        for sentence in SENTENCE_PATTERN.finditer(text)
-        if _is_general_sentence(sentence[0], language)
-    ]
-    return [
-        figure
-        for figure in figures
-        if figure.is_percentage
-        or _is_money(text, figure)
-        or not (_is_identifier(text, figure, language) or is_inside_any_span(figure, general_spans))
-    ]
+def is_general_fact(figure: Figure, text: str, language: str) -> bool:
+    """Return whether figure is an identifier, or its sentence is impersonal or hypothetical."""
+    sentence = next(
+        match[0] for match in SENTENCE_PATTERN.finditer(text) if match.end() > figure.start
+    )
+    is_general = _is_general_sentence(sentence, language)
+    if figure.is_percentage or _is_money(text, figure):
+        # These usually state a personal result, except in a rule: "it should stay above 94%".
+        rule_pattern = compile_pattern(load_lexicon(language).rule_marker)
+        return is_general and rule_pattern.search(sentence) is not None
+    return is_general or _is_identifier(text, figure, language)
 
 
 def _is_general_sentence(sentence: str, language: str) -> bool:

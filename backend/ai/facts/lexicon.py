@@ -29,6 +29,7 @@ class Lexicon:
     has_capitalized_nouns: bool = False
     has_space_after_scale: bool = False  # "3만 5000".
     connector: str = NO_MATCH  # Joins number words: "two hundred and five".
+    range_word: str = NO_MATCH  # Joins the ends of a range: "10 to 20%".
     prefix: str = NO_MATCH  # May be attached before a number word.
     suffix: str = NO_MATCH  # May be attached after a number word: "tenfold".
     ambiguous_word: str = NO_MATCH  # Has another meaning, so it is a figure only before a unit.
@@ -39,9 +40,11 @@ class Lexicon:
     factor_before: str = NO_MATCH  # "a factor of 3".
     factor_after: str = NO_MATCH  # "3 times".
     idiom: str = NO_MATCH  # Contains a number but states no quantity: "two-factor".
+    rhetorical_count: str = NO_MATCH  # Counts the text's own points: "two reasons".
     technical_label: str = NO_MATCH  # Precedes an identifier: "port 443".
     personal_marker: str = NO_MATCH  # First person or past tense.
     hypothetical_marker: str = NO_MATCH
+    rule_marker: str = NO_MATCH  # Marks a norm or a reference value: "should", "statutory".
     employer_cue: str = NO_MATCH  # Precedes an employer: "at".
     organization: str = NO_MATCH  # Matches a name that capitalization does not reveal.
     common_word: str = NO_MATCH  # Capitalized, but not a name.

@@ -10,15 +10,15 @@ WORD_TAIL = r"[\p{Latin}\p{Cyrillic}\d&]"
 CAPITALIZED_WORD = rf"(?<!{WORD_TAIL})\p{{Lu}}{WORD_TAIL}++"
 NAME = rf"{CAPITALIZED_WORD}(?: {CAPITALIZED_WORD}){{0,4}}"
 LEGAL_FORM = r"Inc|Ltd|LLC|LLP|PLC|Corp|GmbH|AG|KG|SARL|Ltda|S\.A|S\.L"
-# A letter's greeting: a short first line that ends with a comma, colon or exclamation mark.
-GREETING_PATTERN = regex.compile(r"\A[^\n]{1,60}[,:!]\n")
+# A letter's greeting or closing phrase: a short first or last line that is not a sentence.
+SALUTATION_PATTERN = regex.compile(r"\A[^\n]{1,60}[,:!]\n|\n[^\n]{1,60},\Z")
 WORD_PATTERN = regex.compile(r"[\p{L}\p{M}\d]+")
 # Russian names decline: "Сбербанк" becomes "в Сбербанке".
 CASE_ENDING_PATTERN = regex.compile(r"(?<=\p{Cyrillic}{4})\p{Cyrillic}{1,2}$")
 
 
 def find_names(text: str, language: str) -> list[str]:
-    body = GREETING_PATTERN.sub("", text)
+    body = SALUTATION_PATTERN.sub("", text)
     return [match[0] for match in _build_name_pattern(language).finditer(body)]
 
 

@@ -6,12 +6,16 @@ from enum import StrEnum
 from functools import cached_property
 from typing import TypedDict
 
-from ai.facts.figures import Figure, find_figures, find_quantities, is_inside_any_span
-from ai.facts.general_facts import filter_personal_figures
+from ai.facts.figures import Figure, exclude_spans, find_figures, find_quantities
+from ai.facts.general_facts import is_general_fact
 from ai.facts.names import find_names, is_name_supported
 from ats.keywords import Keyword, SkillKind, TextIndex, find_catalog_skills, index_text
 
 PLACEHOLDER = "[?]"
+# What models write instead of PLACEHOLDER: "[X]", "[Company Name]", "X%". Not "items[index]".
+MODEL_PLACEHOLDER_PATTERN = re.compile(
+    r"(?<![A-Za-z\d\]])(?:\[[^\[\]\d,\n]{1,40}\]|X{1,3}(?=\s?%))"
+)
 
 
 class WarningKey(StrEnum):
@@ -43,10 +47,13 @@ class FactValidator:
         self, text: str, *, figure_source: str, keep_general_facts: bool = False
     ) -> ValidatedText:
         """Replace each figure that figure_source lacks, and warn of unsupported facts."""
+        text = _normalize_placeholders(text, figure_source)
         skills = find_catalog_skills(text, self._language)
         figures = self._find_unsupported_figures(text, figure_source, skills)
         if keep_general_facts:
-            figures = filter_personal_figures(figures, text, self._language)
+            figures = [
+                figure for figure in figures if not is_general_fact(figure, text, self._language)
+            ]
         values_by_key = {
             WarningKey.NUMBER_REMOVED: [_format_figure(text, figure) for figure in figures],
             WarningKey.UNSUPPORTED_SKILL: self._find_unsupported_skills(skills),
@@ -70,13 +77,9 @@ class FactValidator:
         skill_spans = [
             match.span() for skill in skills for match in re.finditer(re.escape(skill.term), text)
         ]
-        source_quantities = find_quantities(figure_source, self._language)
-        return [
-            figure
-            for figure in find_figures(text, self._language)
-            if figure.quantities.isdisjoint(source_quantities)
-            and not is_inside_any_span(figure, skill_spans)
-        ]
+        figures = exclude_spans(find_figures(text, self._language), skill_spans)
+        source_quantities = find_quantities(figure_source, self._language) if figures else set()
+        return [figure for figure in figures if figure.quantities.isdisjoint(source_quantities)]
 
     def _find_unsupported_skills(self, skills: list[Keyword]) -> list[str]:
         return [
@@ -93,6 +96,14 @@ class FactValidator:
             for name in find_names(text, self._language)
             if not is_name_supported(name, source, self._language)
         ]
+
+
+def _normalize_placeholders(text: str, source: str) -> str:
+    """The app highlights PLACEHOLDER alone, and warns of it before an export."""
+    source_values = set(MODEL_PLACEHOLDER_PATTERN.findall(source))
+    return MODEL_PLACEHOLDER_PATTERN.sub(
+        lambda match: match[0] if match[0] in source_values else PLACEHOLDER, text
+    )
 
 
 def _format_figure(text: str, figure: Figure) -> str:

@@ -85,6 +85,8 @@ def test_replaces_invented_figure_with_placeholder(language, text, expected_text
         ("en", "halved build time", "cut build time by 50%"),
         ("en", "grew revenue 2x", "doubled revenue"),
         ("en", "$2-3M", "$2M to $3M"),
+        ("de", "von 10 auf 20 %", "von 10 % auf 20 %"),
+        ("zh", "10到20%", "10%至20%"),
         ("en", "Rs. 5 Cr", "₹5 crore"),
         ("en", "5 M&A deals", "five deals"),
         ("fr", "2 M€ et 1,2 Md€", "2 millions et 1,2 milliard"),
@@ -111,6 +113,8 @@ def test_keeps_source_figure_in_another_notation(language, source, text):
         ("Led 2 teams", "Doubled revenue", "[?]× revenue"),
         ("Led 3 teams", "Grew revenue 3x", "Grew revenue [?]x"),
         ("Doubled revenue", "Halved costs", "[?]% costs"),
+        ("Led a team of 8 on 2M users", "Served 8M users", "Served [?] users"),
+        ("Grew the team to 12 with 30% less churn", "Grew 12%", "Grew [?]%"),
         ("Used S3", "Led 3 people", "Led [?] people"),
     ],
 )
@@ -127,6 +131,13 @@ def test_replaces_source_digits_with_another_meaning(source, text, expected_text
         ("en", "Sold SİX products"),
         ("en", "Ran half-day COVID-19 courses, audited by a third party"),
         ("hi", "संयुक्त अरब अमीरात में काम किया"),
+        ("en", "Analysis is only half the job"),
+        ("es", "Mil gracias por su tiempo"),
+        ("fr", "J’apporte un regard neuf"),
+        ("de", "Ich gebe auf jedes Detail Acht."),
+        ("ar", "أنا متاح يوم الاثنين"),
+        ("zh", "做到万无一失，万分感谢"),
+        ("ja", "二人三脚で貢献します"),
         ("es", "Dirigí un equipo"),
         ("fr", "Dirigé une équipe"),
         ("de", "Leitete ein Team und achtete auf Qualität"),
@@ -142,6 +153,41 @@ def test_replaces_source_digits_with_another_meaning(source, text, expected_text
 )
 def test_keeps_words_that_are_not_figures(language, text):
     assert validate_text(text, language=language).text == text
+
+
+@pytest.mark.parametrize(
+    ("language", "text"),
+    [
+        ("en", "Two things draw me to the role. These two projects took three main steps."),
+        ("es", "Me interesa por dos razones"),
+        ("fr", "Ces deux expériences m’ont formée"),
+        ("de", "Ich bewerbe mich aus zwei Gründen"),
+        ("pt", "Segui três etapas"),
+        ("ru", "Я пишу по двум причинам"),
+        ("ar", "اتبعت ثلاث خطوات"),
+        ("hi", "इसके दो कारण हैं"),
+        ("zh", "我的优势体现在三个方面"),
+        ("ja", "志望理由は2つあります"),
+        ("ko", "두 가지 이유로 지원합니다"),
+    ],
+)
+def test_keeps_a_count_of_the_texts_own_points(language, text):
+    assert validate_text(text, language=language).text == text
+
+
+@pytest.mark.parametrize(
+    ("text", "source", "expected_text"),
+    [
+        ("Saved [X] hours and XX% of $[amount]", "", "Saved [?] hours and [?]% of $[?]"),
+        ("Cut XML errors by X%", "Fixed XML errors", "Cut XML errors by [?]%"),
+        ("I admire [Company Name]", "", "I admire [?]"),
+        ("成本降低[X]%", "", "成本降低[?]%"),
+        ("Advised [confidential]", "Client: [confidential]", "Advised [confidential]"),
+        ("Read items[index]", "", "Read items[index]"),
+    ],
+)
+def test_normalizes_only_the_models_own_placeholders(text, source, expected_text):
+    assert validate_text(text, source).text == expected_text
 
 
 def test_warning_names_each_removed_figure_once():
@@ -166,6 +212,9 @@ def test_warning_names_each_removed_figure_once():
         ("en", "I would run 3 replicas.", "I would run 3 replicas."),
         ("en", "I made the lookup O(1).", "I made the lookup O(1)."),
         ("en", "Latency dropped to 80 ms.", "Latency dropped to [?] ms."),
+        ("en", "Saturation should stay above 94%.", "Saturation should stay above 94%."),
+        ("en", "I usually saved 30%.", "I usually saved [?]%."),
+        ("de", "Der Regelsatz beträgt 19 %.", "Der Regelsatz beträgt 19 %."),
         ("en", "That is a 40% saving.", "That is a [?]% saving."),
         (
             "es",

@@ -18,8 +18,12 @@ CV = Cv(
 )
 
 
-def test_redacted_cv_holds_no_contact_data():
-    assert redact_cv(CV) == "Summary\n[contact-a] is a nurse: [contact-b], [contact-c]"
+def test_redacted_cv_holds_no_contact_data_and_no_tokens():
+    assert redact_cv(CV) == "Summary\n is a nurse: , "
+
+
+def test_masked_cv_has_tokens_in_place_of_contact_data():
+    assert ContactMask(CV).mask_cv() == "Summary\n[contact-a] is a nurse: [contact-b], [contact-c]"
 
 
 def test_does_not_mask_a_name_inside_a_word():

@@ -49,6 +49,7 @@ def test_warns_of_an_employer_that_the_source_lacks(language, text, expected_nam
     [
         ("en", "Built tools at Acme. Tracked KPIs.", "Engineer, ACME"),
         ("en", "Dear Recruiting Committee,\n\nI am applying.", ""),
+        ("en", "I can start on Monday.\n\nKind Regards,", ""),
         ("en", "Deployed services on Kubernetes", ""),
         ("de", "Unterstützte die Leitung bei Visiten und bei Bedarf", ""),
         ("ru", "Работал в Сбербанке", "ПАО Сбербанк"),
