@@ -1,5 +1,6 @@
 """Generation of a validated suggestion for one CV line."""
 
+import re
 from pathlib import Path
 from typing import Annotated
 
@@ -15,7 +16,7 @@ PROMPT_PATH = Path(__file__).parent / "prompts" / "rewrite_line.md"
 REWRITABLE_LINE_KINDS = (LineKind.BULLET, LineKind.TEXT)
 MAX_LINE_LENGTH = 3000
 MAX_SUGGESTION_LENGTH = 2 * MAX_LINE_LENGTH
-BULLET_GLYPHS = ("•", "-", "*")
+BULLET_GLYPH_PATTERN = re.compile(r"^\s*(?:•|[-–—*](?!\S))")
 
 
 class RewriteReply(Reply):
@@ -32,8 +33,7 @@ def is_rewritable(section: CvSection, line: CvLine) -> bool:
 
 def normalize_line(text: str) -> str:
     """Return generated text as a CvLine holds it: on one line, with no bullet glyph."""
-    words = text.split()
-    return " ".join(words[1:] if words and words[0] in BULLET_GLYPHS else words)
+    return " ".join(BULLET_GLYPH_PATTERN.sub("", text).split())
 
 
 def generate_suggestion(cv: Cv, line: CvLine, request: str) -> ValidatedText:

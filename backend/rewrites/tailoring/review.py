@@ -6,8 +6,9 @@ Proposals are applied before the user sees them, so a doubtful one is dropped.
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 
+from ai.facts.figures import find_figures, find_quantities
 from ai.facts.validator import FactValidator, FactWarning, WarningKey
-from ats.contacts import find_emails, find_phone_numbers
+from ats.contacts import find_emails, find_phone_numbers, find_urls
 from ats.document import Cv
 from ats.keywords import Keyword, index_text
 from rewrites.lines import get_text_by_line_id
@@ -38,32 +39,32 @@ def review_proposals(cv: Cv, proposals: Mapping[str, str], keywords: KeywordGrou
     for line_id, proposal in proposals.items():
         original = original_by_id[line_id]
         result = validator.validate_text(proposal, figure_source=original)
+        index = index_text(result.text, cv.language)
         inventions = [
             *(item for item in result.warnings if item["key"] != WarningKey.NUMBER_REMOVED),
             *(
-                FactWarning(key=WarningKey.UNSUPPORTED_SKILL, value=term)
-                for term in _find_terms(keywords.forbidden, proposal, cv.language)
+                FactWarning(key=WarningKey.UNSUPPORTED_SKILL, value=keyword.term)
+                for keyword in filter(index.contains, keywords.forbidden)
             ),
         ]
-        if inventions:
-            review.warnings += inventions
-        elif result.text != original and _is_complete(result.text, original, keywords, cv.language):
+        review.warnings += inventions
+        if inventions or result.text == original:
+            continue
+        original_keywords = filter(index_text(original, cv.language).contains, keywords.matched)
+        has_all_keywords = all(map(index.contains, original_keywords))
+        if has_all_keywords and _has_all_facts(result.text, original, cv.language):
             review.changes.append(LineChange(line_id, original, result.text, result.warnings))
     review.warnings = list({item["value"].casefold(): item for item in review.warnings}.values())
     return review
 
 
-def _is_complete(text: str, original: str, keywords: KeywordGroups, language: str) -> bool:
-    """Return whether text has content, and all job keywords and contact data of original."""
-
-    def find_required_values(line: str) -> set[str]:
-        terms = _find_terms(keywords.matched, line, language)
-        return {*terms, *find_emails(line), *find_phone_numbers(line)}
-
-    has_letters = any(map(str.isalpha, text))
-    return has_letters and find_required_values(original) <= find_required_values(text)
-
-
-def _find_terms(keywords: Sequence[Keyword], text: str, language: str) -> list[str]:
-    index = index_text(text, language)
-    return [keyword.term for keyword in keywords if index.contains(keyword)]
+def _has_all_facts(text: str, original: str, language: str) -> bool:
+    """Return whether text has words, and all figures and contact data of original."""
+    contact_values = [*find_emails(original), *find_phone_numbers(original), *find_urls(original)]
+    figures = find_figures(original, language)
+    quantities = find_quantities(text, language) if figures else set()
+    return (
+        any(map(str.isalpha, text))
+        and all(value in text for value in contact_values)
+        and all(figure.quantities & quantities for figure in figures)
+    )

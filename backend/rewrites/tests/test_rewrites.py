@@ -60,8 +60,18 @@ def test_warns_of_an_invented_employer(create_rewrite):
     assert rewrite["warnings"] == [{"key": "unsupported_name", "value": "Globex"}]
 
 
-def test_suggestion_is_one_line_with_no_bullet_glyph(create_rewrite):
-    assert create_rewrite("• Built\ntools")["suggestion"] == "Built tools"
+@pytest.mark.parametrize(
+    "reply_text",
+    [
+        "• Built\ntwo-factor login",
+        "•Built two-factor login",
+        "– Built two-factor login",
+        "**Built** two-factor login",
+        "Built two\N{NON-BREAKING HYPHEN}factor login",
+    ],
+)
+def test_suggestion_is_one_line_of_plain_text(create_rewrite, reply_text):
+    assert create_rewrite(reply_text)["suggestion"] == "Built two-factor login"
 
 
 @pytest.mark.parametrize("reply_text", ["•", "a" * 6001], ids=["empty", "too_long"])

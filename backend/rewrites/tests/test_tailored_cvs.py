@@ -3,7 +3,7 @@ import pytest
 from billing.tests.usage import get_used_count
 from core.choices import Counter
 from cvs.tests.factories import CvFactory, JobDescriptionFactory, build_sections
-from rewrites.tests.cv_lines import read_lines
+from rewrites.tests.cv_lines import edit_line, read_lines
 
 
 def test_creates_a_version_linked_to_the_job(tailor_cv, cv):
@@ -40,11 +40,21 @@ def test_changes_only_the_proposed_line_of_the_version(tailor_cv, cv):
         pytest.param("L2: Built tools at Globex", id="invented_employer"),
         pytest.param("L2:", id="emptied_line"),
         pytest.param("L3: Django, PostgreSQL", id="lost_job_keyword"),
+        pytest.param("L1: Cut checkout latency with Redis", id="lost_figure"),
+        pytest.param("L1: Cut checkout latency by 40% with Redis", id="changed_figure"),
         pytest.param("L9: Director", id="unknown_line"),
     ],
 )
 def test_unsafe_proposal_keeps_the_original_text(tailor_cv, cv, changed_line):
     version = tailor_cv(changed_line)
+
+    assert read_lines(version["id"]) == read_lines(cv.id)
+
+
+def test_proposal_that_drops_a_link_keeps_the_original_text(tailor_cv, cv):
+    edit_line(cv.id, "bullet-2", "Wrote github.com/maya/tools")
+
+    version = tailor_cv("L2: Built tools")
 
     assert read_lines(version["id"]) == read_lines(cv.id)
 
