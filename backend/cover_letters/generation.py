@@ -1,8 +1,10 @@
 """Generation of a validated letter body."""
 
+import re
 from pathlib import Path
 from typing import Annotated
 
+from ai.errors import AiUnavailableError
 from ai.factory import get_text_provider, start_deadline
 from ai.facts.validator import FactValidator, ValidatedText, WarningKey
 from ai.prompt import build_prompt
@@ -13,6 +15,8 @@ from cvs.models import JobDescription
 
 PROMPT_PATH = Path(__file__).parent / "prompts" / "write_letter.md"
 MAX_GENERATED_LENGTH = 10_000
+# Models sign with "[Your name]" or a contact token, although the prompt forbids it.
+SIGNATURE_PATTERN = re.compile(r"(?:\[[^\[\]?]+\]\s*){1,5}$")
 
 
 class LetterReply(Reply):
@@ -27,13 +31,17 @@ def generate_body(cv: Cv, job: JobDescription, *, tone: str, length: str) -> Val
     data = {"cv": masked_cv, "job": job_data, "tone": tone, "length": length}
     prompt = build_prompt(PROMPT_PATH, language=cv.language, data=data)
     reply = get_text_provider().generate_reply(prompt, LetterReply, deadline=start_deadline())
+    # Some models escape the line breaks of a JSON string twice.
+    text = mask.restore_text(SIGNATURE_PATTERN.sub("", reply.body.replace("\\n", "\n")))
+    if not text:
+        raise AiUnavailableError("Reply is empty after normalization")
 
     # The post supports a figure or a name, but only the CV supports a skill.
     source = "\n".join([mask.restore_text(masked_cv), *job_data.values()])
     validator = FactValidator(
         language=cv.language, skill_source=cv.join_lines(), name_source=source
     )
-    body = validator.validate_text(mask.restore_text(reply.body), figure_source=source)
+    body = validator.validate_text(text, figure_source=source)
     return _drop_job_name_warnings(body, job)
 
 

@@ -57,6 +57,21 @@ def test_letter_has_all_parts_of_a_formatted_letter(create_letter):
     assert {name: letter[name] for name in expected_fields} == expected_fields
 
 
+@pytest.mark.parametrize("signature", ["[Your Name]", "[contact-a]", "[Name]\n[Phone]"])
+def test_senders_name_replaces_the_models_signature(create_letter, signature):
+    letter = create_letter(f"I am applying.\n\nBest wishes,\n{signature}")
+
+    assert letter["body"] == "I am applying.\n\nBest wishes,\nMaya Lindqvist"
+
+
+def test_restores_line_breaks_that_were_escaped_twice(create_letter):
+    assert create_letter(r"Hello,\n\nThanks,")["body"] == "Hello,\n\nThanks,\nMaya Lindqvist"
+
+
+def test_rejects_a_reply_with_only_a_signature(create_letter):
+    assert create_letter("[Your Name]")["code"] == "ai_unavailable"
+
+
 def test_request_has_the_options_and_the_language_of_the_cv(create_letter, mock_provider):
     create_letter("Guten Tag", language="de")
 
