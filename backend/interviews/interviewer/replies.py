@@ -4,7 +4,7 @@ from typing import Annotated
 
 from pydantic import Field
 
-from ai.reply import Reply, ReplyText
+from ai.reply import PlainText, Reply, ReplyText
 
 Score = Annotated[int, Field(ge=0, le=100)]
 
@@ -16,7 +16,7 @@ class FirstQuestionReply(Reply):
 class AssessmentReply(Reply):
     # A model writes the fields in this order, so the reasons precede the scores.
     is_technical_question: bool
-    quote: ReplyText
+    quote: PlainText  # Empty if the model finds nothing to quote.
     strength: ReplyText
     improvement: ReplyText
     confidence: Score
@@ -24,4 +24,4 @@ class AssessmentReply(Reply):
     clarity: Score
     sample_answer: ReplyText
     next_question: ReplyText
-    backup_question: ReplyText
+    backup_question: PlainText

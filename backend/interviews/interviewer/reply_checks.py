@@ -7,17 +7,20 @@ from rapidfuzz import fuzz
 
 from ai.errors import AiUnavailableError
 
+DEFAULT_QUOTE_LENGTH = 60
+
 _NON_WORD = regex.compile(r"\W+")
 # One character of a script that has no spaces, or one word.
 _TOKEN = regex.compile(r"[\p{Han}\p{Hiragana}\p{Katakana}]|[\w'’]+")
 
 
 def find_verbatim_quote(quote: str, transcript: str) -> str:
-    """Return the whole words of transcript that are closest to the model's quote."""
-    if quote in transcript:
+    """Return the whole words of transcript that are closest to quote, or its opening words."""
+    if quote and quote in transcript:
         return quote
-    alignment = fuzz.partial_ratio_alignment(quote, transcript)
-    start, end = (alignment.dest_start, alignment.dest_end) if alignment else (0, len(quote))
+    start, end = 0, DEFAULT_QUOTE_LENGTH
+    if quote and (alignment := fuzz.partial_ratio_alignment(quote, transcript)):
+        start, end = alignment.dest_start, alignment.dest_end
     tokens = [
         token
         for token in _TOKEN.finditer(transcript)
@@ -30,7 +33,7 @@ def choose_new_question(candidates: Iterable[str], asked_questions: Iterable[str
     """Return the first candidate that was not asked, ignoring case and punctuation."""
     asked_keys = {_normalize_question(question) for question in asked_questions}
     for candidate in candidates:
-        if _normalize_question(candidate) not in asked_keys:
+        if candidate and _normalize_question(candidate) not in asked_keys:
             return candidate
     raise AiUnavailableError("every candidate question repeats an earlier question")
 

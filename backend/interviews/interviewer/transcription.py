@@ -1,5 +1,7 @@
 """Verbatim transcription of an answer."""
 
+import re
+
 from ai.deadline import Deadline
 from ai.factory import get_transcription_provider
 from interviews.delivery.errors import AudioError, AudioErrorCode
@@ -19,15 +21,18 @@ VERBATIM_PROMPTS = {
     "ko": "음, 그, 어, 생각해 볼게요. 그러니까, 뭐, 음, 꽤 긴 이야기인데요.",
     "ru": "Э-э, ну, хм, дайте подумать. Это была, как бы, э-э, довольно долгая история.",
 }
+# Whisper servers label other sounds: "[BLANK_AUDIO]", "[Music]".
+SOUND_LABEL_PATTERN = re.compile(r"(?<![A-Za-z])\[[^\[\]\d]{1,40}\]")
 
 
 def transcribe_answer(content: bytes, *, file_name: str, language: str, deadline: Deadline) -> str:
     """Return a transcript of at least one word, or raise AudioError."""
     prompt = VERBATIM_PROMPTS[language]
-    transcript = get_transcription_provider().transcribe_audio(
+    text = get_transcription_provider().transcribe_audio(
         content, file_name=file_name, language=language, prompt=prompt, deadline=deadline
     )
-    # For sound that is not speech, a transcriber returns nothing or echoes the prompt.
-    if count_words(transcript.replace(prompt, ""), language) == 0:
+    # A transcriber can echo the prompt for a part of the recording that has no speech.
+    transcript = " ".join(SOUND_LABEL_PATTERN.sub("", text).split()).replace(prompt, "").strip()
+    if count_words(transcript, language) == 0:
         raise AudioError(AudioErrorCode.NO_SPEECH, "the transcript contains no words")
     return transcript

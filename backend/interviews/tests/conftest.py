@@ -1,11 +1,8 @@
 import pytest
 
-from ai.tests.fixtures import mock_provider
 from dev.mock_provider import build_transcription_response
 from interviews.tests.api import start_interview
 from interviews.tests.replies import TRANSCRIPT, build_default_response
-
-__all__ = ["mock_provider"]
 
 
 @pytest.fixture

@@ -2,8 +2,9 @@ import pytest
 
 from core.choices import Language
 from cvs.tests.factories import CvFactory, JobDescriptionFactory
-from dev.mock_provider import MockResponse, build_chat_response
+from dev.mock_provider import MockResponse, build_chat_response, build_transcription_response
 from interviews.interviewer.reply_checks import find_verbatim_quote
+from interviews.interviewer.transcription import VERBATIM_PROMPTS
 from interviews.tests.api import answer_question, start_interview, submit_answer, upload_answer
 from interviews.tests.replies import TRANSCRIPT, build_assessment_response
 
@@ -68,6 +69,28 @@ def test_transcription_request_has_fillers_of_the_interview_language(api_client,
     upload_answer(api_client, start_interview(api_client, language="de"))
 
     assert "Äh, also, ähm".encode() in provider.transcription.requests[0].body
+
+
+@pytest.mark.parametrize(
+    "text", [" I used\n SQL. [BLANK_AUDIO]\n", f"{VERBATIM_PROMPTS['en']} I used SQL."]
+)
+def test_transcript_holds_only_what_was_said(api_client, provider, interview_path, text):
+    provider.transcription.enqueue(build_transcription_response(text))
+
+    assert upload_answer(api_client, interview_path).json()["transcript"] == "I used SQL."
+
+
+def test_an_empty_quote_is_replaced_by_the_opening_words(api_client, provider, interview_path):
+    provider.transcription.enqueue(build_transcription_response("I do not know."))
+    provider.chat.enqueue(build_assessment_response(quote=""))
+
+    assert upload_answer(api_client, interview_path).json()["quote"] == "I do not know"
+
+
+def test_an_unused_backup_question_may_be_empty(api_client, provider, interview_path):
+    provider.chat.enqueue(build_assessment_response(backup_question=""))
+
+    assert upload_answer(api_client, interview_path).status_code == 201
 
 
 def test_a_repeated_question_is_replaced_by_the_backup(api_client, provider, interview_path):
