@@ -1,6 +1,7 @@
 import type { CvLine } from "@/api/cvs";
 import type { TextDirection } from "@/utils/textDirection";
 
+import { isPeriod } from "./period";
 import { PART_SEPARATOR, renderText } from "./text";
 
 /** The longest entry line, in Latin characters, that fits one row in every template. */
@@ -26,20 +27,25 @@ function estimateWidth(text: string): number {
   return text.length + (text.match(FULL_WIDTH_CHARACTER_PATTERN)?.length ?? 0);
 }
 
-function renderEntryParts([title = "", ...details]: string[], direction: TextDirection): string {
-  const detailsHtml = details.map(
-    (detail) => `<span class="detail">${renderText(detail, direction)}</span>`,
-  );
-  return [`<b>${renderText(title, direction)}</b>`, ...detailsHtml].join(PART_SEPARATOR);
+/** The title, which is bold, is the first part that is not a period. */
+function renderEntryParts(parts: string[], direction: TextDirection): string {
+  const titleIndex = parts.findIndex((part) => !isPeriod(part));
+  return parts
+    .map((part, index) => {
+      const html = renderText(part, direction);
+      return index === titleIndex ? `<b>${html}</b>` : `<span class="detail">${html}</span>`;
+    })
+    .join(PART_SEPARATOR);
 }
 
 /**
- * Aligns the last part, usually the dates, with the end of the row. A longer entry runs on as one
- * paragraph, because a parser would read the dates into the middle of a wrapped title.
+ * Aligns the last part, usually the dates, with the end of the row. An entry that starts with its
+ * dates runs on as one paragraph. So does a longer entry, because a parser would read the dates
+ * into the middle of a wrapped title.
  */
 function renderEntry(text: string, direction: TextDirection): string {
   const parts = text.split(PART_SEPARATOR);
-  if (parts.length === 1 || estimateWidth(text) > MAX_ROW_WIDTH) {
+  if (parts.length === 1 || isPeriod(parts[0] ?? "") || estimateWidth(text) > MAX_ROW_WIDTH) {
     return `<p class="entry">${renderEntryParts(parts, direction)}</p>`;
   }
   const startHtml = renderEntryParts(parts.slice(0, -1), direction);

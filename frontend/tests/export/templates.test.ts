@@ -2,6 +2,7 @@ import { renderCvHtml } from "@/templates/cv";
 import { renderLetterHtml } from "@/templates/letter";
 import { formatLetterSubject } from "@/templates/letterSubject";
 import { getRegionPaperSize } from "@/templates/paper";
+import { isPeriod } from "@/templates/period";
 import { resolveTemplateId } from "@/templates/styles";
 import { renderText } from "@/templates/text";
 import { createFileName } from "@/utils/fileName";
@@ -68,6 +69,43 @@ describe("renderCvHtml", () => {
     ["ada@example.com", "<p>ada@example.com</p>"],
   ])("renders %j under the name as %s", (text, expectedHtml) => {
     expect(renderCv(`# Ada\n${text}`)).toContain(expectedHtml);
+  });
+
+  it("sets the title in bold when an entry starts with its dates", () => {
+    expect(renderCv("### 2019 – 2021 | Analyst")).toContain(
+      '<p class="entry"><span class="detail">2019 – 2021</span> | <b>Analyst</b></p>',
+    );
+  });
+
+  it("sets nothing in bold in an entry that has only dates", () => {
+    expect(renderCv("### May 2019 – Present")).not.toContain("<b>");
+  });
+});
+
+describe("isPeriod", () => {
+  it.each([
+    "2018",
+    "since Oct. 2018",
+    "04/2020 – heute",
+    "01.04.2020 - 31.03.2022",
+    "marzo de 2018 - mayo de 2020",
+    "2019 — н. в.",
+    "مارس 2018 - حتى الآن",
+    "मई 2018 – जून 2020",
+    "2018 年 4 月 - 至今",
+    "2018년 4월~2020년 3월",
+  ])("accepts %s", (text) => {
+    expect(isPeriod(text)).toBe(true);
+  });
+
+  it.each([
+    "Analyst",
+    "Data Analyst 2018 – 2020",
+    "Globex, 2018",
+    "2018 – 2020 Analyst",
+    "复旦大学 2014 - 2018",
+  ])("rejects %s", (text) => {
+    expect(isPeriod(text)).toBe(false);
   });
 });
 
