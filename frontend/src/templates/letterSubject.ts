@@ -1,5 +1,7 @@
 import type { Language } from "@/locales/languages";
 
+import { removeGenderMarker } from "./jobTitle";
+
 interface SubjectFormat {
   withoutTitle: string;
   formatWithTitle: (jobTitle: string) => string;
@@ -41,6 +43,7 @@ const SUBJECT_FORMATS: Record<string, SubjectFormat> = {
 /** In an unsupported `language` the subject is `jobTitle` alone, which can be empty. */
 export function formatLetterSubject(jobTitle: string, language: string): string {
   const format = SUBJECT_FORMATS[language];
-  if (!format) return jobTitle;
-  return jobTitle ? format.formatWithTitle(jobTitle) : format.withoutTitle;
+  const title = removeGenderMarker(jobTitle);
+  if (!format) return title;
+  return title ? format.formatWithTitle(title) : format.withoutTitle;
 }

@@ -157,6 +157,9 @@ describe("renderLetterHtml", () => {
 
 it.each([
   ["Analystin", "de", "Bewerbung als Analystin"],
+  ["Koch (m/w/d) in Teilzeit", "de", "Bewerbung als Koch in Teilzeit"],
+  ["Comptable - H/F", "fr", "Objet : candidature – Comptable"],
+  ["Engineer (C/C++)", "en", "Application for Engineer (C/C++)"],
   ["", "ru", "Отклик на вакансию"],
   ["Analista", "it", "Analista"],
 ])("formats the subject for the title %j in %s", (jobTitle, language, expectedSubject) => {

@@ -15,6 +15,7 @@ import {
 import { useLanguage } from "@/hooks/useLanguage";
 import { SUPPORTED_LANGUAGES } from "@/locales/languages";
 import { useJobDescriptionQuery } from "@/queries/jobDescriptions";
+import { removeGenderMarker } from "@/templates/jobTitle";
 
 /** Query parameters that prefill the form. An invalid value is ignored. */
 export type SetupParams = {
@@ -38,10 +39,11 @@ function parseQuestionCount(param: string | undefined): number {
 export function useSetupForm(params: SetupParams) {
   const { t } = useTranslation();
   const interfaceLanguage = useLanguage();
+  const initialRole = removeGenderMarker(params.role ?? "");
   const seniority = INTERVIEW_SENIORITIES.find((value) => value === params.seniority);
   const form = useFormik({
     initialValues: {
-      role: params.role ?? "",
+      role: initialRole,
       seniority: seniority ?? "mid",
       style: INTERVIEW_STYLES.find((value) => value === params.style) ?? "mixed",
       questionCount: parseQuestionCount(params.questionCount),
@@ -60,23 +62,24 @@ export function useSetupForm(params: SetupParams) {
     onSubmit: () => {},
   });
   const { data: job } = useJobDescriptionQuery(form.values.jobDescriptionId);
+  const jobTitle = removeGenderMarker(job?.title ?? "");
   const previousJobTitle = useRef("");
   const role = form.values.role.trim();
 
   const prefillFromJob = useEffectEvent((linkedJob: JobDescription) => {
     if (role === "" || role === previousJobTitle.current) {
-      void form.setFieldValue("role", linkedJob.title);
+      void form.setFieldValue("role", jobTitle);
     }
     if (linkedJob.seniority && !form.touched.seniority) {
       // Validating here would use the role from before the call above.
       void form.setFieldValue("seniority", linkedJob.seniority, false);
     }
-    previousJobTitle.current = linkedJob.title;
+    previousJobTitle.current = jobTitle;
   });
 
   useEffect(() => {
     if (job) prefillFromJob(job);
   }, [job]);
 
-  return { form, hasTypedRole: !["", params.role, job?.title].includes(role) };
+  return { form, hasTypedRole: !["", initialRole, jobTitle].includes(role) };
 }
