@@ -85,6 +85,18 @@ describe("fixes", () => {
 
     expect(selectOpenFixes([fix], text)).toHaveLength(expectedCount);
   });
+
+  it.each([
+    ["no_result", "Built internal tools in Java 17", 1],
+    ["no_result", "Built internal tools, cutting tickets by 18 %", 0],
+    ["no_result", "Built internal tools that saved $40k", 0],
+    ["unfilled_placeholder", "Built internal tools for [?] agents", 1],
+    ["unfilled_placeholder", "Built internal tools for 60 agents", 0],
+  ])("keeps a %s fix only while its figure is missing from %s", (key, text, expectedCount) => {
+    const fix = { message: { key, params: { excerpt: "Built internal…" } }, replacement: null };
+
+    expect(selectOpenFixes([fix], text)).toHaveLength(expectedCount);
+  });
 });
 
 it.each([

@@ -1,7 +1,10 @@
 import type { AtsFix } from "@/api/reports";
+import { hasPlaceholder } from "@/utils/placeholder";
 
 // Chinese and Japanese characters can adjoin a Latin word, so they do not continue it.
 const WORD_CHARACTER_PATTERN = /(?![\u3040-\u9FFF])[\p{L}\p{M}]/u;
+// Only the server tells any other quantity from a date or a version number.
+const PERCENT_OR_AMOUNT_PATTERN = /\p{Nd}\s?[%％٪\p{Sc}]|\p{Sc}\p{Nd}/u;
 
 /** Returns `text` with the replacement of `fix` applied, or null if there is nothing to replace. */
 export function applyReplacement(text: string, { replacement, message }: AtsFix): string | null {
@@ -17,8 +20,21 @@ export function applyReplacement(text: string, { replacement, message }: AtsFix)
   return text.replace(original, () => corrected);
 }
 
+/** A figure usually goes at the end of its line, which leaves the quoted words unchanged. */
+function hasRequestedFigure({ message }: AtsFix, text: string): boolean {
+  switch (message.key) {
+    case "no_result":
+      return PERCENT_OR_AMOUNT_PATTERN.test(text);
+    case "unfilled_placeholder":
+      return !hasPlaceholder(text);
+    default:
+      return false;
+  }
+}
+
 function isFixOpen(fix: AtsFix, text: string): boolean {
   if (fix.replacement) return applyReplacement(text, fix) !== null;
+  if (hasRequestedFigure(fix, text)) return false;
   const { excerpt, date, word } = fix.message.params;
   const quotation = String(excerpt ?? date ?? word ?? "").replace(/…$/, "");
   return removeWhitespace(text).includes(removeWhitespace(quotation));
@@ -28,7 +44,7 @@ function removeWhitespace(text: string): string {
   return text.replace(/\s/g, "");
 }
 
-/** Omits each fix whose quoted words have been edited out of `text` since the report. */
+/** Omits each fix whose quoted words have left `text`, or whose figure has been added to it. */
 export function selectOpenFixes(fixes: readonly AtsFix[], text: string): AtsFix[] {
   return fixes.filter((fix) => isFixOpen(fix, text));
 }
