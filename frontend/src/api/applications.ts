@@ -1,4 +1,4 @@
-import { apiClient } from "@/api/client";
+import { apiClient, deleteResource } from "@/api/client";
 import { fetchAllPages } from "@/api/pagination";
 import type { Schemas } from "@/api/types";
 
@@ -26,6 +26,6 @@ export async function updateApplication(
   return response.data;
 }
 
-export async function deleteApplication(applicationId: string): Promise<void> {
-  await apiClient.delete(`/applications/${applicationId}`);
+export function deleteApplication(applicationId: string): Promise<void> {
+  return deleteResource(`/applications/${applicationId}`);
 }

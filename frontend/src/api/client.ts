@@ -1,6 +1,6 @@
 import { type AxiosInstance, create, isAxiosError } from "axios";
 
-import { convertAxiosError } from "@/api/errors";
+import { convertAxiosError, hasErrorCode, isConnectionError } from "@/api/errors";
 import { createEmitter } from "@/utils/emitter";
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -16,7 +16,7 @@ function rejectWithApiError(error: unknown): never {
     throw error;
   }
   const apiError = convertAxiosError(error);
-  if (apiError.code === "offline" || apiError.code === "timeout") {
+  if (isConnectionError(apiError)) {
     connectionFailures.emit();
   }
   throw apiError;
@@ -36,6 +36,15 @@ export const publicClient = createClient();
 
 /** For the signed-in account's routes. `authorizeRequests` adds the bearer header. */
 export const apiClient = createClient();
+
+/** A 404 counts as success, because it follows a lost response or a deletion on another device. */
+export async function deleteResource(path: string): Promise<void> {
+  try {
+    await apiClient.delete(path);
+  } catch (error) {
+    if (!hasErrorCode(error, "not_found")) throw error;
+  }
+}
 
 export function setApiUrl(apiUrl: string): void {
   publicClient.defaults.baseURL = apiUrl;

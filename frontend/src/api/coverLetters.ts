@@ -1,4 +1,4 @@
-import { AI_TIMEOUT_MS, apiClient } from "@/api/client";
+import { AI_TIMEOUT_MS, apiClient, deleteResource } from "@/api/client";
 import { fetchAllPages } from "@/api/pagination";
 import type { Schemas } from "@/api/types";
 
@@ -42,6 +42,6 @@ export async function regenerateCoverLetter(
   return response.data;
 }
 
-export async function deleteCoverLetter(letterId: string): Promise<void> {
-  await apiClient.delete(`/cover-letters/${letterId}`);
+export function deleteCoverLetter(letterId: string): Promise<void> {
+  return deleteResource(`/cover-letters/${letterId}`);
 }

@@ -1,4 +1,4 @@
-import { apiClient } from "@/api/client";
+import { apiClient, deleteResource } from "@/api/client";
 import { fetchAllPages } from "@/api/pagination";
 import type { Schemas } from "@/api/types";
 
@@ -28,6 +28,6 @@ export async function updateCv(cvId: string, changes: CvChanges): Promise<Cv> {
   return response.data;
 }
 
-export async function deleteCv(cvId: string): Promise<void> {
-  await apiClient.delete(`/cvs/${cvId}`);
+export function deleteCv(cvId: string): Promise<void> {
+  return deleteResource(`/cvs/${cvId}`);
 }

@@ -64,6 +64,11 @@ export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return isCodedError(error) && codes.includes(error.code);
 }
 
+/** True when no response arrived, so the server may or may not have processed the request. */
+export function isConnectionError(error: unknown): boolean {
+  return hasErrorCode(error, "offline", "timeout");
+}
+
 /** True when the server did not refuse the request's content, so a later attempt may succeed. */
 export function isTransientError(error: unknown): boolean {
   if (!(error instanceof ApiError)) {

@@ -1,4 +1,4 @@
-import { AI_TIMEOUT_MS, apiClient } from "@/api/client";
+import { AI_TIMEOUT_MS, apiClient, deleteResource } from "@/api/client";
 import { createFileFormData } from "@/api/formData";
 import { fetchPage, type Page } from "@/api/pagination";
 import type { Schemas } from "@/api/types";
@@ -48,8 +48,8 @@ export async function endInterview(id: string): Promise<Interview> {
   return response.data;
 }
 
-export async function deleteInterview(id: string): Promise<void> {
-  await apiClient.delete(`/interviews/${id}`);
+export function deleteInterview(id: string): Promise<void> {
+  return deleteResource(`/interviews/${id}`);
 }
 
 export async function uploadAnswer(

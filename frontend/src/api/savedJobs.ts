@@ -1,4 +1,4 @@
-import { apiClient } from "@/api/client";
+import { apiClient, deleteResource } from "@/api/client";
 import { fetchAllPages } from "@/api/pagination";
 import type { Schemas } from "@/api/types";
 
@@ -19,6 +19,6 @@ export async function createSavedJob(externalId: string): Promise<SavedJob> {
   return response.data;
 }
 
-export async function deleteSavedJob(externalId: string): Promise<void> {
-  await apiClient.delete(`/saved-jobs/${encodeURIComponent(externalId)}`);
+export function deleteSavedJob(externalId: string): Promise<void> {
+  return deleteResource(`/saved-jobs/${encodeURIComponent(externalId)}`);
 }

@@ -5,7 +5,6 @@ import {
   deleteApplication,
   updateApplication,
 } from "@/api/applications";
-import { hasErrorCode } from "@/api/errors";
 
 interface BaseEdit {
   applicationId: string;
@@ -73,10 +72,7 @@ export async function sendEdit(edit: ApplicationEdit): Promise<Application | nul
     case "update":
       return updateApplication(applicationId, { editedAt, ...edit.values });
     case "delete":
-      await deleteApplication(applicationId).catch((error: unknown) => {
-        // A 404 follows a rejected creation.
-        if (!hasErrorCode(error, "not_found")) throw error;
-      });
+      await deleteApplication(applicationId);
       return null;
   }
 }

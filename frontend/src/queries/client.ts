@@ -1,6 +1,6 @@
-import { onlineManager, QueryClient } from "@tanstack/react-query";
+import { MutationCache, onlineManager, QueryClient } from "@tanstack/react-query";
 
-import { hasErrorCode } from "@/api/errors";
+import { hasErrorCode, isConnectionError } from "@/api/errors";
 import { PERSISTED } from "@/queries/persistence";
 
 const STALE_TIME_MS = 30_000;
@@ -14,7 +14,7 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
 export function createQueryClient(): QueryClient {
   // With `networkMode: "always"`, an offline request fails at once instead of pausing, so no
   // spinner waits for a network and no mutation runs later without the user's knowledge.
-  const queryClient = new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       queries: {
         networkMode: "always",
@@ -24,6 +24,14 @@ export function createQueryClient(): QueryClient {
       },
       mutations: { networkMode: "always" },
     },
+    mutationCache: new MutationCache({
+      onError(error) {
+        // The server may have applied a request whose response was lost.
+        if (isConnectionError(error) && onlineManager.isOnline()) {
+          void queryClient.invalidateQueries({ queryKey: [PERSISTED] });
+        }
+      },
+    }),
   });
   queryClient.setQueryDefaults([PERSISTED], { gcTime: Infinity });
   return queryClient;

@@ -104,11 +104,7 @@ export function useRegenerateCoverLetterMutation(letterId: string) {
 export function useDeleteCoverLetterMutation(letterId: string) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () =>
-      deleteCoverLetter(letterId).catch((error: unknown) => {
-        // A 404 follows a lost response or a deletion on another device.
-        if (!hasErrorCode(error, "not_found")) throw error;
-      }),
+    mutationFn: () => deleteCoverLetter(letterId),
     onSuccess() {
       queryClient.removeQueries({ queryKey: coverLetterKeys.detail(letterId) });
       updateCachedList(queryClient, (letters) => letters.filter(({ id }) => id !== letterId));

@@ -15,7 +15,6 @@ import {
   fetchCvSummaries,
   updateCv,
 } from "@/api/cvs";
-import { hasErrorCode } from "@/api/errors";
 import { PERSISTED } from "@/queries/persistence";
 import { findVersions } from "@/utils/cvVersions";
 
@@ -78,11 +77,7 @@ export function useUpdateCvMutation(cvId: string) {
 export function useDeleteCvMutation(cvId: string) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () =>
-      deleteCv(cvId).catch((error: unknown) => {
-        // A 404 follows a lost response or a deletion on another device.
-        if (!hasErrorCode(error, "not_found")) throw error;
-      }),
+    mutationFn: () => deleteCv(cvId),
     onSuccess() {
       const cvs = queryClient.getQueryData<CvSummary[]>(cvKeys.list()) ?? [];
       const deletedIds = [cvId, ...findVersions(cvs, cvId).map((version) => version.id)];

@@ -156,6 +156,16 @@ describe("results", () => {
 
     expect(await screen.findByText("Complete an interview to see progress")).toBeVisible();
   });
+
+  it("deletes an interview that another device has already deleted", async () => {
+    const { user, interview } = await renderResults();
+    await pressControl("Delete interview");
+    await user.api.delete(`/interviews/${interview.id}`);
+
+    await pressControl("Delete");
+
+    expect(await screen.findByText("Complete an interview to see progress")).toBeVisible();
+  });
 });
 
 describe("progress", () => {

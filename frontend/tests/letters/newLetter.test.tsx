@@ -5,6 +5,7 @@ import {
   dropNextResponse,
   fetchUsage,
   fillField,
+  openLink,
   pressControl,
   renderApp,
   restartApp,
@@ -65,6 +66,21 @@ it("counts one letter when Retry follows a lost response", async () => {
 
   await screen.findByLabelText("Your letter");
   expect(await fetchUsage(user, "coverLetters")).toEqual({ used: 1, limit: 15 });
+});
+
+it("lists a letter whose response was lost", async () => {
+  const { user, formRoute } = await arrangeApplicant();
+  await renderApp({ user, route: "/cvs" });
+  await pressControl("Cover letters", "tab");
+  await screen.findByText("No cover letters yet");
+  await openLink(formRoute);
+  dropNextResponse("POST /cover-letters");
+  await pressControl("Generate");
+  await screen.findByText("Retry");
+
+  await pressControl("Back");
+
+  expect(await screen.findByLabelText(/^Platform Engineer, Brightwave/)).toBeOnTheScreen();
 });
 
 it("keeps a pasted post after a restart", async () => {

@@ -6,21 +6,23 @@ import { DeleteInterviewButton } from "@/components/interviews/results/DeleteInt
 import { InterviewResults } from "@/components/interviews/results/InterviewResults";
 import { Button, QueryView, Screen } from "@/components/ui";
 import { useInterviewQuery } from "@/queries/interviews";
+import { getExistingData } from "@/utils/queryData";
 
 export function ResultsScreen({ interviewId }: { interviewId: string }) {
   const { t } = useTranslation();
   const query = useInterviewQuery(interviewId);
+  const existingInterview = getExistingData(query);
   return (
     <Screen
       title={t("interviews.results.title")}
       isScrollable={false}
-      actions={query.data && <DeleteInterviewButton interviewId={interviewId} />}
+      actions={existingInterview && <DeleteInterviewButton interviewId={interviewId} />}
       footer={
-        query.data && (
+        existingInterview && (
           <Button
             label={t("interviews.practiseAgain")}
             icon="refresh"
-            onPress={() => router.replace(buildSetupHref(query.data))}
+            onPress={() => router.replace(buildSetupHref(existingInterview))}
           />
         )
       }
