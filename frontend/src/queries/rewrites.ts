@@ -46,9 +46,8 @@ export function useCreateRewriteMutation(cvId: string) {
   return useMutation({
     async mutationFn({ line, prompt }: { line: CvLine; prompt: string }) {
       await flushCvDraft(cvId);
-      return withRequestId({ line, prompt }, (id) =>
-        createRewrite({ id, cvId, lineId: line.id, prompt }),
-      );
+      const sendRequest = (id: string) => createRewrite({ id, cvId, lineId: line.id, prompt });
+      return withRequestId({ text: line.text, prompt }, sendRequest, line.id);
     },
     onSuccess: (rewrite) => addUnresolvedRewrite(queryClient, rewrite),
   });

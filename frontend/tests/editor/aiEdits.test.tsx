@@ -18,6 +18,7 @@ import {
   editOnOtherDevice,
   fetchCv,
   listTexts,
+  MISSPELT_BULLET,
   openEditor,
   requestRewrite,
   SAVE_ROUTE,
@@ -86,6 +87,22 @@ describe("rewriting", () => {
 
     expect(await screen.findByText(SUGGESTION)).toBeOnTheScreen();
     expect((await fetchUsage(user, "optimizations")).used).toBe(1);
+  });
+
+  it("counts a repeated request once when another line was rewritten in between", async () => {
+    dropNextResponse("POST /rewrites");
+    await requestRewrite();
+    await screen.findByText("Retry");
+    await pressHardwareBack();
+    await pressControl(MISSPELT_BULLET);
+    await pressControl("Rewrite");
+    await pressControl("Discard");
+
+    await pressControl(WEAK_BULLET);
+    await pressControl("Rewrite");
+
+    expect(await screen.findByText(SUGGESTION)).toBeOnTheScreen();
+    expect((await fetchUsage(user, "optimizations")).used).toBe(2);
   });
 
   it("keeps the suggestion after a restart", async () => {

@@ -11,6 +11,7 @@ import {
   getSection,
   JOB_TITLE,
   listTexts,
+  MISSPELT_BULLET,
   openEditor,
   waitForSavedCv,
   WEAK_BULLET,
@@ -20,8 +21,6 @@ jest.mock("@/constants/editor", () => ({
   ...jest.requireActual("@/constants/editor"),
   AUTOSAVE_DELAY_MS: 0,
 }));
-
-const MISSPELT_BULLET = "Helped with the migration of the billing enviroment to AWS";
 
 let user;
 let cv;

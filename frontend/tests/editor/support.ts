@@ -4,6 +4,7 @@ import { fillField, pressControl, renderApp } from "../support";
 
 export const JOB_TITLE = "Senior Backend Engineer";
 export const WEAK_BULLET = "Worked on internal tools for the support team";
+export const MISSPELT_BULLET = "Helped with the migration of the billing enviroment to AWS";
 export const SUGGESTION =
   "Delivered internal tools for the support team, leading the team from planning to delivery";
 export const SAVE_ROUTE = /^PATCH \/cvs\//;
