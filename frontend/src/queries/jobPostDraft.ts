@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useCallback } from "react";
+import { useCallback, useId } from "react";
 
 import type { JobDescription } from "@/api/jobDescriptions";
 import { useAccount } from "@/context/SessionContext";
@@ -16,6 +16,7 @@ export const EMPTY_JOB_POST: JobPost = { text: "", title: "", company: "" };
 export function useJobPostDraft(jobDescriptionId: string | undefined) {
   const queryClient = useQueryClient();
   const { storage } = useAccount();
+  const formId = useId();
   const storageKey = `match/draft/${jobDescriptionId ?? "new"}`;
 
   async function loadInitialPost(): Promise<JobPost> {
@@ -27,8 +28,9 @@ export function useJobPostDraft(jobDescriptionId: string | undefined) {
     return { text, title, company };
   }
 
+  // Without `formId`, a form lower in the stack would supply the draft from the time of its mount.
   const initialPostQuery = useQuery({
-    queryKey: [storageKey],
+    queryKey: [storageKey, formId],
     queryFn: loadInitialPost,
     gcTime: 0,
   });

@@ -4,11 +4,12 @@ import {
   fillField,
   getRequests,
   interceptNextRequest,
+  openLink,
   pressControl,
   renderApp,
   restartApp,
 } from "../support";
-import { createMatch, createUserWithCv, JOB_TEXT } from "./support";
+import { createMatch, createUserWithCv, findScore, JOB_TEXT } from "./support";
 
 let user;
 let cv;
@@ -50,6 +51,20 @@ it("restores pasted text after the app restarts", async () => {
   await restartApp({ route: "/match" });
 
   expect(await screen.findByLabelText("Job post")).toHaveDisplayValue(JOB_TEXT);
+});
+
+it("restores pasted text while an earlier form is still in the stack", async () => {
+  await pasteJobText(JOB_TEXT);
+  await pressControl("Check match");
+  await findScore("Match");
+  await openLink(`/cv/${cv.id}`);
+  await pressControl("Match to a job");
+  await fillField("Job post", "A second post");
+  await pressControl("Back");
+
+  await pressControl("Match to a job");
+
+  expect(await screen.findByLabelText("Job post")).toHaveDisplayValue("A second post");
 });
 
 it("restores cleared text on Undo", async () => {
