@@ -1,6 +1,8 @@
+import { onlineManager } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand";
 
 import { type Login, revokeSession } from "@/api/auth";
+import { isConnectionError } from "@/api/errors";
 import { deleteUser } from "@/api/privacy";
 import { openAccount } from "@/context/account";
 import type { Session } from "@/context/SessionContext";
@@ -27,7 +29,7 @@ export function createSessionStore(tokenStore: TokenStore): StoreApi<SessionStat
     signOut,
     deleteAccount,
   }));
-  let isDeletionRequested = false;
+  let mayBeDeleted = false;
 
   async function restoreSession(): Promise<void> {
     // An unreadable keychain entry leads to the sign-in screen, which replaces the entry.
@@ -66,20 +68,27 @@ export function createSessionStore(tokenStore: TokenStore): StoreApi<SessionStat
   }
 
   async function deleteAccount(): Promise<void> {
-    isDeletionRequested = true;
-    await deleteUser();
+    const wasOnline = onlineManager.isOnline();
+    mayBeDeleted = true;
+    try {
+      await deleteUser();
+    } catch (error) {
+      const isResponseLost = wasOnline && isConnectionError(error);
+      if (!isResponseLost) mayBeDeleted = false;
+      throw error;
+    }
     await signOut();
   }
 
   /** Keeps `account.storage`, so drafts and queued edits survive until the next sign-in. */
   function expireSession(): Promise<void> {
     // A deletion revokes the session even if its response is lost, and there is no next sign-in.
-    return isDeletionRequested ? signOut() : endSession({ hasExpired: true });
+    return mayBeDeleted ? signOut() : endSession({ hasExpired: true });
   }
 
   async function endSession({ hasExpired }: Pick<Session, "hasExpired">): Promise<void> {
     const { account } = store.getState();
-    isDeletionRequested = false;
+    mayBeDeleted = false;
     store.setState({ account: null, isNewUser: false, hasExpired });
     account?.close();
     await Promise.all([tokenStore.clearSession(), account?.cacheStorage.destroy()]);

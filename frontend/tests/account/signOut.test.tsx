@@ -13,8 +13,16 @@ import {
   restartApp,
   setOnline,
 } from "../support";
-import { createApplication, moveCard, openTracker, waitForApplications } from "../tracker/support";
+import {
+  createApplication,
+  moveCard,
+  openTracker,
+  readStoredEdits,
+  waitForApplications,
+} from "../tracker/support";
 import { findSignInForm, listStorageKeys, openNewAccount, signOut } from "./support";
+
+const UNAUTHORIZED = { status: 401, code: "not_authenticated" };
 
 async function openAccountWithUnsyncedEdit() {
   const user = await createTestUser();
@@ -135,6 +143,19 @@ describe("account deletion", () => {
 
     await findSignInForm();
     await waitForEmptyStorage(user);
+  });
+
+  it("keeps unsynced work when the session expires after a deletion failed offline", async () => {
+    const user = await openAccountWithUnsyncedEdit();
+    await deleteAccount();
+    await screen.findByText(/^You're offline\. Check your/);
+    failNextRequest(/^PATCH \/applications/, UNAUTHORIZED);
+    failNextRequest("POST /auth/refresh", UNAUTHORIZED);
+
+    await setOnline(true);
+
+    await findSignInForm();
+    expect(await readStoredEdits(user)).toHaveLength(1);
   });
 
   it("keeps the account and explains a failure offline", async () => {
