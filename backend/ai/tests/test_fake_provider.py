@@ -4,6 +4,7 @@ import pytest
 
 from ats.language import SUPPORTED_LANGUAGES
 from cvs.tests.factories import CvFactory, JobDescriptionFactory
+from dev.fake_ai.writing import rank_lines
 
 
 @pytest.fixture
@@ -37,3 +38,17 @@ def test_tailoring_rewords_bullets(post_with_fake):
     version = post_with_fake("/tailored-cvs")
 
     assert version["sections"][1]["items"][2]["text"].startswith("Delivered internal tools")
+
+
+@pytest.mark.parametrize(
+    "line",
+    [
+        "Led teams for eight years. Enjoys hard problems and short meetings.",
+        "Platform Engineer, Northwind Payments | Mar 2022 - Present",
+        "A payments company with offices in four countries",
+    ],
+)
+def test_achievement_ranks_before_a_line_that_is_closer_to_the_job(line):
+    achievement = "Built internal tools for the support team"
+
+    assert rank_lines([line, achievement], line, "en") == [achievement, line]

@@ -4,7 +4,7 @@ from textwrap import shorten
 
 from ai.prompt import Prompt
 from cover_letters.generation import LetterReply
-from dev.fake_ai.writing import get_phrases, is_prose, sort_by_relevance
+from dev.fake_ai.writing import get_phrases, rank_lines
 
 EXAMPLE_COUNT_BY_LENGTH = {"short": 2, "standard": 4}
 MAX_JOB_NAME_LENGTH = 60
@@ -14,9 +14,9 @@ def build_letter(prompt: Prompt) -> LetterReply:
     phrases = get_phrases(prompt.language)
     tone, length = prompt.data["tone"], prompt.data["length"]
     job = prompt.data["job"]
-    job_name = ", ".join(filter(None, [job["title"], job["company"]])) or job["text"]
-    cv_lines = [line for line in prompt.data["cv"].splitlines() if is_prose(line)]
-    examples = sort_by_relevance(cv_lines, job["text"])[: EXAMPLE_COUNT_BY_LENGTH[length]]
+    job_name = " – ".join(filter(None, [job["title"], job["company"]])) or job["text"]
+    cv_lines = rank_lines(prompt.data["cv"].splitlines(), job["text"], prompt.language)
+    examples = cv_lines[: EXAMPLE_COUNT_BY_LENGTH[length]]
     paragraphs = [
         phrases[f"{tone}_greeting"],
         phrases["opening"].format(job=shorten(job_name, MAX_JOB_NAME_LENGTH, placeholder="…")),

@@ -3,7 +3,7 @@
 import re
 
 from ai.prompt import Prompt
-from dev.fake_ai.writing import SENTENCE_END_CHARACTERS, get_phrases, is_prose, sort_by_relevance
+from dev.fake_ai.writing import get_phrases, rank_lines
 from rewrites.line_rewriting import RewriteReply
 from rewrites.tailoring.generation import TailoringReply
 
@@ -17,7 +17,8 @@ REQUEST_PATTERNS = {
 WEAK_OPENING_PATTERN = re.compile(
     r"^(?:Responsible for|Worked on|Helped with|Involved in|Assisted with)\b(?! \w+ing\b)"
 )
-TAILORED_LINE_COUNT = 3
+TAILORING_STYLES = ("impact", "schedule", "quality")
+SENTENCE_END_CHARACTERS = ".;。；। "
 
 
 def build_rewrite(prompt: Prompt) -> RewriteReply:
@@ -33,18 +34,20 @@ def build_tailoring(prompt: Prompt) -> TailoringReply:
         line["text"]: line["id"]
         for section in prompt.data["sections"]
         for line in section["lines"]
-        if "id" in line and is_prose(line["text"])
+        if "id" in line
     }
-    texts = sort_by_relevance(list(id_by_text), prompt.data["job"]["text"])[:TAILORED_LINE_COUNT]
+    texts = rank_lines(id_by_text, prompt.data["job"]["text"], prompt.language)
     changed_lines = [
-        f"{id_by_text[text]}: {_rewrite_line(text, 'impact', prompt.language)}" for text in texts
+        f"{id_by_text[text]}: {_rewrite_line(text, style, prompt.language)}"
+        for text, style in zip(texts, TAILORING_STYLES, strict=False)
     ]
     return TailoringReply(changed_lines=changed_lines)
 
 
 def _rewrite_line(line: str, style: str, language: str) -> str:
-    line = WEAK_OPENING_PATTERN.sub("Delivered", line.rstrip(SENTENCE_END_CHARACTERS))
-    return get_phrases(language)[style].format(line=line)
+    clause = line.rstrip(SENTENCE_END_CHARACTERS)
+    text = get_phrases(language)[style].format(line=WEAK_OPENING_PATTERN.sub("Delivered", clause))
+    return text + line.removeprefix(clause)
 
 
 REPLY_BUILDERS = {RewriteReply: build_rewrite, TailoringReply: build_tailoring}
