@@ -83,9 +83,12 @@ def _is_requested(post: Post, mention: Mention) -> bool:
     if label.skill.is_proper_name:
         # A product in the description of a company is usually part of its technology stack.
         return post.passages[start] >= Passage.COMPANY
-    is_person = is_agent_noun(post.tokens.normalized_words[end - 1], label.words[-1])
-    is_job_title = is_person and label.skill.kind is SkillKind.HARD
-    return post.passages[start] >= Passage.DUTY and not is_job_title
+    word, label_word = post.tokens.normalized_words[end - 1], label.words[-1]
+    is_adjective = word.endswith("ed") and word != label_word
+    # "Our project managers" and "an automated warehouse" ask for no hard skill.
+    if label.skill.kind is SkillKind.HARD and (is_adjective or is_agent_noun(word, label_word)):
+        return False
+    return post.passages[start] >= Passage.DUTY
 
 
 def _find_uncatalogued(post: Post, organization_words: set[str]) -> Iterator[Candidate]:

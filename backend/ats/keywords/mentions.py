@@ -5,7 +5,6 @@ from functools import cache
 
 from ats.keywords.ambiguity import AmbiguityResolver
 from ats.keywords.compounds import find_compound_spans
-from ats.keywords.degrees import get_lower_degree_ids
 from ats.keywords.labels import Label, Mention, find_label_spans, get_mention_term
 from ats.keywords.phrases import StemmedText, select_longest_spans, stem_text
 from ats.keywords.skills import get_implied_skill_ids
@@ -57,8 +56,7 @@ def get_satisfied_skill_ids(label: Label) -> frozenset[str]:
     spans = find_label_spans(names.tokens, names.stems_by_language["en"], "en")
     contained = (span.value for span in spans if _is_implied(span.value, label))
     skill_ids = {label.skill.id, *(inner_label.skill.id for inner_label in contained)}
-    lower_degree_ids = frozenset(get_lower_degree_ids(label.skill.id))
-    return lower_degree_ids.union(*map(get_implied_skill_ids, skill_ids))
+    return frozenset[str]().union(*map(get_implied_skill_ids, skill_ids))
 
 
 def _find_all_spans(text: StemmedText) -> list[Mention]:

@@ -5,10 +5,10 @@ from collections import defaultdict
 from collections.abc import Container
 from itertools import pairwise
 
-from ats.keywords.phrases import find_indexes
-from ats.keywords.sections import Passage, SectionFinder
+from ats.keywords.phrases import collect_indexes, find_indexes
+from ats.keywords.sections import Passage, SectionFinder, is_list_item
 from ats.keywords.tokenizer import SENTENCE_END, Tokens
-from ats.keywords.vocabulary import Cue, CueKind, Vocabulary
+from ats.keywords.vocabulary import Cue, CueKind, Vocabulary, select_cues
 
 MAX_SENTENCE_WORDS = 50  # A longer one is a list that lost its line breaks when it was pasted.
 
@@ -19,9 +19,12 @@ def classify_words(tokens: Tokens, cues: list[Cue], vocabulary: Vocabulary) -> l
     sections = SectionFinder(tokens, vocabulary, sentence_starts).find_sections(cues)
     starts = sorted({*sentence_starts, *sections})
     cue_starts_by_sentence: dict[int, dict[CueKind, int]] = defaultdict(dict)
+    duty_item_starts = _find_duty_item_starts(tokens, sections, starts)
     for cue_start, _, kind in cues:
         sentence_start = starts[bisect_right(starts, cue_start) - 1]
-        cue_starts_by_sentence[sentence_start].setdefault(kind, cue_start)
+        # "Administer the pension plan" is a duty, not a benefit.
+        if not (kind is CueKind.BOILERPLATE and sentence_start in duty_item_starts):
+            cue_starts_by_sentence[sentence_start].setdefault(kind, cue_start)
 
     passages: list[Passage] = []
     section = sections[0]
@@ -35,7 +38,27 @@ def classify_words(tokens: Tokens, cues: list[Cue], vocabulary: Vocabulary) -> l
                 # Keep the products in "Python, Kubernetes and a competitive salary".
                 passages += [Passage.COMPANY] * (cue_starts[CueKind.BOILERPLATE] - start)
         passages += [passage] * (end - len(passages))
+    for index in collect_indexes(select_cues(cues, CueKind.NON_SKILL)):
+        passages[index] = Passage.EXCLUDED
     return passages
+
+
+def _find_duty_item_starts(
+    tokens: Tokens, sections: dict[int, Passage], sentence_starts: list[int]
+) -> set[int]:
+    """Return the first word of each list item between a duty heading and the requirements."""
+    item_starts: set[int] = set()
+    for start, end in pairwise(sections):
+        if (sections[start], sections[end]) == (Passage.DUTY, Passage.REQUIREMENT):
+            positions = slice(
+                bisect_right(sentence_starts, start), bisect_right(sentence_starts, end)
+            )
+            item_starts.update(
+                item_start
+                for item_start, item_end in pairwise(sentence_starts[positions])
+                if is_list_item(tokens, range(item_start, item_end))
+            )
+    return item_starts
 
 
 def _classify_sentence(section: Passage, kinds: Container[CueKind]) -> Passage:

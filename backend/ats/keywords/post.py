@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from ats.keywords.labels import Mention
+from ats.keywords.line_breaks import restore_line_breaks
 from ats.keywords.mentions import find_mentions
 from ats.keywords.passages import classify_words
 from ats.keywords.phrases import collect_indexes, find_indexes, stem_text
@@ -28,10 +29,11 @@ class Post:
 
 
 def analyze_post(text: str, title: str) -> Post:
+    title, text = remove_links(title), restore_line_breaks(remove_links(text))
     language = detect_language(_sample_text(text))
-    stemmed_text = stem_text(remove_links(f"{title}.\n{text}"), language)
+    stemmed_text = stem_text(f"{title}.\n{text}", language)
     vocabulary = get_vocabulary(stemmed_text)
-    title_length = len(tokenize(remove_links(title)).words)
+    title_length = len(tokenize(title).words)
     # A title such as "Benefits Specialist" is not a heading.
     cues = [cue for cue in find_cues(stemmed_text) if cue.start >= title_length]
     passages = classify_words(stemmed_text.tokens, cues, vocabulary)

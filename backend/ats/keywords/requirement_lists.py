@@ -10,7 +10,7 @@ from ats.keywords.sections import Passage
 from ats.keywords.tokenizer import HIRAGANA, is_cjk
 from ats.keywords.types import SkillKind
 from ats.keywords.vocabulary import LIST_CUE_KINDS, CueKind, select_cues
-from ats.word_ranks import get_word_rank
+from ats.word_ranks import RANKED_WORD_COUNT, get_word_rank
 
 MAX_LIST_WORDS = 40
 MAX_PHRASE_WORDS = 3
@@ -19,7 +19,7 @@ CJK_PHRASE_LENGTHS = range(3, 11)
 PHRASE_LENGTHS = range(3, 50)
 # A phrase needs one word of at least this frequency rank. A single word must be rarer still.
 MIN_PHRASE_RANK = 1_500
-MIN_SINGLE_WORD_RANK = 9_000
+MIN_SINGLE_WORD_RANK = RANKED_WORD_COUNT
 
 _LIST_SEPARATOR = re.compile(r"[ ,、،/(:'’]*|\.|\., ")
 _HIRAGANA_OR_NUMBER = re.compile(rf"[{HIRAGANA}\d]")
@@ -53,9 +53,7 @@ def find_listed_phrases(post: Post) -> Iterator[range]:
         next_start = next_mention.start if next_mention else len(post.passages)
         limit = min(next_start, mention.end + MAX_LIST_WORDS)
         for item in _iterate_list_items(post, mention.end, limit):
-            is_whole_item = _is_item_boundary(post, item.start) and _is_item_boundary(
-                post, item.stop
-            )
+            is_whole_item = all(_is_item_boundary(post, index) for index in (item.start, item.stop))
             if not is_whole_item or len(item) > MAX_LISTED_PHRASE_WORDS:
                 break
             if _trim_item(post, item) == item and _is_skill_phrase(post, item):
@@ -91,7 +89,13 @@ def _find_preceding_item(post: Post, end: int, limit: int) -> range:
 
 
 def _is_joined(post: Post, index: int) -> bool:
-    return post.tokens.continues_phrase(index) and "/" not in post.tokens.separators[index]
+    tokens = post.tokens
+    if not tokens.continues_phrase(index) or "/" in tokens.separators[index]:
+        return False
+    # Except in German, the capital in "kiln glazes Proven ability" marks a lost line break.
+    starts_line = tokens.words[index - 1].islower() and tokens.words[index].istitle()
+    follows_link = tokens.normalized_words[index - 1] in post.vocabulary.linking_words
+    return not starts_line or follows_link or post.language == "de"
 
 
 def _is_phrase_word(post: Post, index: int) -> bool:

@@ -4,12 +4,13 @@ import re
 from bisect import bisect_right
 from dataclasses import dataclass
 from enum import IntEnum
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 from ats.keywords.phrases import collect_indexes, select_longest_spans
 from ats.keywords.tokenizer import Tokens
 from ats.keywords.vocabulary import Cue, CueKind, Vocabulary, select_cues
 
+MAX_HEADER_WORDS = 40
 MAX_HEADING_EXTRA_WORDS = 3
 MAX_UNKNOWN_HEADING_WORDS = 7
 
@@ -34,6 +35,13 @@ _PASSAGE_BY_HEADING = {
 }
 
 
+def is_list_item(tokens: Tokens, sentence: range) -> bool:
+    """Return whether sentence follows a bullet, or is a whole line with no final period."""
+    before, after = tokens.separators[sentence.start], tokens.separators[sentence.stop]
+    is_unpunctuated_line = "\n" in before and "\n" in after and "." not in after
+    return is_unpunctuated_line or _BULLET.search(before) is not None
+
+
 @dataclass(frozen=True)
 class SectionFinder:
     tokens: Tokens
@@ -50,15 +58,19 @@ class SectionFinder:
         sections = {0: section}
         outer_section, heading = section, range(0)
         for start, end in pairwise(sorted({*self.sentence_starts, *headings})):
-            if start in headings:
-                outer_section, section, heading = section, headings[start], range(start, end)
-                sections[start] = section
-            elif heading and section < Passage.DUTY and "\n" in self.tokens.separators[start]:
-                if heading.start in inline_starts:
+            sentence = range(start, end)
+            is_ignored = bool(heading) and section < Passage.DUTY
+            if is_ignored and heading.start in inline_starts:
+                # "Salary: ..." below the title ends with its sentence, even if its line continues.
+                is_header_field = section is Passage.EXCLUDED and heading.start < MAX_HEADER_WORDS
+                if is_header_field or "\n" in self.tokens.separators[start]:
                     section = sections[start] = outer_section
                     inline_starts.remove(heading.start)
-                elif start != heading.stop and self._is_unknown_heading(range(start, end)):
-                    section = sections[start] = Passage.DUTY
+            elif is_ignored and start > heading.stop and self._is_unknown_heading(sentence):
+                section = sections[start] = Passage.DUTY
+            if start in headings:
+                outer_section, section, heading = section, headings[start], sentence
+                sections[start] = section
         return sections
 
     def _get_sentence(self, index: int) -> range:
@@ -100,9 +112,35 @@ class SectionFinder:
         words, separator = self.tokens.words, self.tokens.separators[cue.end]
         if ":" in separator or "】" in separator:
             return True
-        if cue.end >= sentence.stop or cue.start > sentence.start + 1:
+        start = cue.start - 1 if self._is_determiner(cue.start - 1) else cue.start
+        has_several_words = cue.end - start > 1
+        if not (words[start].istitle() or (has_several_words and words[start].isupper())):
             return False
-        return words[sentence.start].istitle() and words[cue.end].istitle()
+        if self._precedes_colon(cue):
+            return True
+        if "?" not in separator and (cue.end >= sentence.stop or words[cue.end].islower()):
+            return False
+        # Inside a sentence, one word is too little to ignore text: "explain Benefits Statements".
+        is_distinctive = has_several_words or _PASSAGE_BY_HEADING[cue.value] >= Passage.DUTY
+        return start == sentence.start or (is_distinctive and not self._continues_clause(start))
+
+    def _is_determiner(self, index: int) -> bool:
+        """Detect the first word of "Your profile" and "Key duties"."""
+        tokens = self.tokens
+        is_capitalized = tokens.continues_phrase(index + 1) and tokens.words[index].istitle()
+        return is_capitalized and self.vocabulary.is_generic(tokens.normalized_words[index])
+
+    def _precedes_colon(self, cue: Cue) -> bool:
+        """Accept "Duties include:" and "The ideal candidate will have:"."""
+        words = self.tokens.normalized_words[cue.end : cue.end + MAX_HEADING_EXTRA_WORDS]
+        end = cue.end + len(list(takewhile(self.vocabulary.is_function_word, words)))
+        return ":" in "".join(self.tokens.separators[cue.end : end + 1])
+
+    def _continues_clause(self, index: int) -> bool:
+        """Return whether words[index] follows a comma, an article or a preposition."""
+        previous_word = self.tokens.normalized_words[index - 1]
+        follows_comma = "," in self.tokens.separators[index]
+        return follows_comma or self.vocabulary.is_function_word(previous_word)
 
     def _find_benefit_headings(self, cues: list[Cue], headings: dict[int, Passage]) -> list[int]:
         """Return the start of each heading that follows a requirement and precedes boilerplate."""
@@ -130,6 +168,5 @@ class SectionFinder:
         """Accept a short line before a colon or a list, or with a blank line only above it."""
         before, after = self.tokens.separators[line.start], self.tokens.separators[line.stop]
         starts_block = _BLANK_LINE.search(before) and not _BLANK_LINE.search(after)
-        return bool(":" in after or starts_block or _BULLET.search(after)) and self._is_short_line(
-            line
-        )
+        precedes_list = ":" in after or _BULLET.search(after)
+        return bool(starts_block or precedes_list) and self._is_short_line(line)

@@ -18,7 +18,7 @@ CYRILLIC = "\u0400-\u04ff"
 DEVANAGARI = "\u0900-\u0963"
 CJK = HAN + HIRAGANA + KATAKANA + HANGUL
 
-SENTENCE_END = re.compile(r"[\n\r•●▪!?。।؟]|\.[\s)]")
+SENTENCE_END = re.compile(r"[\n\r•●▪■◆!?。।؟]|\.[\s)]")
 
 _ACCENTS = "\u0300-\u036f\u0640\u064b-\u065f\u0670"  # With Arabic vowel marks and tatweel.
 _TOKEN = re.compile(

@@ -23,6 +23,7 @@ class CueKind(StrEnum):
     DUTY = "duty"  # Marks a sentence about the work.
     REQUIREMENT = "requirement"  # Marks a sentence about the candidate.
     COLLEAGUES = "colleagues"  # Precedes a list of departments: "liaise with".
+    NON_SKILL = "non_skill"  # Resembles a skill: "reporting to", "own transport".
     LEADING = "leading"  # Precedes a list of skills: "experience with".
     TRAILING = "trailing"  # Follows a skill: "certification".
 

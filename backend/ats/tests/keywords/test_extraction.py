@@ -74,6 +74,9 @@ def test_generic_requirement_is_not_a_skill(text):
         "Life at Northfield\nCoaching and a Slack channel",
         "You will liaise with Housekeeping and Engineering.",
         "About us\nOur machine learning changes logistics.",
+        "We can offer you:\n- Counselling\n- Physiotherapy",
+        "Northfield is a family-run firm in real estate.",
+        "Our process\nPair programming and system design",
     ],
 )
 def test_text_that_is_not_about_the_job_is_ignored(ignored_text):
@@ -92,6 +95,8 @@ def test_requirement_under_an_unknown_heading_after_benefits_is_read():
     "text",
     [
         "Benefits: a car\nYou do the payroll.",
+        "Salary: £30,000\nBenefits: a car\nYou do the payroll.",
+        "Clerk Salary: £30,000. You do the payroll.",
         "Perks\n- A car\nA typical day\n- Do the payroll",
         "Perks\nA car\n\nA typical day\nDo the payroll",
         "About us\nWe make toys.\nA typical day\nDo the payroll.",
@@ -111,6 +116,16 @@ def test_heading_word_inside_a_bullet_starts_no_section():
     text = "Requirements\nBenefits administration\nPayroll"
 
     assert extract_terms(text) == ["Benefits administration", "Payroll"]
+
+
+def test_capitalized_heading_word_inside_a_sentence_starts_no_section():
+    assert extract_terms("You will explain Benefits Statements in Zendesk.") == ["Zendesk"]
+
+
+def test_benefit_word_in_a_listed_duty_excludes_nothing():
+    text = "Duties\n- Track parental leave and run the payroll\nRequirements\n- Workday"
+
+    assert extract_terms(text) == ["Workday", "payroll"]
 
 
 def test_product_before_a_benefit_in_one_sentence_is_kept():
@@ -140,6 +155,19 @@ def test_location_is_ignored():
 def test_acronym_of_an_organization_is_ignored():
     text = "You must have Python and a pass from the Quarry Trade Association (QTA)."
 
+    assert extract_terms(text) == ["Python"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "You will write Python, reporting to the owner.",
+        "You will write Python in an automated, bright hall.",
+        "You will write Python for the Sous Chef.",
+        "You must have Python and reliable transportation.",
+    ],
+)
+def test_phrase_that_only_resembles_a_skill_is_ignored(text):
     assert extract_terms(text) == ["Python"]
 
 

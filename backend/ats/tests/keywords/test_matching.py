@@ -68,6 +68,10 @@ def test_english_post_matches_chinese_cv():
         (".NET", "ASP.NET Core"),
         ("project management", "Project Manager"),
         ("a bachelor's degree", "PhD"),
+        ("a bachelor's degree", "MBA"),
+        ("CRM", "Salesforce"),
+        ("CAD", "SolidWorks"),
+        ("Microsoft Office", "Word, Excel"),
         ("kilns", "Fired a kiln"),
     ],
 )
