@@ -16,7 +16,9 @@ export function ProfileHeader({ user }: { user: User }) {
     <View accessible className="flex-row items-center gap-row">
       <IconCircle name="person" tone="accent" size="medium" />
       <View className="flex-1">
-        <Text variant="bodyStrong">{isolateText(user.email, direction)}</Text>
+        <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+          {isolateText(user.email, direction)}
+        </Text>
         <Text variant="small" tone="tertiary">
           {t("account.memberSince", { date: formatDate(user.createdAt) })}
         </Text>

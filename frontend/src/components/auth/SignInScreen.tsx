@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { object, string } from "yup";
 
 import { isTransientError } from "@/api/errors";
-import { Banner, Button, FormTextField, Logo, Screen, Text } from "@/components/ui";
+import { Banner, Button, DocumentText, FormTextField, Logo, Screen, Text } from "@/components/ui";
 import { useSession } from "@/context/SessionContext";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useRequestLoginLinkMutation } from "@/queries/auth";
@@ -55,9 +55,9 @@ export function SignInScreen() {
     >
       <View className="grow items-center justify-center gap-row">
         <Logo size={88} />
-        <Text variant="display" align="center" accessibilityRole="header">
+        <DocumentText variant="display" align="center" accessibilityRole="header">
           {t("common.appName")}
-        </Text>
+        </DocumentText>
         <Text tone="secondary" align="center">
           {t("auth.signIn.tagline")}
         </Text>

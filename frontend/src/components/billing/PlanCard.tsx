@@ -7,6 +7,9 @@ import { Badge, Icon, Text, Touchable } from "@/components/ui";
 import { COUNTERS } from "@/constants/billing";
 import type { Offer } from "@/services/billing";
 
+/** The longest text that fits half of a card. */
+const MAX_COLUMN_TEXT_LENGTH = 20;
+
 interface PlanCardProps {
   plan: Plan;
   offer: Offer;
@@ -22,6 +25,7 @@ export function PlanCard({ plan, offer, isMonthlyOnly, isSelected, onPress }: Pl
   const limits = COUNTERS.map((counter) =>
     t(`billing.allowances.${counter}`, { count: plan.limits[counter] }),
   );
+  const hasTwoColumns = limits.every((limit) => limit.length <= MAX_COLUMN_TEXT_LENGTH);
 
   return (
     <Touchable
@@ -47,7 +51,12 @@ export function PlanCard({ plan, offer, isMonthlyOnly, isSelected, onPress }: Pl
       </View>
       <View className="flex-row flex-wrap items-center gap-y-0.5">
         {limits.map((limit) => (
-          <Text key={limit} variant="small" tone="secondary" className="min-w-[50%] pe-2">
+          <Text
+            key={limit}
+            variant="small"
+            tone="secondary"
+            className={hasTwoColumns ? "min-w-[50%] pe-2" : "w-full"}
+          >
             {limit}
           </Text>
         ))}
