@@ -6,7 +6,7 @@ import { isConnectionError } from "@/api/errors";
 import { deleteUser } from "@/api/privacy";
 import { openAccount } from "@/context/account";
 import type { Session } from "@/context/SessionContext";
-import { userKeys } from "@/queries/users";
+import { userQueryKeys } from "@/queries/users";
 import { deleteCachedExports } from "@/services/fileExport";
 import { deleteAccountRecordings } from "@/services/RecordingStore";
 import { deleteTemporaryFiles } from "@/services/temporaryFiles";
@@ -47,7 +47,7 @@ export function createSessionStore(tokenStore: TokenStore): StoreApi<SessionStat
     const session = { accountId: user.id, accessToken, refreshToken };
     await tokenStore.saveSession(session);
     const account = await openAccount({ session, tokenStore, onExpire: expireSession });
-    account.queryClient.setQueryData(userKeys.current(), user);
+    account.queryClient.setQueryData(userQueryKeys.current(), user);
     store.setState({ account, isNewUser, hasExpired: false });
   }
 

@@ -11,7 +11,7 @@ import {
   type Rejection,
   sendEdit,
 } from "@/queries/applicationEdits";
-import { applicationKeys } from "@/queries/applicationKeys";
+import { applicationQueryKeys } from "@/queries/applicationQueryKeys";
 
 /** The suffix is the version of `StoredQueue`. A new version must migrate the previous row. */
 const STORAGE_KEY = "tracker/queue/v1";
@@ -144,7 +144,7 @@ export class EditQueue {
 
   private async cacheResult(applicationId: string, result: Application | null): Promise<void> {
     const { queryClient } = this.account;
-    const queryKey = applicationKeys.list();
+    const queryKey = applicationQueryKeys.list();
     // A fetch that started before the edit was accepted would revert it once it is dequeued.
     if (queryClient.isFetching({ queryKey })) {
       this.isRefetchNeeded = true;
@@ -159,7 +159,7 @@ export class EditQueue {
   private refetchIfNeeded(): void {
     if (!this.isRefetchNeeded) return;
     this.isRefetchNeeded = false;
-    void this.account.queryClient.invalidateQueries({ queryKey: applicationKeys.list() });
+    void this.account.queryClient.invalidateQueries({ queryKey: applicationQueryKeys.list() });
   }
 
   private scheduleRetry(): void {

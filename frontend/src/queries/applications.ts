@@ -9,13 +9,13 @@ import { useAccount } from "@/context/SessionContext";
 import { useIsForeground } from "@/hooks/useIsForeground";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { applyEdit, type EditOperation } from "@/queries/applicationEdits";
-import { applicationKeys } from "@/queries/applicationKeys";
+import { applicationQueryKeys } from "@/queries/applicationQueryKeys";
 import { EditQueue, type EditQueueState } from "@/queries/EditQueue";
 
 const queuesByAccount = new WeakMap<Account, EditQueue>();
 
 const listQueryOptions = queryOptions({
-  queryKey: applicationKeys.list(),
+  queryKey: applicationQueryKeys.list(),
   queryFn: fetchApplications,
 });
 

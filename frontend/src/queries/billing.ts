@@ -3,19 +3,19 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/r
 import { fetchEntitlement, fetchPlans, fetchUsage } from "@/api/billing";
 import { PERSISTED } from "@/queries/persistence";
 
-export const billingKeys = {
+export const billingQueryKeys = {
   all: [PERSISTED, "billing"] as const,
-  plans: () => [...billingKeys.all, "plans"] as const,
-  entitlement: () => [...billingKeys.all, "entitlement"] as const,
-  usage: () => [...billingKeys.all, "usage"] as const,
+  plans: () => [...billingQueryKeys.all, "plans"] as const,
+  entitlement: () => [...billingQueryKeys.all, "entitlement"] as const,
+  usage: () => [...billingQueryKeys.all, "usage"] as const,
 };
 
 export function usePlansQuery() {
-  return useQuery({ queryKey: billingKeys.plans(), queryFn: fetchPlans });
+  return useQuery({ queryKey: billingQueryKeys.plans(), queryFn: fetchPlans });
 }
 
 export const entitlementQueryOptions = queryOptions({
-  queryKey: billingKeys.entitlement(),
+  queryKey: billingQueryKeys.entitlement(),
   queryFn: fetchEntitlement,
 });
 
@@ -24,7 +24,7 @@ export function useEntitlementQuery() {
 }
 
 export function useUsageQuery() {
-  return useQuery({ queryKey: billingKeys.usage(), queryFn: fetchUsage });
+  return useQuery({ queryKey: billingQueryKeys.usage(), queryFn: fetchUsage });
 }
 
 /** Runs an action that counts against a limit. A refusal also shows that the cache is stale. */
@@ -32,6 +32,6 @@ export function useMeteredMutation() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (action: () => Promise<void>) => action(),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: billingKeys.all }),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: billingQueryKeys.all }),
   });
 }

@@ -3,14 +3,14 @@ import { useEffect } from "react";
 
 import type { CoverLetter } from "@/api/coverLetters";
 import {
-  coverLetterKeys,
+  coverLetterQueryKeys,
   letterDraftSource,
   useCoverLetterListQuery,
 } from "@/queries/coverLetters";
 import { useDraftSync } from "@/queries/drafts";
 
 function cacheIfNewer(queryClient: QueryClient, letter: CoverLetter): void {
-  const queryKey = coverLetterKeys.detail(letter.id);
+  const queryKey = coverLetterQueryKeys.detail(letter.id);
   const cachedLetter = queryClient.getQueryData<CoverLetter>(queryKey);
   if (!cachedLetter || cachedLetter.revision < letter.revision) {
     queryClient.setQueryData(queryKey, letter);
@@ -27,7 +27,7 @@ export function useCoverLetterSync(): void {
     if (!letters) return;
     for (const letter of letters) cacheIfNewer(queryClient, letter);
     queryClient.removeQueries({
-      queryKey: coverLetterKeys.details(),
+      queryKey: coverLetterQueryKeys.details(),
       type: "inactive",
       predicate: ({ queryKey }) => !letters.some(({ id }) => id === queryKey.at(-1)),
     });

@@ -19,21 +19,21 @@ import { PERSISTED } from "@/queries/persistence";
 
 export type LetterContent = Pick<CoverLetter, "body" | "senderName" | "contactLines">;
 
-export const coverLetterKeys = {
+export const coverLetterQueryKeys = {
   all: [PERSISTED, "coverLetters"] as const,
-  list: () => [...coverLetterKeys.all, "list"] as const,
-  details: () => [...coverLetterKeys.all, "detail"] as const,
-  detail: (letterId: string) => [...coverLetterKeys.details(), letterId] as const,
+  list: () => [...coverLetterQueryKeys.all, "list"] as const,
+  details: () => [...coverLetterQueryKeys.all, "detail"] as const,
+  detail: (letterId: string) => [...coverLetterQueryKeys.details(), letterId] as const,
 };
 
 /** Returns every letter with its text, newest first. */
 export function useCoverLetterListQuery() {
-  return useQuery({ queryKey: coverLetterKeys.list(), queryFn: fetchCoverLetters });
+  return useQuery({ queryKey: coverLetterQueryKeys.list(), queryFn: fetchCoverLetters });
 }
 
 export function useCoverLetterQuery(letterId: string) {
   return useQuery({
-    queryKey: coverLetterKeys.detail(letterId),
+    queryKey: coverLetterQueryKeys.detail(letterId),
     queryFn: () => fetchCoverLetter(letterId),
   });
 }
@@ -42,7 +42,7 @@ function updateCachedList(
   queryClient: QueryClient,
   update: (letters: CoverLetter[]) => CoverLetter[],
 ): void {
-  const queryKey = coverLetterKeys.list();
+  const queryKey = coverLetterQueryKeys.list();
   queryClient.setQueryData<CoverLetter[]>(queryKey, (letters) => letters && update(letters));
   // A fetch that started before the change would overwrite it with older data.
   if (queryClient.isFetching({ queryKey })) void queryClient.invalidateQueries({ queryKey });
@@ -50,8 +50,8 @@ function updateCachedList(
 
 /** Caches a created or changed letter. */
 function cacheCoverLetter(queryClient: QueryClient, letter: CoverLetter): void {
-  void queryClient.cancelQueries({ queryKey: coverLetterKeys.detail(letter.id) });
-  queryClient.setQueryData(coverLetterKeys.detail(letter.id), letter);
+  void queryClient.cancelQueries({ queryKey: coverLetterQueryKeys.detail(letter.id) });
+  queryClient.setQueryData(coverLetterQueryKeys.detail(letter.id), letter);
   updateCachedList(queryClient, (letters) =>
     letters.some(({ id }) => id === letter.id)
       ? letters.map((listed) => (listed.id === letter.id ? letter : listed))
@@ -64,7 +64,7 @@ export const letterDraftSource: DraftSource<CoverLetter, LetterContent> = {
   selectContent: ({ body, senderName, contactLines }) => ({ body, senderName, contactLines }),
   fetchDocument: fetchCoverLetter,
   saveContent: (id, content, baseRevision) => updateCoverLetter(id, { ...content, baseRevision }),
-  getQueryKey: coverLetterKeys.detail,
+  getQueryKey: coverLetterQueryKeys.detail,
   cacheDocument: cacheCoverLetter,
 };
 
@@ -96,7 +96,7 @@ export function useRegenerateCoverLetterMutation(letterId: string) {
     onSuccess: (letter) => cacheCoverLetter(queryClient, letter),
     onError(error) {
       if (!hasErrorCode(error, "edit_conflict")) return;
-      void queryClient.invalidateQueries({ queryKey: coverLetterKeys.detail(letterId) });
+      void queryClient.invalidateQueries({ queryKey: coverLetterQueryKeys.detail(letterId) });
     },
   });
 }
@@ -106,7 +106,7 @@ export function useDeleteCoverLetterMutation(letterId: string) {
   return useMutation({
     mutationFn: () => deleteCoverLetter(letterId),
     onSuccess() {
-      queryClient.removeQueries({ queryKey: coverLetterKeys.detail(letterId) });
+      queryClient.removeQueries({ queryKey: coverLetterQueryKeys.detail(letterId) });
       updateCachedList(queryClient, (letters) => letters.filter(({ id }) => id !== letterId));
     },
   });

@@ -1,5 +1,5 @@
 import { type Cv, fetchCv, updateCv } from "@/api/cvs";
-import { cacheCv, cvKeys } from "@/queries/cvs";
+import { cacheCv, cvQueryKeys } from "@/queries/cvs";
 import {
   type DocumentDraft,
   type DraftSource,
@@ -17,7 +17,7 @@ const cvDraftSource: DraftSource<Cv, CvContent> = {
   selectContent: ({ sections }) => ({ sections }),
   fetchDocument: fetchCv,
   saveContent: (cvId, content, baseRevision) => updateCv(cvId, { ...content, baseRevision }),
-  getQueryKey: cvKeys.detail,
+  getQueryKey: cvQueryKeys.detail,
   cacheDocument: cacheCv,
 };
 

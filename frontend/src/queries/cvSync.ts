@@ -3,8 +3,8 @@ import { useEffect } from "react";
 
 import type { CvSummary } from "@/api/cvs";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { billingKeys } from "@/queries/billing";
-import { cvKeys, getCvQueryOptions, useCvListQuery } from "@/queries/cvs";
+import { billingQueryKeys } from "@/queries/billing";
+import { cvQueryKeys, getCvQueryOptions, useCvListQuery } from "@/queries/cvs";
 import { useServerEvent } from "@/queries/events";
 import { getReportQueryOptions } from "@/queries/reports";
 
@@ -34,9 +34,9 @@ async function prefetchCvs(
 
 function removeUnlistedCvs(queryClient: QueryClient, summaries: CvSummary[]): void {
   const listedIds = new Set<unknown>(summaries.map((summary) => summary.id));
-  const idIndex = cvKeys.items().length;
+  const idIndex = cvQueryKeys.items().length;
   queryClient.removeQueries({
-    queryKey: cvKeys.items(),
+    queryKey: cvQueryKeys.items(),
     type: "inactive",
     predicate: ({ queryKey }) => !listedIds.has(queryKey[idIndex]),
   });
@@ -51,8 +51,8 @@ export function useCvSync(): void {
   // Covers an upload that finishes on another device, or after its screen was closed.
   useServerEvent(({ type, status }) => {
     if (type !== "cv" || status !== "ready") return;
-    void queryClient.invalidateQueries({ queryKey: cvKeys.list() });
-    void queryClient.invalidateQueries({ queryKey: billingKeys.usage() });
+    void queryClient.invalidateQueries({ queryKey: cvQueryKeys.list() });
+    void queryClient.invalidateQueries({ queryKey: billingQueryKeys.usage() });
   });
 
   useEffect(() => {

@@ -4,8 +4,8 @@ import { useEffect, useRef, useState } from "react";
 
 import { createCv, fetchCv } from "@/api/cvs";
 import { type CvFile, uploadCvFile } from "@/api/files";
-import { billingKeys } from "@/queries/billing";
-import { cacheCv, cvKeys, isProcessing } from "@/queries/cvs";
+import { billingQueryKeys } from "@/queries/billing";
+import { cacheCv, cvQueryKeys, isProcessing } from "@/queries/cvs";
 import { useServerEvent } from "@/queries/events";
 
 const POLL_INTERVAL_MS = 1500;
@@ -36,7 +36,7 @@ export function useUploadCvMutation(file: CvFile) {
     },
     onSuccess() {
       pendingRequest.current = null;
-      void queryClient.invalidateQueries({ queryKey: cvKeys.list() });
+      void queryClient.invalidateQueries({ queryKey: cvQueryKeys.list() });
     },
   });
   return { ...mutation, uploadedFraction };
@@ -63,7 +63,7 @@ export function useCvProcessingQuery(cvId: string | undefined) {
   useEffect(() => {
     if (cv?.status !== "ready") return;
     cacheCv(queryClient, cv);
-    void queryClient.invalidateQueries({ queryKey: billingKeys.usage() });
+    void queryClient.invalidateQueries({ queryKey: billingQueryKeys.usage() });
   }, [queryClient, cv]);
 
   return query;

@@ -20,14 +20,14 @@ import { findVersions } from "@/utils/cvVersions";
 
 const LIST_POLL_INTERVAL_MS = 3000;
 
-export const cvKeys = {
+export const cvQueryKeys = {
   all: [PERSISTED, "cvs"] as const,
-  list: () => [...cvKeys.all, "list"] as const,
+  list: () => [...cvQueryKeys.all, "list"] as const,
   /** The prefix of every key that belongs to one CV; the CV's id is the next segment. */
-  items: () => [...cvKeys.all, "item"] as const,
-  item: (cvId: string) => [...cvKeys.items(), cvId] as const,
-  detail: (cvId: string) => [...cvKeys.item(cvId), "detail"] as const,
-  report: (cvId: string) => [...cvKeys.item(cvId), "report"] as const,
+  items: () => [...cvQueryKeys.all, "item"] as const,
+  item: (cvId: string) => [...cvQueryKeys.items(), cvId] as const,
+  detail: (cvId: string) => [...cvQueryKeys.item(cvId), "detail"] as const,
+  report: (cvId: string) => [...cvQueryKeys.item(cvId), "report"] as const,
 };
 
 export function isProcessing(cv: CvSummary): boolean {
@@ -39,22 +39,22 @@ function selectReadyCvs(cvs: CvSummary[]): CvSummary[] {
 }
 
 export function getCvQueryOptions(cvId: string) {
-  return queryOptions({ queryKey: cvKeys.detail(cvId), queryFn: () => fetchCv(cvId) });
+  return queryOptions({ queryKey: cvQueryKeys.detail(cvId), queryFn: () => fetchCv(cvId) });
 }
 
 /** Caches a created or changed CV, and refetches the list and report that derive from it. */
 export function cacheCv(queryClient: QueryClient, cv: Cv): void {
   // A fetch that started before the change would overwrite it with older data.
-  void queryClient.cancelQueries({ queryKey: cvKeys.detail(cv.id) });
-  queryClient.setQueryData(cvKeys.detail(cv.id), cv);
-  void queryClient.invalidateQueries({ queryKey: cvKeys.list() });
-  void queryClient.invalidateQueries({ queryKey: cvKeys.report(cv.id) });
+  void queryClient.cancelQueries({ queryKey: cvQueryKeys.detail(cv.id) });
+  queryClient.setQueryData(cvQueryKeys.detail(cv.id), cv);
+  void queryClient.invalidateQueries({ queryKey: cvQueryKeys.list() });
+  void queryClient.invalidateQueries({ queryKey: cvQueryKeys.report(cv.id) });
 }
 
 /** Returns every ready CV, newest first, without its text. */
 export function useCvListQuery() {
   return useQuery({
-    queryKey: cvKeys.list(),
+    queryKey: cvQueryKeys.list(),
     queryFn: fetchCvSummaries,
     select: selectReadyCvs,
     refetchInterval: ({ state }) =>
@@ -79,13 +79,13 @@ export function useDeleteCvMutation(cvId: string) {
   return useMutation({
     mutationFn: () => deleteCv(cvId),
     onSuccess() {
-      const cvs = queryClient.getQueryData<CvSummary[]>(cvKeys.list()) ?? [];
+      const cvs = queryClient.getQueryData<CvSummary[]>(cvQueryKeys.list()) ?? [];
       const deletedIds = [cvId, ...findVersions(cvs, cvId).map((version) => version.id)];
       for (const deletedId of deletedIds) {
-        queryClient.removeQueries({ queryKey: cvKeys.item(deletedId) });
+        queryClient.removeQueries({ queryKey: cvQueryKeys.item(deletedId) });
       }
       queryClient.setQueryData(
-        cvKeys.list(),
+        cvQueryKeys.list(),
         cvs.filter((cv) => !deletedIds.includes(cv.id)),
       );
       // Matches, letters, interviews and applications can refer to a deleted CV.

@@ -12,7 +12,7 @@ import { type Cv, updateCv } from "@/api/cvs";
 import { isTransientError } from "@/api/errors";
 import { useIsForeground } from "@/hooks/useIsForeground";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { cvKeys, getCvQueryOptions } from "@/queries/cvs";
+import { cvQueryKeys, getCvQueryOptions } from "@/queries/cvs";
 import { PERSISTED } from "@/queries/persistence";
 import { getRegionPaperSize, type PaperSize } from "@/templates/paper";
 import { resolveTemplateId, type TemplateId } from "@/templates/styles";
@@ -20,7 +20,7 @@ import { resolveTemplateId, type TemplateId } from "@/templates/styles";
 /** Template choices that the server does not have yet, by CV id. */
 type UnsentTemplates = Record<string, TemplateId>;
 
-const exportKeys = {
+const exportQueryKeys = {
   paperSize: () => [PERSISTED, "paperSize"] as const,
   unsentTemplates: () => [PERSISTED, "unsentTemplates"] as const,
 };
@@ -29,7 +29,7 @@ const exportKeys = {
 export function usePaperSize() {
   const queryClient = useQueryClient();
   const [{ regionCode }] = useLocales();
-  const queryKey = exportKeys.paperSize();
+  const queryKey = exportQueryKeys.paperSize();
   const { data: chosenSize } = useQuery<PaperSize>({ queryKey, queryFn: skipToken });
   return {
     paperSize: chosenSize ?? getRegionPaperSize(regionCode),
@@ -38,7 +38,7 @@ export function usePaperSize() {
 }
 
 function useUnsentTemplates(): UnsentTemplates {
-  const queryKey = exportKeys.unsentTemplates();
+  const queryKey = exportQueryKeys.unsentTemplates();
   return useQuery<UnsentTemplates>({ queryKey, queryFn: skipToken }).data ?? {};
 }
 
@@ -53,14 +53,14 @@ export function useTemplateId(cvId: string | null): TemplateId {
 export function useSetTemplateId(cvId: string): (templateId: TemplateId) => void {
   const queryClient = useQueryClient();
   return (templateId) =>
-    void queryClient.setQueryData<UnsentTemplates>(exportKeys.unsentTemplates(), (unsent) => ({
+    void queryClient.setQueryData<UnsentTemplates>(exportQueryKeys.unsentTemplates(), (unsent) => ({
       ...unsent,
       [cvId]: templateId,
     }));
 }
 
 async function sendTemplateId(queryClient: QueryClient, cvId: string, templateId: TemplateId) {
-  const queryKey = cvKeys.detail(cvId);
+  const queryKey = cvQueryKeys.detail(cvId);
   try {
     await updateCv(cvId, { templateId });
     queryClient.setQueryData<Cv>(queryKey, (cv) => cv && { ...cv, templateId });
@@ -70,7 +70,7 @@ async function sendTemplateId(queryClient: QueryClient, cvId: string, templateId
     // Any other error is final, such as the 404 of a deleted CV.
     if (isTransientError(error)) throw error;
   }
-  queryClient.setQueryData<UnsentTemplates>(exportKeys.unsentTemplates(), (unsent = {}) => {
+  queryClient.setQueryData<UnsentTemplates>(exportQueryKeys.unsentTemplates(), (unsent = {}) => {
     const { [cvId]: latestId, ...remaining } = unsent;
     return latestId === templateId ? remaining : unsent;
   });

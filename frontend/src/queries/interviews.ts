@@ -21,30 +21,30 @@ import {
 } from "@/api/interviews";
 import { useAccount } from "@/context/SessionContext";
 import { useRequestId } from "@/hooks/useRequestId";
-import { billingKeys } from "@/queries/billing";
+import { billingQueryKeys } from "@/queries/billing";
 import { useFlushCvDraft } from "@/queries/cvDrafts";
 import { useServerEvent } from "@/queries/events";
 import { PERSISTED } from "@/queries/persistence";
 import { RecordingStore } from "@/services/RecordingStore";
 
-export const interviewKeys = {
+export const interviewQueryKeys = {
   all: [PERSISTED, "interviews"] as const,
-  overview: () => [...interviewKeys.all, "overview"] as const,
-  summaries: () => [...interviewKeys.overview(), "summaries"] as const,
-  progress: () => [...interviewKeys.overview(), "progress"] as const,
-  detail: (id: string) => [...interviewKeys.all, "detail", id] as const,
+  overview: () => [...interviewQueryKeys.all, "overview"] as const,
+  summaries: () => [...interviewQueryKeys.overview(), "summaries"] as const,
+  progress: () => [...interviewQueryKeys.overview(), "progress"] as const,
+  detail: (id: string) => [...interviewQueryKeys.all, "detail", id] as const,
 };
 
 async function storeInterview(queryClient: QueryClient, interview: Interview): Promise<void> {
   // A refetch that started before the change would overwrite it.
-  await queryClient.cancelQueries({ queryKey: interviewKeys.detail(interview.id) });
-  queryClient.setQueryData(interviewKeys.detail(interview.id), interview);
-  void queryClient.invalidateQueries({ queryKey: interviewKeys.overview() });
+  await queryClient.cancelQueries({ queryKey: interviewQueryKeys.detail(interview.id) });
+  queryClient.setQueryData(interviewQueryKeys.detail(interview.id), interview);
+  void queryClient.invalidateQueries({ queryKey: interviewQueryKeys.overview() });
 }
 
 export function useInterviewSummariesQuery() {
   return useInfiniteQuery({
-    queryKey: interviewKeys.summaries(),
+    queryKey: interviewQueryKeys.summaries(),
     queryFn: ({ pageParam }) => fetchInterviewSummaries(pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
@@ -53,11 +53,11 @@ export function useInterviewSummariesQuery() {
 }
 
 export function useInterviewProgressQuery() {
-  return useQuery({ queryKey: interviewKeys.progress(), queryFn: fetchInterviewProgress });
+  return useQuery({ queryKey: interviewQueryKeys.progress(), queryFn: fetchInterviewProgress });
 }
 
 export function useInterviewQuery(id: string) {
-  return useQuery({ queryKey: interviewKeys.detail(id), queryFn: () => fetchInterview(id) });
+  return useQuery({ queryKey: interviewQueryKeys.detail(id), queryFn: () => fetchInterview(id) });
 }
 
 export function useStartInterviewMutation() {
@@ -78,7 +78,7 @@ export function useSubmitAnswerMutation(interviewId: string) {
   return useMutation({
     mutationFn: (submission: AnswerSubmission) => submitAnswer(interviewId, submission),
     onSuccess: (interview) => storeInterview(queryClient, interview),
-    onError: () => void queryClient.invalidateQueries({ queryKey: interviewKeys.all }),
+    onError: () => void queryClient.invalidateQueries({ queryKey: interviewQueryKeys.all }),
   });
 }
 
@@ -90,7 +90,7 @@ export function useEndInterviewMutation(id: string) {
     onSuccess: async (interview) => {
       await new RecordingStore(account, id).deleteUnsent();
       await storeInterview(queryClient, interview);
-      void queryClient.invalidateQueries({ queryKey: billingKeys.usage() });
+      void queryClient.invalidateQueries({ queryKey: billingQueryKeys.usage() });
     },
   });
 }
@@ -102,8 +102,8 @@ export function useDeleteInterviewMutation(id: string) {
     mutationFn: () => deleteInterview(id),
     onSuccess: async () => {
       await new RecordingStore(account, id).deleteUnsent();
-      await queryClient.invalidateQueries({ queryKey: interviewKeys.overview() });
-      queryClient.removeQueries({ queryKey: interviewKeys.detail(id) });
+      await queryClient.invalidateQueries({ queryKey: interviewQueryKeys.overview() });
+      queryClient.removeQueries({ queryKey: interviewQueryKeys.detail(id) });
     },
   });
 }
@@ -117,8 +117,8 @@ export function useInterviewEvents(): void {
   const queryClient = useQueryClient();
   useServerEvent((event) => {
     if (event.type === "interview") {
-      void queryClient.invalidateQueries({ queryKey: interviewKeys.all });
-      void queryClient.invalidateQueries({ queryKey: billingKeys.usage() });
+      void queryClient.invalidateQueries({ queryKey: interviewQueryKeys.all });
+      void queryClient.invalidateQueries({ queryKey: billingQueryKeys.usage() });
     }
   });
 }

@@ -1,4 +1,5 @@
 import {
+  type QueryClient,
   queryOptions,
   skipToken,
   useMutation,
@@ -10,25 +11,35 @@ import {
   createJobDescription,
   fetchJobDescription,
   fetchJobDescriptions,
+  type JobDescription,
 } from "@/api/jobDescriptions";
 
-export const jobDescriptionKeys = {
+export const jobDescriptionQueryKeys = {
   all: ["jobDescriptions"] as const,
-  list: () => [...jobDescriptionKeys.all, "list"] as const,
-  detail: (id: string | null | undefined) => [...jobDescriptionKeys.all, "detail", id] as const,
+  list: () => [...jobDescriptionQueryKeys.all, "list"] as const,
+  detail: (id: string | null | undefined) =>
+    [...jobDescriptionQueryKeys.all, "detail", id] as const,
 };
 
 export function getJobDescriptionQueryOptions(id: string | null | undefined) {
   return queryOptions({
-    queryKey: jobDescriptionKeys.detail(id),
+    queryKey: jobDescriptionQueryKeys.detail(id),
     queryFn: id ? () => fetchJobDescription(id) : skipToken,
     // A job description is immutable.
     staleTime: Infinity,
   });
 }
 
+export function cacheJobDescription(
+  queryClient: QueryClient,
+  jobDescription: JobDescription,
+): void {
+  queryClient.setQueryData(jobDescriptionQueryKeys.detail(jobDescription.id), jobDescription);
+  void queryClient.invalidateQueries({ queryKey: jobDescriptionQueryKeys.list() });
+}
+
 export function useJobDescriptionListQuery() {
-  return useQuery({ queryKey: jobDescriptionKeys.list(), queryFn: fetchJobDescriptions });
+  return useQuery({ queryKey: jobDescriptionQueryKeys.list(), queryFn: fetchJobDescriptions });
 }
 
 /** The query is disabled while `id` is null or undefined. */
@@ -40,9 +51,6 @@ export function useCreateJobDescriptionMutation() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: createJobDescription,
-    onSuccess(jobDescription) {
-      queryClient.setQueryData(jobDescriptionKeys.detail(jobDescription.id), jobDescription);
-      void queryClient.invalidateQueries({ queryKey: jobDescriptionKeys.list() });
-    },
+    onSuccess: (jobDescription) => cacheJobDescription(queryClient, jobDescription),
   });
 }

@@ -19,7 +19,7 @@ import {
 } from "@/api/jobs";
 import type { Page } from "@/api/pagination";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { jobDescriptionKeys } from "@/queries/jobDescriptions";
+import { cacheJobDescription } from "@/queries/jobDescriptions";
 import { fetchForMatchCv, useMatchCv } from "@/queries/matchCv";
 
 const SEARCH_STALE_TIME_MS = 10 * 60_000;
@@ -31,13 +31,13 @@ function getCvKey(cv: CvSummary | undefined) {
   return { cvId: cv?.id, revision: cv?.revision };
 }
 
-export const jobKeys = {
+export const jobQueryKeys = {
   searches: (cv: CvSummary | undefined) => ["jobs", "search", getCvKey(cv)] as const,
   search: (cv: CvSummary | undefined, filters: JobFilters) =>
-    [...jobKeys.searches(cv), filters] as const,
+    [...jobQueryKeys.searches(cv), filters] as const,
   item: (externalId: string) => ["jobs", "detail", externalId] as const,
   detail: (cv: CvSummary | undefined, externalId: string) =>
-    [...jobKeys.item(externalId), getCvKey(cv)] as const,
+    [...jobQueryKeys.item(externalId), getCvKey(cv)] as const,
 };
 
 function selectPostings({ pages }: SearchPages): JobPosting[] {
@@ -49,7 +49,7 @@ export function useJobSearchQuery(filters: JobFilters) {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   return useInfiniteQuery({
-    queryKey: jobKeys.search(cv, filters),
+    queryKey: jobQueryKeys.search(cv, filters),
     queryFn: ({ client, pageParam }) =>
       fetchForMatchCv(client, cv, (matchCv) => searchJobs(filters, matchCv?.id, pageParam)),
     initialPageParam: null as string | null,
@@ -68,7 +68,7 @@ function findSearchResult(
   externalId: string,
 ): JobPosting | undefined {
   return queryClient
-    .getQueriesData<SearchPages>({ queryKey: jobKeys.searches(cv) })
+    .getQueriesData<SearchPages>({ queryKey: jobQueryKeys.searches(cv) })
     .flatMap(([, pages]) => (pages ? selectPostings(pages) : []))
     .find((job) => job.externalId === externalId);
 }
@@ -78,7 +78,7 @@ export function useJobQuery(externalId: string) {
   const { cv, isResolved } = useMatchCv();
   const isFocused = useIsFocused();
   return useQuery({
-    queryKey: jobKeys.detail(cv, externalId),
+    queryKey: jobQueryKeys.detail(cv, externalId),
     queryFn: ({ client }) =>
       fetchForMatchCv(client, cv, (matchCv) => fetchJob(externalId, matchCv?.id)),
     initialData: () => findSearchResult(queryClient, cv, externalId),
@@ -92,9 +92,6 @@ export function useSaveAsJobDescriptionMutation(externalId: string) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => saveAsJobDescription(externalId),
-    onSuccess(jobDescription) {
-      queryClient.setQueryData(jobDescriptionKeys.detail(jobDescription.id), jobDescription);
-      void queryClient.invalidateQueries({ queryKey: jobDescriptionKeys.list() });
-    },
+    onSuccess: (jobDescription) => cacheJobDescription(queryClient, jobDescription),
   });
 }

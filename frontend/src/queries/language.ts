@@ -8,7 +8,7 @@ import { useAccount, useSession } from "@/context/SessionContext";
 import { useIsForeground } from "@/hooks/useIsForeground";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { getDeviceLanguage } from "@/locales/languages";
-import { userKeys, userQueryOptions } from "@/queries/users";
+import { userQueryKeys, userQueryOptions } from "@/queries/users";
 
 const PENDING_CHOICE_KEY = "language/pendingChoice";
 
@@ -24,7 +24,7 @@ function readPendingChoice({ storage }: Account): Promise<PendingChoice | null> 
 }
 
 async function saveUser({ queryClient }: Account, changes: UserChanges): Promise<void> {
-  queryClient.setQueryData(userKeys.current(), await updateUser(changes));
+  queryClient.setQueryData(userQueryKeys.current(), await updateUser(changes));
 }
 
 async function sendPendingChoice(account: Account): Promise<void> {

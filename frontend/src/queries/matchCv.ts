@@ -2,7 +2,7 @@ import { type QueryClient, skipToken, useQuery, useQueryClient } from "@tanstack
 
 import type { CvSummary } from "@/api/cvs";
 import { hasErrorCode } from "@/api/errors";
-import { cvKeys, useCvListQuery } from "@/queries/cvs";
+import { cvQueryKeys, useCvListQuery } from "@/queries/cvs";
 import { PERSISTED } from "@/queries/persistence";
 
 const SELECTED_CV_KEY = [PERSISTED, "matchCvId"] as const;
@@ -33,7 +33,7 @@ export async function fetchForMatchCv<Data>(
     return await fetchData(cv);
   } catch (error) {
     if (!cv || !hasErrorCode(error, "not_found")) throw error;
-    void queryClient.invalidateQueries({ queryKey: cvKeys.list() });
+    void queryClient.invalidateQueries({ queryKey: cvQueryKeys.list() });
     return fetchData(undefined);
   }
 }

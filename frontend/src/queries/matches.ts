@@ -3,15 +3,15 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { createMatch, fetchMatch, type MatchRequest } from "@/api/matches";
 import { useRequestId } from "@/hooks/useRequestId";
 import { useFlushCvDraft } from "@/queries/cvDrafts";
-import { jobDescriptionKeys } from "@/queries/jobDescriptions";
+import { jobDescriptionQueryKeys } from "@/queries/jobDescriptions";
 
-const matchKeys = {
+const matchQueryKeys = {
   all: ["matches"] as const,
-  detail: (matchId: string) => [...matchKeys.all, "detail", matchId] as const,
+  detail: (matchId: string) => [...matchQueryKeys.all, "detail", matchId] as const,
 };
 
 export function useMatchQuery(matchId: string) {
-  return useQuery({ queryKey: matchKeys.detail(matchId), queryFn: () => fetchMatch(matchId) });
+  return useQuery({ queryKey: matchQueryKeys.detail(matchId), queryFn: () => fetchMatch(matchId) });
 }
 
 export function useCreateMatchMutation() {
@@ -24,8 +24,8 @@ export function useCreateMatchMutation() {
       return withRequestId(input, (id) => createMatch({ id, ...input }));
     },
     onSuccess(match) {
-      queryClient.setQueryData(matchKeys.detail(match.id), match);
-      void queryClient.invalidateQueries({ queryKey: jobDescriptionKeys.list() });
+      queryClient.setQueryData(matchQueryKeys.detail(match.id), match);
+      void queryClient.invalidateQueries({ queryKey: jobDescriptionQueryKeys.list() });
     },
   });
 }

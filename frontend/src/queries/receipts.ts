@@ -8,7 +8,7 @@ import { useServices } from "@/context/ServicesContext";
 import { useAccount } from "@/context/SessionContext";
 import { useIsForeground } from "@/hooks/useIsForeground";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { billingKeys, entitlementQueryOptions } from "@/queries/billing";
+import { billingQueryKeys, entitlementQueryOptions } from "@/queries/billing";
 import { BillingError, type BillingService } from "@/services/billing";
 
 const PENDING_RECEIPT_KEY = "billing/pendingReceipt";
@@ -31,8 +31,8 @@ export async function submitReceipt(account: Account, receipt: StoreReceipt): Pr
   try {
     const entitlement = await syncEntitlement(receipt);
     await removePendingReceipt(account, receipt);
-    account.queryClient.setQueryData(billingKeys.entitlement(), entitlement);
-    void account.queryClient.invalidateQueries({ queryKey: billingKeys.all });
+    account.queryClient.setQueryData(billingQueryKeys.entitlement(), entitlement);
+    void account.queryClient.invalidateQueries({ queryKey: billingQueryKeys.all });
     return entitlement;
   } catch (error) {
     if (!isTransientError(error)) {

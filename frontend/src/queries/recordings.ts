@@ -4,7 +4,7 @@ import { randomUUID } from "expo-crypto";
 import { hasErrorCode } from "@/api/errors";
 import { type Interview, uploadAnswer } from "@/api/interviews";
 import { useAccount } from "@/context/SessionContext";
-import { interviewKeys } from "@/queries/interviews";
+import { interviewQueryKeys } from "@/queries/interviews";
 import { RecordingStore, type UnsentRecording } from "@/services/RecordingStore";
 
 /** The server will never accept this recording. After any other error it stays on the phone. */
@@ -18,14 +18,14 @@ const REJECTION_CODES = [
   "interview_ended",
 ];
 
-const recordingKeys = {
+const recordingQueryKeys = {
   unsent: (interviewId: string) => ["recordings", interviewId] as const,
 };
 
 export function useUnsentRecordingQuery(interviewId: string) {
   const store = new RecordingStore(useAccount(), interviewId);
   return useQuery({
-    queryKey: recordingKeys.unsent(interviewId),
+    queryKey: recordingQueryKeys.unsent(interviewId),
     queryFn: () => store.readUnsent(),
     staleTime: Infinity,
   });
@@ -41,7 +41,7 @@ export function useSaveRecordingMutation(interviewId: string) {
       return recording;
     },
     onSuccess: (recording) =>
-      queryClient.setQueryData(recordingKeys.unsent(interviewId), recording),
+      queryClient.setQueryData(recordingQueryKeys.unsent(interviewId), recording),
   });
 }
 
@@ -50,7 +50,7 @@ export function useDeleteRecording(interviewId: string): () => Promise<void> {
   const store = new RecordingStore(useAccount(), interviewId);
   return async () => {
     await store.deleteUnsent();
-    queryClient.setQueryData(recordingKeys.unsent(interviewId), null);
+    queryClient.setQueryData(recordingQueryKeys.unsent(interviewId), null);
   };
 }
 
@@ -58,10 +58,10 @@ export function useUploadRecordingMutation(interviewId: string) {
   const queryClient = useQueryClient();
   const store = new RecordingStore(useAccount(), interviewId);
   const deleteRecording = useDeleteRecording(interviewId);
-  const interviewKey = interviewKeys.detail(interviewId);
+  const interviewKey = interviewQueryKeys.detail(interviewId);
 
   return useMutation({
-    mutationKey: recordingKeys.unsent(interviewId),
+    mutationKey: recordingQueryKeys.unsent(interviewId),
     mutationFn: (recording: UnsentRecording) =>
       uploadAnswer(interviewId, { ...recording, uri: store.getFile(recording).uri }),
     onSuccess: async (draftAnswer) => {
@@ -84,5 +84,5 @@ export function useUploadRecordingMutation(interviewId: string) {
 
 /** Also true for an upload that started before the user left and reopened the interview. */
 export function useIsUploadingRecording(interviewId: string): boolean {
-  return useIsMutating({ mutationKey: recordingKeys.unsent(interviewId) }) > 0;
+  return useIsMutating({ mutationKey: recordingQueryKeys.unsent(interviewId) }) > 0;
 }

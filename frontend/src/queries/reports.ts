@@ -3,10 +3,13 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/r
 import { createReport, fetchLatestReport } from "@/api/reports";
 import { useRequestId } from "@/hooks/useRequestId";
 import { useFlushCvDraft } from "@/queries/cvDrafts";
-import { cvKeys } from "@/queries/cvs";
+import { cvQueryKeys } from "@/queries/cvs";
 
 export function getReportQueryOptions(cvId: string) {
-  return queryOptions({ queryKey: cvKeys.report(cvId), queryFn: () => fetchLatestReport(cvId) });
+  return queryOptions({
+    queryKey: cvQueryKeys.report(cvId),
+    queryFn: () => fetchLatestReport(cvId),
+  });
 }
 
 export function useCvReportQuery(cvId: string) {
@@ -23,10 +26,10 @@ export function useScoreCvMutation(cvId: string) {
       return withRequestId(cvId, (id) => createReport(cvId, id));
     },
     async onSuccess(report) {
-      await queryClient.cancelQueries({ queryKey: cvKeys.report(cvId) });
-      queryClient.setQueryData(cvKeys.report(cvId), report);
-      void queryClient.invalidateQueries({ queryKey: cvKeys.detail(cvId) });
-      void queryClient.invalidateQueries({ queryKey: cvKeys.list() });
+      await queryClient.cancelQueries({ queryKey: cvQueryKeys.report(cvId) });
+      queryClient.setQueryData(cvQueryKeys.report(cvId), report);
+      void queryClient.invalidateQueries({ queryKey: cvQueryKeys.detail(cvId) });
+      void queryClient.invalidateQueries({ queryKey: cvQueryKeys.list() });
     },
   });
 }

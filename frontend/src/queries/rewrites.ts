@@ -10,22 +10,22 @@ import type { CvLine } from "@/api/cvs";
 import { createRewrite, resolveRewrite, type Rewrite } from "@/api/rewrites";
 import { useRequestId } from "@/hooks/useRequestId";
 import { useFlushCvDraft } from "@/queries/cvDrafts";
-import { cacheCv, cvKeys } from "@/queries/cvs";
+import { cacheCv, cvQueryKeys } from "@/queries/cvs";
 
-const rewriteKeys = {
-  /** Under `cvKeys.item`, so the data is stored on the device and deleted with its CV. */
-  unresolved: (cvId: string) => [...cvKeys.item(cvId), "unresolvedRewrites"] as const,
+const rewriteQueryKeys = {
+  /** Under `cvQueryKeys.item`, so the data is stored on the device and deleted with its CV. */
+  unresolved: (cvId: string) => [...cvQueryKeys.item(cvId), "unresolvedRewrites"] as const,
 };
 
 function addUnresolvedRewrite(queryClient: QueryClient, rewrite: Rewrite): void {
-  queryClient.setQueryData<Rewrite[]>(rewriteKeys.unresolved(rewrite.cvId), (rewrites = []) => [
-    ...rewrites.filter(({ id }) => id !== rewrite.id),
-    rewrite,
-  ]);
+  queryClient.setQueryData<Rewrite[]>(
+    rewriteQueryKeys.unresolved(rewrite.cvId),
+    (rewrites = []) => [...rewrites.filter(({ id }) => id !== rewrite.id), rewrite],
+  );
 }
 
 function removeUnresolvedRewrite(queryClient: QueryClient, rewrite: Rewrite): void {
-  queryClient.setQueryData<Rewrite[]>(rewriteKeys.unresolved(rewrite.cvId), (rewrites) =>
+  queryClient.setQueryData<Rewrite[]>(rewriteQueryKeys.unresolved(rewrite.cvId), (rewrites) =>
     rewrites?.filter(({ id }) => id !== rewrite.id),
   );
 }
@@ -35,7 +35,10 @@ export function useUnresolvedRewrite(
   cvId: string,
   lineId: string | undefined,
 ): Rewrite | undefined {
-  const query = useQuery<Rewrite[]>({ queryKey: rewriteKeys.unresolved(cvId), queryFn: skipToken });
+  const query = useQuery<Rewrite[]>({
+    queryKey: rewriteQueryKeys.unresolved(cvId),
+    queryFn: skipToken,
+  });
   return query.data?.find((rewrite) => rewrite.lineId === lineId);
 }
 
@@ -65,7 +68,8 @@ export function useAcceptRewriteMutation(rewrite: Rewrite) {
       cacheCv(queryClient, cv);
       removeUnresolvedRewrite(queryClient, rewrite);
     },
-    onError: () => void queryClient.invalidateQueries({ queryKey: cvKeys.detail(rewrite.cvId) }),
+    onError: () =>
+      void queryClient.invalidateQueries({ queryKey: cvQueryKeys.detail(rewrite.cvId) }),
   });
 }
 

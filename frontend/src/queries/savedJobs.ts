@@ -12,7 +12,7 @@ import {
   type SavedJob,
   type SkillGapSummary,
 } from "@/api/savedJobs";
-import { jobKeys } from "@/queries/jobs";
+import { jobQueryKeys } from "@/queries/jobs";
 import { fetchForMatchCv, useMatchCv } from "@/queries/matchCv";
 import { PERSISTED } from "@/queries/persistence";
 
@@ -103,7 +103,8 @@ export function useSetJobSavedMutation(job: JobPosting) {
       });
       void queryClient.invalidateQueries({ queryKey: SHORTLIST_KEY });
       // An expired posting exists only as its snapshot.
-      if (!savedJob) void queryClient.invalidateQueries({ queryKey: jobKeys.item(job.externalId) });
+      if (!savedJob)
+        void queryClient.invalidateQueries({ queryKey: jobQueryKeys.item(job.externalId) });
     },
   });
 }

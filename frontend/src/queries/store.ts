@@ -7,13 +7,13 @@ import { submitPendingReceipt, submitReceipt } from "@/queries/receipts";
 import type { Offer } from "@/services/billing";
 import { isSubscribedTo } from "@/utils/entitlement";
 
-const storeKeys = {
+const storeQueryKeys = {
   offers: () => ["store", "offers"] as const,
 };
 
 export function useOffersQuery() {
   const { billing } = useServices();
-  return useQuery({ queryKey: storeKeys.offers(), queryFn: () => billing.getOffers() });
+  return useQuery({ queryKey: storeQueryKeys.offers(), queryFn: () => billing.getOffers() });
 }
 
 /** Buys an offer. A Retry after a failed sync submits that receipt again and buys nothing. */

@@ -9,10 +9,10 @@ import {
 } from "@/api/tailoring";
 import { useRequestId } from "@/hooks/useRequestId";
 import { useFlushCvDraft } from "@/queries/cvDrafts";
-import { cacheCv, cvKeys, useCvQuery } from "@/queries/cvs";
+import { cacheCv, cvQueryKeys, useCvQuery } from "@/queries/cvs";
 
-const tailoringKeys = {
-  detail: (cvId: string) => [...cvKeys.item(cvId), "tailoring"] as const,
+const tailoringQueryKeys = {
+  detail: (cvId: string) => [...cvQueryKeys.item(cvId), "tailoring"] as const,
 };
 
 /** Returns the changes and the match of a tailored CV, and refetches them when the CV is edited. */
@@ -20,13 +20,14 @@ export function useTailoringQuery(cvId: string) {
   const queryClient = useQueryClient();
   const cvRevision = useCvQuery(cvId).data?.revision ?? 0;
   const query = useQuery({
-    queryKey: tailoringKeys.detail(cvId),
+    queryKey: tailoringQueryKeys.detail(cvId),
     queryFn: () => fetchTailoring(cvId),
   });
   const isOutdated = query.data !== undefined && query.data.cv.revision < cvRevision;
 
   useEffect(() => {
-    if (isOutdated) void queryClient.invalidateQueries({ queryKey: tailoringKeys.detail(cvId) });
+    if (isOutdated)
+      void queryClient.invalidateQueries({ queryKey: tailoringQueryKeys.detail(cvId) });
   }, [queryClient, cvId, cvRevision, isOutdated]);
   return query;
 }
@@ -55,10 +56,10 @@ export function useRevertLineMutation(cvId: string) {
       return revertTailoredLine(cvId, lineId);
     },
     async onSuccess(tailoring) {
-      await queryClient.cancelQueries({ queryKey: tailoringKeys.detail(cvId) });
-      queryClient.setQueryData(tailoringKeys.detail(cvId), tailoring);
+      await queryClient.cancelQueries({ queryKey: tailoringQueryKeys.detail(cvId) });
+      queryClient.setQueryData(tailoringQueryKeys.detail(cvId), tailoring);
       cacheCv(queryClient, tailoring.cv);
     },
-    onError: () => void queryClient.invalidateQueries({ queryKey: cvKeys.item(cvId) }),
+    onError: () => void queryClient.invalidateQueries({ queryKey: cvQueryKeys.item(cvId) }),
   });
 }

@@ -3,12 +3,15 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/r
 import { fetchUser, updateUser } from "@/api/users";
 import { PERSISTED } from "@/queries/persistence";
 
-export const userKeys = {
+export const userQueryKeys = {
   all: [PERSISTED, "users"] as const,
-  current: () => [...userKeys.all, "current"] as const,
+  current: () => [...userQueryKeys.all, "current"] as const,
 };
 
-export const userQueryOptions = queryOptions({ queryKey: userKeys.current(), queryFn: fetchUser });
+export const userQueryOptions = queryOptions({
+  queryKey: userQueryKeys.current(),
+  queryFn: fetchUser,
+});
 
 export function useUserQuery() {
   return useQuery(userQueryOptions);
@@ -18,6 +21,6 @@ export function useUpdateUserMutation() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: updateUser,
-    onSuccess: (user) => queryClient.setQueryData(userKeys.current(), user),
+    onSuccess: (user) => queryClient.setQueryData(userQueryKeys.current(), user),
   });
 }
