@@ -1,6 +1,6 @@
 import { AxiosError } from "axios";
 
-export type ErrorParams = Record<string, unknown>;
+type ErrorParams = Record<string, unknown>;
 
 interface ErrorBody extends ErrorParams {
   code: string;

@@ -11,7 +11,7 @@ export type InterviewProgress = Schemas["InterviewProgress"];
 export type InterviewProgressPoint = Schemas["InterviewProgressPoint"];
 export type StartInterviewRequest = Schemas["StartInterviewRequest"];
 
-export interface AnswerUpload {
+interface AnswerUpload {
   id: string;
   index: number;
   uri: string;

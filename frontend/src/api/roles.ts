@@ -1,7 +1,7 @@
 import { fetchAllPages } from "@/api/pagination";
 import type { Schemas } from "@/api/types";
 
-export type Role = Schemas["Role"];
+type Role = Schemas["Role"];
 
 export function fetchRoles(language: string): Promise<Role[]> {
   return fetchAllPages<Role>("/roles", { language });

@@ -5,7 +5,7 @@ import type { Language } from "@/locales/languages";
 /** Null means that the interface follows the device language. */
 export type LanguageChoice = Language | null;
 
-export interface LanguageSetting {
+interface LanguageSetting {
   choice: LanguageChoice;
   deviceLanguage: Language;
   /** Stores `choice` on the device and applies it. A change of direction reloads the app. */

@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+import { hasErrorCode } from "@/api/errors";
+
 /** The codes with which `pickDirectoryAsync` rejects on Android and iOS when the user cancels. */
 const CANCELLATION_CODES = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
 
@@ -10,10 +12,6 @@ export interface FileExport {
   mimeType: string;
   /** Creates the file `destination`, which does not exist yet. */
   writeFile(destination: File): void | Promise<void>;
-}
-
-function hasNativeErrorCode(error: unknown, codes: unknown[]): boolean {
-  return error instanceof Error && "code" in error && codes.includes(error.code);
 }
 
 function getExportDirectory(): Directory {
@@ -33,7 +31,7 @@ async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    if (hasNativeErrorCode(error, CANCELLATION_CODES)) return null;
+    if (hasErrorCode(error, ...CANCELLATION_CODES)) return null;
     throw error;
   }
 }
@@ -48,7 +46,7 @@ async function copyWithName(file: File, directory: Directory, name: string): Pro
     return true;
   } catch (error) {
     // Some Android providers list files by id, so that only the copy detects a name in use.
-    if (hasNativeErrorCode(error, ["ERR_DESTINATION_ALREADY_EXISTS"])) return false;
+    if (hasErrorCode(error, "ERR_DESTINATION_ALREADY_EXISTS")) return false;
     throw error;
   }
 }

@@ -7,7 +7,7 @@ import { type PageSetup, renderPage } from "./page";
 import { getTemplateCss, type TemplateId } from "./styles";
 import { renderText } from "./text";
 
-export interface PrintableLetter extends Pick<
+interface PrintableLetter extends Pick<
   CoverLetter,
   "language" | "senderName" | "contactLines" | "company" | "jobTitle" | "body"
 > {

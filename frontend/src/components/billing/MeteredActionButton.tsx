@@ -30,7 +30,7 @@ export function MeteredActionButton<Result>({
 }: MeteredActionButtonProps<Result>) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { run, isPending, isOffline, error } = useMeteredAction(options);
+  const { runAction, isPending, isOffline, error } = useMeteredAction(options);
   // `isPending` disables the button only after a render, which a double tap can precede.
   const isRunning = useRef(false);
 
@@ -41,7 +41,7 @@ export function MeteredActionButton<Result>({
     isRunning.current = true;
     try {
       if (await validate()) {
-        await run(action, onSuccess);
+        await runAction(action, onSuccess);
       }
     } finally {
       isRunning.current = false;

@@ -39,7 +39,7 @@ export function useMeteredAction({ counter, isAiAction, onOpenPlans }: MeteredAc
    * Never rejects: an HTTP 402 opens a prompt, and any other failure becomes `error`.
    * `onSuccess` is skipped if the user has left the screen.
    */
-  function run<Result>(action: () => Promise<Result>, onSuccess?: (result: Result) => void) {
+  function runAction<Result>(action: () => Promise<Result>, onSuccess?: (result: Result) => void) {
     async function runWithConsent(): Promise<void> {
       if (isAiAction && !(await requestConsent())) {
         return;
@@ -53,7 +53,7 @@ export function useMeteredAction({ counter, isAiAction, onOpenPlans }: MeteredAc
   }
 
   return {
-    run,
+    runAction,
     isPending: mutation.isPending,
     isOffline: !isOnline,
     error: isPaymentRequired(mutation.error) ? null : mutation.error,

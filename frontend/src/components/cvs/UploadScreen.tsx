@@ -14,11 +14,11 @@ import { UploadProgress } from "./UploadProgress";
 /** Uploads `file` on mount, and opens its report when the server has scored it. */
 export function UploadScreen({ file }: { file: CvFile }) {
   const { t } = useTranslation();
-  const { run } = useMeteredAction({ counter: "atsScores" });
+  const { runAction } = useMeteredAction({ counter: "atsScores" });
   const upload = useUploadCvMutation(file);
   const processing = useCvProcessingQuery(upload.data?.id);
   const cv = processing.data;
-  const startUpload = () => void run(() => upload.mutateAsync());
+  const startUpload = () => void runAction(() => upload.mutateAsync());
   const startFirstUpload = useEffectEvent(startUpload);
 
   useEffect(() => startFirstUpload(), []);

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Cv } from "@/api/cvs";
-import { LoadingState, QueryView, Screen } from "@/components/ui";
+import { LoadingState, QueryStateScreen, Screen } from "@/components/ui";
 import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useCvDraft } from "@/queries/cvDrafts";
 import { useCvQuery } from "@/queries/cvs";
@@ -60,9 +60,5 @@ export function EditorScreen({ cvId, initialRowId }: { cvId: string; initialRowI
   const cvQuery = useCvQuery(cvId);
   const cv = getExistingData(cvQuery);
   if (cv) return <LoadedEditorScreen cv={cv} initialRowId={initialRowId} />;
-  return (
-    <Screen title={t("report.actions.edit")}>
-      <QueryView query={cvQuery}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <QueryStateScreen title={t("report.actions.edit")} query={cvQuery} />;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { QueryView, Screen } from "@/components/ui";
+import { QueryStateScreen } from "@/components/ui";
 import { useCvQuery } from "@/queries/cvs";
 import { getExistingData } from "@/utils/queryData";
 
@@ -11,9 +11,5 @@ export function ExportScreen({ cvId }: { cvId: string }) {
   const cvQuery = useCvQuery(cvId);
   const cv = getExistingData(cvQuery);
   if (cv) return <CvExport savedCv={cv} />;
-  return (
-    <Screen title={t("export.title")}>
-      <QueryView query={cvQuery}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <QueryStateScreen title={t("export.title")} query={cvQuery} />;
 }

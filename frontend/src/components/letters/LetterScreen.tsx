@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { QueryView, Screen } from "@/components/ui";
+import { QueryStateScreen } from "@/components/ui";
 import { useCoverLetterQuery } from "@/queries/coverLetters";
 import { getExistingData } from "@/utils/queryData";
 
@@ -11,9 +11,5 @@ export function LetterScreen({ letterId }: { letterId: string }) {
   const letterQuery = useCoverLetterQuery(letterId);
   const letter = getExistingData(letterQuery);
   if (letter) return <LetterEditor savedLetter={letter} />;
-  return (
-    <Screen title={t("letters.title")}>
-      <QueryView query={letterQuery}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <QueryStateScreen title={t("letters.title")} query={letterQuery} />;
 }

@@ -2,13 +2,12 @@ import type { IconName } from "./Icon";
 import { ListRow } from "./ListRow";
 import { Sheet, type SheetProps } from "./Sheet";
 
-export interface SheetAction {
+interface SheetAction {
   label: string;
   icon: IconName;
   onPress: () => void;
   description?: string;
   tone?: "danger";
-  isDisabled?: boolean;
 }
 
 interface ActionSheetProps extends Omit<SheetProps, "children"> {

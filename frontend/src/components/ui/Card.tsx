@@ -7,14 +7,12 @@ import { Touchable } from "./Touchable";
 const TONE_CLASSES = {
   default: "border-border bg-surface-subtle",
   accent: "border-accent bg-accent-soft",
-  danger: "border-danger bg-danger-soft",
 };
 
 interface CardProps {
   tone?: keyof typeof TONE_CLASSES;
   onPress?: () => void;
   accessibilityLabel?: string;
-  accessibilityHint?: string;
   className?: string;
   children: ReactNode;
 }

@@ -17,7 +17,6 @@ interface IconButtonProps {
   variant?: keyof typeof VARIANT_CLASSES;
   tone?: Tone;
   isDisabled?: boolean;
-  isSelected?: boolean;
 }
 
 export function IconButton({
@@ -27,12 +26,10 @@ export function IconButton({
   variant = "plain",
   tone,
   isDisabled = false,
-  isSelected,
 }: IconButtonProps) {
   return (
     <Touchable
       accessibilityLabel={label}
-      aria-selected={isSelected}
       disabled={isDisabled}
       onPress={onPress}
       className={clsx(

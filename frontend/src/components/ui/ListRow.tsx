@@ -12,12 +12,9 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  leading?: ReactNode;
   value?: string;
   /** Static content inside the touch target. */
   trailing?: ReactNode;
-  /** A second control, outside the touch target so that screen readers reach it. */
-  action?: ReactNode;
   tone?: "default" | "danger";
   /** When defined, the row is a radio button. */
   isSelected?: boolean;
@@ -31,25 +28,22 @@ export function ListRow({
   title,
   subtitle,
   icon,
-  leading,
   value,
   trailing,
-  action,
   tone = "default",
   isSelected,
   isDisabled = false,
   onPress,
-  hasChevron = onPress !== undefined && isSelected === undefined && !action,
+  hasChevron = onPress !== undefined && isSelected === undefined,
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(", "),
 }: ListRowProps) {
   const contentTone = tone === "danger" ? "danger" : "primary";
   const contentProps = {
     accessibilityLabel,
-    className: clsx("min-h-14 flex-1 flex-row items-center gap-row py-3.5 ps-4", !action && "pe-4"),
+    className: "min-h-14 flex-1 flex-row items-center gap-row px-4 py-3.5",
     children: (
       <>
         {icon && <IconCircle name={icon} tone={contentTone} />}
-        {leading}
         <RowText title={title} subtitle={subtitle} tone={contentTone} />
         {value ? (
           <Text variant="label" tone="tertiary" align="end" className="max-w-[40%]">
@@ -81,7 +75,6 @@ export function ListRow({
       ) : (
         <View accessible {...contentProps} />
       )}
-      {action ? <View className="flex-row items-center pe-2 ps-1">{action}</View> : null}
     </View>
   );
 }

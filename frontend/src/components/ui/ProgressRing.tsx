@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import type { Grade } from "@/constants/theme";
 import { useAnimatedNumber } from "@/hooks/useAnimatedNumber";
 
 import { Ring } from "./Ring";
@@ -10,7 +9,6 @@ interface ProgressRingProps {
   fraction: number;
   label: string;
   size?: number;
-  grade?: Grade;
   children?: ReactNode;
 }
 

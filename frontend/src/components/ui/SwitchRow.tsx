@@ -11,24 +11,22 @@ const TRACK_COLORS = { false: colors.surface.pressed, true: colors.accent.DEFAUL
 
 interface SwitchRowProps {
   label: string;
-  description?: string;
   icon?: IconName;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ label, description, icon, value, onChange }: SwitchRowProps) {
+export function SwitchRow({ label, icon, value, onChange }: SwitchRowProps) {
   return (
     <Touchable
       accessibilityRole="switch"
       accessibilityLabel={label}
-      accessibilityHint={description}
       aria-checked={value}
       onPress={() => onChange(!value)}
       className="min-h-14 flex-row items-center gap-row rounded-row bg-surface px-4 py-3"
     >
       {icon && <IconCircle name={icon} />}
-      <RowText title={label} subtitle={description} />
+      <RowText title={label} />
       <View aria-hidden className="pointer-events-none">
         <Switch value={value} trackColor={TRACK_COLORS} thumbColor={colors.foreground.DEFAULT} />
       </View>

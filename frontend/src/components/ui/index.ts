@@ -22,6 +22,7 @@ export { Meter } from "./Meter";
 export { OptionSheet } from "./OptionSheet";
 export { ProgressBar } from "./ProgressBar";
 export { ProgressRing } from "./ProgressRing";
+export { QueryStateScreen } from "./QueryStateScreen";
 export { QueryView } from "./QueryView";
 export { ResourcePicker } from "./ResourcePicker";
 export { Ring } from "./Ring";
@@ -45,7 +46,6 @@ export { useConfirm } from "./useConfirm";
 export { useErrorToast } from "./useErrorToast";
 export { useToast } from "./useToast";
 
-export type { SheetAction } from "./ActionSheet";
 export type { IconName } from "./Icon";
 export type { Option } from "./option";
 export type { PickerProps } from "./ResourcePicker";

@@ -2,7 +2,7 @@ import { Redirect } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { AnswerFlow } from "@/components/interviews/session/AnswerFlow";
-import { LoadingState, QueryView, Screen } from "@/components/ui";
+import { QueryStateScreen } from "@/components/ui";
 import { useInterviewQuery } from "@/queries/interviews";
 import { useUnsentRecordingQuery } from "@/queries/recordings";
 import { getExistingData } from "@/utils/queryData";
@@ -14,11 +14,7 @@ export function SessionScreen({ interviewId }: { interviewId: string }) {
   const interview = getExistingData(interviewQuery);
 
   if (!interview || isReadingRecording) {
-    return (
-      <Screen title={t("common.tabs.interviews")}>
-        <QueryView query={interviewQuery}>{() => <LoadingState />}</QueryView>
-      </Screen>
-    );
+    return <QueryStateScreen title={t("common.tabs.interviews")} query={interviewQuery} />;
   }
   const question = interview.currentQuestion;
   if (!question) {

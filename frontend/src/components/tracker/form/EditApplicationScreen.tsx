@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { Application, ApplicationValues } from "@/api/applications";
-import { QueryView, Screen } from "@/components/ui";
+import { QueryStateScreen } from "@/components/ui";
 import { useFirstDefinedValue } from "@/hooks/useFirstDefinedValue";
 import { useApplicationActions, useApplicationQuery } from "@/queries/applications";
 
@@ -24,11 +24,7 @@ export function EditApplicationScreen({ applicationId }: { applicationId: string
   const base = useFirstDefinedValue(applicationQuery.data);
 
   if (!base) {
-    return (
-      <Screen title={t("tracker.form.editTitle")}>
-        <QueryView query={applicationQuery}>{() => null}</QueryView>
-      </Screen>
-    );
+    return <QueryStateScreen title={t("tracker.form.editTitle")} query={applicationQuery} />;
   }
   return (
     <ApplicationForm

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Application, ApplicationValues } from "@/api/applications";
-import { LoadingState, QueryView, Screen, useToast } from "@/components/ui";
+import { QueryStateScreen, useToast } from "@/components/ui";
 import { MAX_NOTES_LENGTH } from "@/constants/tracker";
 import { useApplicationActions, useApplicationListQuery } from "@/queries/applications";
 import { useCvListQuery } from "@/queries/cvs";
@@ -80,9 +80,5 @@ export function NewApplicationScreen({ params }: { params: NewApplicationParams 
   if (listQuery.data && initialValues) {
     return <NewApplication initialValues={initialValues} applications={listQuery.data} />;
   }
-  return (
-    <Screen title={t("tracker.form.newTitle")}>
-      <QueryView query={listQuery}>{() => <LoadingState />}</QueryView>
-    </Screen>
-  );
+  return <QueryStateScreen title={t("tracker.form.newTitle")} query={listQuery} />;
 }
