@@ -4,6 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field, replace
 from fractions import Fraction
 
+from ats.document import Cv, SectionKind
 from ats.scoring.messages import Message, MessageKey
 from ats.scoring.report import Replacement
 
@@ -44,6 +45,10 @@ def limit_points(findings: list[Finding], max_points: int) -> list[Finding]:
         return findings
     scale = max_points / total_points
     return [replace(finding, points=finding.points * scale) for finding in findings]
+
+
+def find_first_line_id(cv: Cv, kind: SectionKind) -> str | None:
+    return next((line.id for section, line in cv.iterate_lines() if section.kind == kind), None)
 
 
 def create_excerpt(text: str) -> str:

@@ -4,9 +4,9 @@ import math
 from collections.abc import Sequence
 from fractions import Fraction
 
-from ats.document import Cv
-from ats.keywords import Keyword, SkillKind, find_catalog_skills, index_text
-from ats.scoring.findings import MAX_SCORE, Finding, SectionResult
+from ats.document import Cv, SectionKind
+from ats.keywords import LIST_SEPARATORS, Keyword, SkillKind, find_catalog_skills, index_text
+from ats.scoring.findings import MAX_SCORE, Finding, SectionResult, find_first_line_id
 from ats.scoring.messages import Message, MessageKey
 
 # The share of keyword weight that earns the full score. A role lists alternatives, such as
@@ -41,7 +41,8 @@ def check_skill_count(cv: Cv) -> list[Finding]:
     if missing_count <= 0:
         return []
     points = Fraction(MAX_SCORE * missing_count, REQUIRED_SKILL_COUNT)
-    return [Finding(points, Message(MessageKey.FEW_SKILLS, {"count": missing_count}))]
+    message = Message(MessageKey.FEW_SKILLS, {"count": missing_count})
+    return [Finding(points, message, find_first_line_id(cv, SectionKind.SKILLS))]
 
 
 def check_coverage(
@@ -61,9 +62,10 @@ def check_coverage(
         gained_weight = min(remaining_weight, len(group) * group[0].weight)
         remaining_weight -= gained_weight
         count = math.ceil(gained_weight / group[0].weight)
-        terms = ", ".join(keyword.term for keyword in group)
+        terms = LIST_SEPARATORS.get(cv.language, ", ").join(keyword.term for keyword in group)
         points = Fraction(MAX_SCORE * gained_weight, required_weight)
-        findings.append(Finding(points, Message(key, {"count": count, "terms": terms})))
+        message = Message(key, {"count": count, "terms": terms})
+        findings.append(Finding(points, message, find_first_line_id(cv, SectionKind.SKILLS)))
     return findings
 
 

@@ -19,7 +19,7 @@ TEMPLATE_TEXT_POINTS = 16
 MIN_WORD_COUNT = 150
 MAX_WORD_COUNT = 1400
 MAX_PAGE_COUNT = 3
-TEMPLATE_TEXT = re.compile(r"[Ll]orem [Ii]psum|20XX|\[Insert ")
+TEMPLATE_TEXT = re.compile(r"[Ll]orem [Ii]psum|20XX|\[Insert |^\[[^]]{4,}\]$")
 
 
 def check_contact_details(cv: Cv) -> list[Finding]:

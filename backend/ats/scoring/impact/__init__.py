@@ -2,15 +2,13 @@
 
 from dataclasses import replace
 
-from ats.document import Cv
+from ats.document import Cv, SectionKind
 from ats.language import SUPPORTED_LANGUAGES
-from ats.scoring.findings import MAX_SCORE, Finding, SectionResult
+from ats.scoring.findings import MAX_SCORE, Finding, SectionResult, find_first_line_id
 from ats.scoring.impact import rules
 from ats.scoring.impact.conventions import load_conventions
 from ats.scoring.impact.statements import find_statements
 from ats.scoring.messages import Message, MessageKey
-
-DEFAULT_MAX_WORD_COUNT = 55
 
 
 def check_impact(cv: Cv) -> SectionResult:
@@ -18,7 +16,8 @@ def check_impact(cv: Cv) -> SectionResult:
     statements = find_statements(cv, conventions)
     placeholder_findings = rules.check_placeholders(cv)
     if not statements:
-        finding = Finding(MAX_SCORE, Message(MessageKey.NO_ACHIEVEMENTS))
+        line_id = find_first_line_id(cv, SectionKind.EXPERIENCE)
+        finding = Finding(MAX_SCORE, Message(MessageKey.NO_ACHIEVEMENTS), line_id)
         return SectionResult([finding, *placeholder_findings])
 
     result = SectionResult(rules.check_statement_count(statements))
@@ -33,10 +32,7 @@ def check_impact(cv: Cv) -> SectionResult:
         _merge_by_line(placeholder_findings + rules.check_results(statements)),
     )
     result.add_check(MessageKey.PASSED_VARIETY, repetition_findings)
-    max_word_count = conventions.max_word_count if conventions else DEFAULT_MAX_WORD_COUNT
-    result.add_check(
-        MessageKey.PASSED_BULLET_LENGTH, rules.check_statement_lengths(statements, max_word_count)
-    )
+    result.add_check(MessageKey.PASSED_BULLET_LENGTH, rules.check_statement_lengths(statements))
     return result
 
 

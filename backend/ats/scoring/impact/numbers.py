@@ -10,7 +10,9 @@ DIGIT = re.compile(r"\d")
 NUMBER = re.compile(r"(?<![A-Za-z\d])(?<![A-Z]-)(?<!\d[.,:/])\d+(?:[.,:/]\d+)*")
 NON_QUANTITY = re.compile(
     r"^\W*\d\d?[.)、](?!\d)"  # A list number.
-    r"|(?<![\w.,])(?:[23]D|[345]G|2FA|5S|1[CС]|24[/x]7|1:1|401\(?k|3rd[- ]party)(?![A-Za-z\d])"
+    r"|(?<![\w.,])(?:[23]D|[345]G|2FA|5S|24[/x]7|1:1|401\(?k|3rd[- ]party)(?![A-Za-z\d])"
+    r"|(?<![\w.,])(?:1[CС]\b(?: [78]\.\d)?|(?:8|10)-[KQ]s?\b|[13][- ]phase)"
+    r"|(?:[123](?:st|nd|rd)(?:/|, | and |[- ])){1,3}line"
     r"|(?:Office|Microsoft|Dynamics) ?365"
 )
 UNIT_SUFFIX = re.compile(r" ?[%％٪+×€$£]|[kKMx]\b")

@@ -37,7 +37,7 @@ def check_statement_count(statements: list[Statement]) -> list[Finding]:
     if missing_count <= 0:
         return []
     message = Message(MessageKey.FEW_ACHIEVEMENTS, {"count": missing_count})
-    return [Finding(MISSING_STATEMENT_POINTS * missing_count, message)]
+    return [Finding(MISSING_STATEMENT_POINTS * missing_count, message, statements[0].line.id)]
 
 
 def check_action_verbs(statements: list[Statement], conventions: Conventions) -> list[Finding]:
@@ -64,8 +64,10 @@ def check_action_verbs(statements: list[Statement], conventions: Conventions) ->
 
 def check_results(statements: list[Statement]) -> list[Finding]:
     """Ask for numbers in just enough statements to reach REQUIRED_RESULT_SHARE."""
+    # A long statement counts twice, so that splitting it, as its fix advises, costs nothing.
+    statement_count = len(statements) + sum(statement.is_long for statement in statements)
     required_count = min(
-        math.ceil(len(statements) * REQUIRED_RESULT_SHARE), MAX_REQUIRED_RESULT_COUNT
+        math.ceil(statement_count * REQUIRED_RESULT_SHARE), MAX_REQUIRED_RESULT_COUNT
     )
     missing_count = max(0, required_count - sum(each.has_result for each in statements))
     # A line that has a placeholder or an action verb is the easiest to add a number to.
@@ -125,11 +127,11 @@ def check_repeated_verbs(statements: list[Statement], conventions: Conventions) 
     return findings[:MAX_REPEATED_VERB_COUNT]
 
 
-def check_statement_lengths(statements: list[Statement], max_word_count: int) -> list[Finding]:
+def check_statement_lengths(statements: list[Statement]) -> list[Finding]:
     findings = [
         _quote_line(statement.line, LONG_BULLET_POINTS, MessageKey.LONG_BULLET)
         for statement in statements
-        if statement.word_count > max_word_count and not statement.is_repeat
+        if statement.is_long and not statement.is_repeat
     ]
     return limit_points(findings, MAX_LONG_BULLET_POINTS)
 

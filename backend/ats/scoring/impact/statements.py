@@ -15,6 +15,7 @@ LIST_SEPARATOR = re.compile(r"[,;|·•،，、]")
 MIN_LIST_ITEM_COUNT = 3
 MAX_WORDS_PER_LIST_ITEM = 3
 MIN_SENTENCE_WORD_COUNT = 6
+DEFAULT_MAX_WORD_COUNT = 55
 
 
 @dataclass(frozen=True)
@@ -22,6 +23,7 @@ class Statement:
     line: CvLine
     words: str  # Normalized, and separated by single spaces.
     word_count: int
+    is_long: bool
     has_result: bool
     action_verb: str | None = None
     weak_phrase: str | None = None
@@ -62,13 +64,16 @@ def _mark_repeats(statements: list[Statement]) -> list[Statement]:
 def _analyze_line(line: CvLine, conventions: Conventions | None) -> Statement:
     text = " ".join(line.text.split())
     words = " ".join(split_words(text))
+    word_count = count_words(text)
+    is_long = word_count > (conventions.max_word_count if conventions else DEFAULT_MAX_WORD_COUNT)
     if conventions is None:
-        return Statement(line, words, count_words(text), contains_quantity(text))
+        return Statement(line, words, word_count, is_long, contains_quantity(text))
     weak_phrase = find_weak_phrase(text, conventions)
     return Statement(
         line,
         words,
-        count_words(text),
+        word_count,
+        is_long,
         has_result=contains_quantity(text) or bool(conventions.number_words.find_first(words)),
         action_verb=None if weak_phrase else find_action_verb(text, conventions),
         weak_phrase=weak_phrase,

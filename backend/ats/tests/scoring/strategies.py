@@ -20,7 +20,13 @@ faulty_cvs = st.builds(
     factories.create_cv,
     contact=st.sampled_from([factories.CONTACT, "maya@example.com", "Leeds"]),
     entry=st.sampled_from(
-        [factories.ENTRY, "Engineer | 2023 – 2021", "Engineer | 2031", "Engineer"]
+        [
+            factories.ENTRY,
+            "Engineer | 2023 – 2021",
+            "Engineer | 2031",
+            "Engineer | 03/2021 – June 2023",
+            "Engineer",
+        ]
     ),
     bullets=st.lists(st.sampled_from(factories.BULLETS + FAULTY_BULLETS), max_size=16),
     skills=st.sampled_from([factories.SKILLS, "Python", "Cooking"]),

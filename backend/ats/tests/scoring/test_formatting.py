@@ -43,6 +43,7 @@ def test_parser_risk_has_a_fix(risk, expected_key, expected_priority):
         ({"summary": "Builds reliable systems. " * 500}, "too_long"),
         ({"page_count": 4}, "too_many_pages"),
         ({"education": "Lorem ipsum dolor sit amet"}, "template_text"),
+        ({"education": "[Name of your school]"}, "template_text"),
         ({"entry": "Software Engineer | Northwind"}, "missing_dates"),
     ],
 )

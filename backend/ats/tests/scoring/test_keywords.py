@@ -6,8 +6,8 @@ from ats.tests.scoring.factories import create_report, create_section
 TERMS = "Python, PostgreSQL, Docker, Kubernetes, Terraform, Redis, Django, Linux, GraphQL, MongoDB"
 
 
-def create_skills_cv(skills):
-    return Cv("en", (create_section(SectionKind.SKILLS, [(LineKind.TEXT, skills)]),))
+def create_skills_cv(skills, language="en"):
+    return Cv(language, (create_section(SectionKind.SKILLS, [(LineKind.TEXT, skills)]),))
 
 
 def list_keyword_fixes(report):
@@ -39,6 +39,26 @@ def test_fix_lists_missing_terms_and_how_many_reach_the_full_score():
 
     assert fix.message.params == {"count": 2, "terms": "Django, Linux, GraphQL, MongoDB"}
     assert fix.score_delta == 8.8
+
+
+@pytest.mark.parametrize(
+    ("language", "expected_terms"), [("ar", "Docker، Redis"), ("zh", "Docker、Redis")]
+)
+def test_fix_lists_terms_with_the_separator_of_the_cv_language(language, expected_terms):
+    cv = create_skills_cv("Python", language)
+
+    (fix,) = list_keyword_fixes(create_report(cv, keyword_text="Docker, Redis"))
+
+    assert fix.message.params["terms"] == expected_terms
+
+
+@pytest.mark.parametrize("keyword_text", [TERMS, ""])
+def test_fix_points_to_the_skills_section(keyword_text):
+    (fix,) = list_keyword_fixes(
+        create_report(create_skills_cv("Python"), keyword_text=keyword_text)
+    )
+
+    assert fix.line_id == "skills-0"
 
 
 def test_cv_without_role_is_scored_by_its_skill_count():
