@@ -25,6 +25,10 @@ class Entitlement(models.Model):
     renews_at = models.DateTimeField(null=True)
     # When access ends with no grace period: the store reported an expiry, or a grant runs out.
     expires_at = models.DateTimeField(null=True)
+    # The subscription and the issue time of the last receipt that was applied.
+    subscription = models.ForeignKey(
+        "StoreSubscription", null=True, on_delete=models.SET_NULL, related_name="+"
+    )
     receipt_issued_at = models.DateTimeField(null=True)
 
     @property

@@ -9,6 +9,8 @@ from billing.plans import TRIAL_DAYS, BillingPeriod, Tier
 from billing.receipts import VerifiedReceipt, verify_receipt
 from core.errors import ApiError, ErrorCode
 
+CURRENT_STATUSES = (EntitlementStatus.TRIAL, EntitlementStatus.ACTIVE)
+
 
 def get_entitlement(*, user: User) -> Entitlement:
     """Return the stored entitlement, or an unsaved one with tier `none`."""
@@ -16,16 +18,16 @@ def get_entitlement(*, user: User) -> Entitlement:
 
 
 def sync_entitlement(*, user: User, store: str, receipt: str) -> Entitlement:
-    """Apply a store receipt, unless a newer one has already been applied."""
+    """Apply a store receipt, unless the entitlement supersedes it."""
     verified = verify_receipt(store=store, receipt=receipt)
     with transaction.atomic():
-        claim_subscription(user=user, store=store, transaction_id=verified.transaction_id)
+        subscription = claim_subscription(
+            user=user, store=store, transaction_id=verified.transaction_id
+        )
         entitlement, _ = Entitlement.objects.select_for_update().get_or_create(user=user)
-        if (
-            entitlement.receipt_issued_at is None
-            or entitlement.receipt_issued_at < verified.issued_at
-        ):
+        if not is_receipt_superseded(verified, subscription, entitlement):
             apply_receipt(entitlement, verified)
+            entitlement.subscription = subscription
             entitlement.save()
     return entitlement
 
@@ -43,12 +45,26 @@ def grant_entitlement(*, user: User, tier: Tier, duration: timedelta) -> Entitle
     return entitlement
 
 
-def claim_subscription(*, user: User, store: str, transaction_id: str) -> None:
+def claim_subscription(*, user: User, store: str, transaction_id: str) -> StoreSubscription:
     subscription, _ = StoreSubscription.objects.get_or_create(
         store=store, transaction_id=transaction_id, defaults={"user": user}
     )
     if subscription.user_id != user.id:
         raise ApiError(ErrorCode.RECEIPT_IN_USE, "receipt belongs to another account")
+    return subscription
+
+
+def is_receipt_superseded(
+    receipt: VerifiedReceipt, subscription: StoreSubscription, entitlement: Entitlement
+) -> bool:
+    if entitlement.receipt_issued_at and receipt.issued_at <= entitlement.receipt_issued_at:
+        return True
+    # A user who changes stores has two subscriptions. The end of one must not end the other.
+    return (
+        subscription.id != entitlement.subscription_id
+        and entitlement.status in CURRENT_STATUSES
+        and receipt.state not in CURRENT_STATUSES
+    )
 
 
 def apply_receipt(entitlement: Entitlement, receipt: VerifiedReceipt) -> None:

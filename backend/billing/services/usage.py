@@ -82,8 +82,8 @@ def check_usage(*, user: User, counter: Counter) -> None:
         raise build_limit_error(counter, limit)
 
 
-def increment_usage(*, user: User, counter: Counter) -> str:
-    """Count one use, or raise as check_usage does. Return the key of the month charged."""
+def increment_usage(*, user: User, counter: Counter) -> None:
+    """Count one use, or raise as check_usage does."""
     # Deferred foreign-key checks lock the referenced rows. Running them now makes the counter
     # the last row that every transaction locks, which prevents deadlocks.
     connection.check_constraints()
@@ -93,7 +93,6 @@ def increment_usage(*, user: User, counter: Counter) -> str:
     row_below_limit = UsageCounter.objects.filter(id=row.id, **{f"{column}__lt": limit})
     if row_below_limit.update(**{column: F(column) + 1}) == 0:
         raise build_limit_error(counter, limit)
-    return row.month_key
 
 
 def refund_usage(*, user: User, counter: Counter, month_key: str) -> None:

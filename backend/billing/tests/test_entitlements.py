@@ -108,6 +108,16 @@ def test_older_receipt_does_not_replace_a_newer_state(user, move_to_day):
     assert response.json()["status"] == "expired"
 
 
+@pytest.mark.parametrize("state", ["grace", "expired"])
+def test_end_of_a_former_subscription_keeps_the_current_one(user, move_to_day, state):
+    sync_receipt(user, "active", issued_day=0, expiry_day=30)
+    move_to_day(5)
+
+    response = sync_receipt(user, state, issued_day=5, expiry_day=5, transactionId="former")
+
+    assert response.json()["status"] == "active"
+
+
 def test_receipt_belongs_to_one_account(user):
     sync_receipt(user, "active", issued_day=0, expiry_day=30)
 
