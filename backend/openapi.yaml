@@ -2393,13 +2393,11 @@ paths:
         name: location
         schema:
           type: string
-          minLength: 1
           maxLength: 200
       - in: query
         name: q
         schema:
           type: string
-          minLength: 1
           maxLength: 200
       - in: query
         name: remote
@@ -3880,12 +3878,13 @@ components:
           nullable: true
           oneOf:
           - type: string
-            maxLength: 2000
             format: uri
+            maxLength: 2000
           - type: string
             maxLength: 0
         notes:
           type: string
+          nullable: true
           maxLength: 2000
         cvId:
           type: string
@@ -3942,7 +3941,7 @@ components:
           format: uuid
         title:
           type: string
-          minLength: 1
+          nullable: true
           maxLength: 80
       required:
       - fileKey
@@ -5192,12 +5191,13 @@ components:
           nullable: true
           oneOf:
           - type: string
-            maxLength: 2000
             format: uri
+            maxLength: 2000
           - type: string
             maxLength: 0
         notes:
           type: string
+          nullable: true
           maxLength: 2000
         cvId:
           type: string

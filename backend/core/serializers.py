@@ -5,9 +5,14 @@ from django.core.validators import URLValidator
 from drf_spectacular.extensions import OpenApiSerializerFieldExtension
 from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
+from rest_framework.fields import empty
 
 from core.choices import Counter
 from core.errors import ErrorCode
+
+MAX_URL_LENGTH = 2000
+
+validate_http_url = URLValidator(["http", "https"], message="Not an http or https URL.")
 
 
 class EnumField(serializers.ChoiceField):
@@ -33,10 +38,14 @@ class EnumFieldSchema(OpenApiSerializerFieldExtension):  # type: ignore[no-untyp
         return {"type": "string", "enum": [member.value for member in self.target.enum_type]}
 
 
-class HttpUrlField(serializers.CharField):
+class OptionalTextField(serializers.CharField):
+    """Text that may be omitted, blank or null. Null is read as an empty string."""
+
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(max_length=2000, **kwargs)
-        self.validators.append(URLValidator(["http", "https"], message="Not an http or https URL."))
+        super().__init__(required=False, allow_blank=True, allow_null=True, **kwargs)
+
+    def run_validation(self, data: Any = empty) -> str:
+        return super().run_validation(data) or ""
 
 
 @extend_schema_serializer(component_name="ErrorBody")

@@ -5,24 +5,38 @@ CJK text as one token. Filters are terms too, so that one index scan answers any
 """
 
 import re
+from collections.abc import Iterable
 from functools import lru_cache
 
 from ats.keywords import split_search_terms
 from ats.keywords.stemming import MAX_UNSTEMMED_LENGTH, stem_word
 from ats.keywords.tokenizer import WORD_CACHE_SIZE, is_cjk
-from jobs.models import PostingContent
+from jobs.models import JobPosting
 
 # Keeps each term far below the size limit of a GIN index entry.
 MAX_TERM_LENGTH = 60
+# Long enough that JavaScript is not a compound of Java, nor international of intern.
+MIN_COMPOUND_LENGTH = 14
+MIN_COMPOUND_PART_LENGTH = 6
 
-# Latin-script words lose only their plural ending. A Snowball stemmer would also merge engineer
-# with engine and accountant with account. A rule that removes `es` also removes `e`, so that
-# both coach/coaches and cache/caches share a stem.
+# Latin-script words lose only plural and feminine endings. A Snowball stemmer would also merge
+# engineer with engine and accountant with account. A rule that removes `es` also removes `e`, so
+# that both coach/coaches and cache/caches share a stem.
 PLURAL_RULES = (
     (re.compile(r"ies?$"), "y"),
     (re.compile(r"(ch|sh|ss|x|ion|...[dst]or)es?$"), r"\1"),
     (re.compile(r"(?<!s)s$"), ""),
 )
+FEMININE_RULES = (
+    (re.compile(r"(?<=..)(er|eur|or|ist|nt|kt|zt|ar)in(?:nen)?$"), r"\1"),  # Entwicklerin
+    (re.compile(r"(fach|kauf)(?:frau|mann)$"), r"\1kraft"),  # Pflegefachfrau
+    (re.compile(r"(?<=...)(?:euse|(?<=t)rice)$"), "eur"),  # développeuse, directrice
+    (re.compile(r"(?<=...)(ier|ien|ant|eur)n?e$"), r"\1"),  # infirmière, technicienne
+    (re.compile(r"(?<=...)(er|eir|ad|ic|ari|iv|og)a$"), r"\1o"),  # enfermera, enfermeira
+    (re.compile(r"(?<=...)ora$"), "or"),  # vendedora
+)
+# München, which is indexed as munchen, is also written Muenchen.
+UMLAUT_TRANSLITERATION = re.compile(r"(?<=[aou])e(?=..)")
 # Without the final `s`, each is a common word with another meaning.
 UNSTEMMED_WORDS = frozenset({"news", "goods", "rails", "windows"})
 
@@ -34,7 +48,12 @@ def stem_term(term: str) -> str:
         return term
     if not term.isascii():
         return stem_word(term, "en")  # Arabic, Cyrillic and Devanagari select their own stemmer.
-    for pattern, replacement in PLURAL_RULES:
+    singular = apply_first_rule(PLURAL_RULES, term)
+    return apply_first_rule(FEMININE_RULES, UMLAUT_TRANSLITERATION.sub("", singular))
+
+
+def apply_first_rule(rules: Iterable[tuple[re.Pattern[str], str]], term: str) -> str:
+    for pattern, replacement in rules:
         if pattern.search(term):
             return pattern.sub(replacement, term)
     return term
@@ -50,11 +69,25 @@ def split_indexed_terms(text: str) -> set[str]:
     return terms | {character for term in terms if is_cjk(term) for character in term}
 
 
-def build_posting_terms(posting: PostingContent) -> set[str]:
-    text = "\n".join([posting.title, posting.company, posting.location, posting.description])
+def split_compound_parts(text: str) -> set[str]:
+    """Return the prefixes and suffixes of long words, so that Pflege finds Pflegefachkraft."""
+    return {
+        stem_term(part)
+        for term in split_terms(text)
+        if len(term) >= MIN_COMPOUND_LENGTH
+        for length in range(MIN_COMPOUND_PART_LENGTH, len(term))
+        for part in (term[:length], term[-length:])
+    }
+
+
+def set_posting_terms(posting: JobPosting) -> None:
+    title_terms = split_indexed_terms(f"{posting.title}\n{posting.company}")
+    title_terms |= split_compound_parts(posting.title)
     location_terms = split_indexed_terms(posting.location)
-    return split_indexed_terms(text) | build_filter_terms(
-        location_terms, posting.remote, posting.seniority
+    filter_terms = build_filter_terms(location_terms, posting.remote, posting.seniority)
+    posting.title_terms = sorted(title_terms)
+    posting.search_terms = sorted(
+        split_indexed_terms(posting.description) | title_terms | location_terms | filter_terms
     )
 
 

@@ -24,8 +24,8 @@ class ChosenCvSerializer(serializers.Serializer[Any]):
 
 
 class JobSearchSerializer(serializers.Serializer[Any]):
-    q = serializers.CharField(source="query", max_length=200, required=False)
-    location = serializers.CharField(max_length=200, required=False)
+    q = serializers.CharField(source="query", max_length=200, required=False, allow_blank=True)
+    location = serializers.CharField(max_length=200, required=False, allow_blank=True)
     remote = serializers.BooleanField(required=False, allow_null=True)
     seniority = EnumField(Seniority, required=False)
     days = serializers.IntegerField(min_value=1, max_value=3650, required=False)

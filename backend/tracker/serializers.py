@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from core.serializers import EnumField, HttpUrlField
+from core.serializers import MAX_URL_LENGTH, EnumField, OptionalTextField, validate_http_url
 from tracker.models import MAX_NOTES_LENGTH, Application, Stage, StageChange
 
 
@@ -34,16 +34,11 @@ class UpdateApplicationSerializer(serializers.Serializer[Any]):
     title = serializers.CharField(max_length=200, required=False)
     stage = EnumField(Stage, required=False)
     applied_at = serializers.DateField(required=False)
-    job_url = HttpUrlField(required=False, allow_blank=True, allow_null=True)
-    notes = serializers.CharField(
-        max_length=MAX_NOTES_LENGTH, required=False, allow_blank=True, trim_whitespace=False
-    )
+    job_url = OptionalTextField(max_length=MAX_URL_LENGTH, validators=[validate_http_url])
+    notes = OptionalTextField(max_length=MAX_NOTES_LENGTH, trim_whitespace=False)
     cv_id = serializers.UUIDField(required=False, allow_null=True)
     cover_letter_id = serializers.UUIDField(required=False, allow_null=True)
     job_description_id = serializers.UUIDField(required=False, allow_null=True)
-
-    def validate_job_url(self, url: str | None) -> str:
-        return url or ""
 
 
 class CreateApplicationSerializer(UpdateApplicationSerializer):

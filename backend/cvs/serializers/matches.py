@@ -6,7 +6,7 @@ from ats.document import ParserRisk
 from ats.keywords import SkillKind
 from ats.scoring import Grade
 from core.choices import Seniority
-from core.serializers import EnumField
+from core.serializers import EnumField, OptionalTextField
 from cvs.models import MAX_JOB_TEXT_LENGTH, JobDescription, MatchResult
 
 MIN_JOB_TEXT_LENGTH = 80
@@ -24,16 +24,8 @@ class JobDescriptionSerializer(serializers.Serializer[JobDescription]):
 
 class CreateJobDescriptionSerializer(serializers.Serializer[Any]):
     text = serializers.CharField(min_length=MIN_JOB_TEXT_LENGTH, max_length=MAX_JOB_TEXT_LENGTH)
-    title = serializers.CharField(max_length=200, required=False, allow_blank=True, allow_null=True)
-    company = serializers.CharField(
-        max_length=200, required=False, allow_blank=True, allow_null=True
-    )
-
-    def validate_title(self, title: str | None) -> str:
-        return title or ""
-
-    def validate_company(self, company: str | None) -> str:
-        return company or ""
+    title = OptionalTextField(max_length=200)
+    company = OptionalTextField(max_length=200)
 
 
 class CreateMatchSerializer(CreateJobDescriptionSerializer):

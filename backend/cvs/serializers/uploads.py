@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from core.serializers import OptionalTextField
 from cvs.models import MAX_TITLE_LENGTH
 from files.models import StoredFile
 
@@ -18,4 +19,4 @@ class StoredFileSerializer(serializers.Serializer[StoredFile]):
 class CreateCvSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(source="cv_id")
     file_key = serializers.UUIDField()
-    title = serializers.CharField(max_length=MAX_TITLE_LENGTH, required=False)
+    title = OptionalTextField(max_length=MAX_TITLE_LENGTH)

@@ -6,6 +6,7 @@ from datetime import UTC, datetime
 from dateutil import parser as date_parser
 
 LEADING_YEAR = re.compile(r"\d{4}")
+ISO_DATE = re.compile(r"\d{4}-\d\d-\d\d")
 DOTTED_DATE = re.compile(r"\d{1,2}\.\d{1,2}\.\d{2}")
 # dateutil follows POSIX, in which GMT+2 is two hours behind UTC.
 OFFSET_PREFIX = re.compile(r"(?:GMT|UTC)(?=[+-])")
@@ -20,12 +21,13 @@ class DateError(Exception):
 def parse_date(text: str) -> datetime:
     """Return the instant that text names. A time with no zone is UTC."""
     text = OFFSET_PREFIX.sub("", text)
+    default_dates = DEFAULT_DATES[:1] if ISO_DATE.match(text) else DEFAULT_DATES
     try:
         instants = {
             date_parser.parse(
                 text, default=default, dayfirst=is_day_first, tzinfos=get_offset_seconds
             ).astimezone(UTC)
-            for default in DEFAULT_DATES
+            for default in default_dates
             for is_day_first in list_day_first_options(text)
         }
     except (ValueError, OverflowError) as error:

@@ -6,13 +6,14 @@ from itertools import islice
 
 from django.utils import timezone
 from pydantic.alias_generators import to_camel
+from rest_framework.serializers import ValidationError, as_serializer_error
 
 from ats.keywords import extract_keywords
 from cvs.models import KEYWORDS_ADAPTER
 from jobs.importing.readers import RejectedRow, Row
-from jobs.importing.validation import PostingRowSerializer
+from jobs.importing.validation import ROW_SERIALIZER
 from jobs.models import JobPosting
-from jobs.search_terms import build_posting_terms, split_indexed_terms
+from jobs.search_terms import set_posting_terms
 
 BATCH_SIZE = 500
 MAX_QUOTED_VALUE_LENGTH = 60
@@ -36,15 +37,16 @@ def import_rows(rows: Iterator[Row | RejectedRow]) -> Iterator[BatchResult]:
 
 
 def build_posting(row: Row) -> JobPosting | RejectedRow:
-    serializer = PostingRowSerializer(data=row.values)
-    if not serializer.is_valid():
+    try:
+        values = ROW_SERIALIZER.run_validation(row.values)
+    except ValidationError as error:
         causes = [
             f"{format_field(row, name)}: {messages[0]}"
-            for name, messages in serializer.errors.items()
+            for name, messages in as_serializer_error(error).items()
         ]
         return RejectedRow(row.position, " ".join(causes))
 
-    posting = JobPosting(**serializer.validated_data, imported_at=timezone.now())
+    posting = JobPosting(**values, imported_at=timezone.now())
     keywords = extract_keywords(
         posting.get_match_text(),
         title=posting.title,
@@ -52,8 +54,7 @@ def build_posting(row: Row) -> JobPosting | RejectedRow:
         location=posting.location,
     )
     posting.keywords = KEYWORDS_ADAPTER.dump_python(keywords, mode="json")
-    posting.search_terms = sorted(build_posting_terms(posting))
-    posting.title_terms = sorted(split_indexed_terms(f"{posting.title}\n{posting.company}"))
+    set_posting_terms(posting)
     return posting
 
 

@@ -10,13 +10,13 @@ from typing import Any, TextIO
 
 from pydantic.alias_generators import to_camel
 
-from jobs.importing.validation import PostingRowSerializer
+from jobs.importing.validation import ROW_SERIALIZER
 
 CSV_DELIMITERS = ",;\t|"
 MAX_TITLE_LINE_COUNT = 20
 MAX_CSV_CELL_LENGTH = 10_000_000
 
-ROW_FIELDS = PostingRowSerializer().get_fields()
+ROW_FIELDS = ROW_SERIALIZER.get_fields()
 FIELD_BY_NORMALIZED_NAME = {name.replace("_", ""): name for name in ROW_FIELDS}
 REQUIRED_FIELDS = [name for name, field in ROW_FIELDS.items() if field.required]
 

@@ -8,7 +8,7 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from core.choices import Seniority
-from core.serializers import HttpUrlField
+from core.serializers import MAX_URL_LENGTH, validate_http_url
 from cvs.seniority import infer_seniority
 from jobs.importing.dates import DateError, parse_date
 from jobs.importing.html_text import convert_html_to_text, decode_entities
@@ -51,7 +51,7 @@ class PostingRowSerializer(serializers.Serializer[Any]):
     remote = SpreadsheetBooleanField(default=False)
     seniority = serializers.CharField(required=False)
     posted_at = serializers.CharField(max_length=100)
-    url = HttpUrlField()
+    url = serializers.CharField(max_length=MAX_URL_LENGTH, validators=[validate_http_url])
     description = serializers.CharField(max_length=MAX_DESCRIPTION_LENGTH)
 
     def to_internal_value(self, data: dict[str, Any]) -> Any:
@@ -94,3 +94,7 @@ class PostingRowSerializer(serializers.Serializer[Any]):
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         return {"seniority": infer_seniority(attrs["title"]) or "", **attrs}
+
+
+# One instance validates every row, because each new instance deep-copies its fields.
+ROW_SERIALIZER = PostingRowSerializer()

@@ -61,11 +61,13 @@ def search_postings(
     *, filters: SearchFilters, cursor: SearchCursor
 ) -> tuple[list[JobPosting], SearchCursor | None]:
     """Return one page of postings, and the cursor of the next page if there is one."""
-    candidates = find_candidates(filters, cursor)
     query_terms = split_terms(filters.query)
+    # With no query there is nothing to rank, so the window is read only up to the end of the page.
+    ranked_count = WINDOW_SIZE if query_terms else cursor.offset + PAGE_SIZE
+    candidates = find_candidates(filters, cursor, limit=ranked_count + 1)
     # The sort is stable, so equally relevant postings stay newest first.
     ranking = sorted(
-        candidates[:WINDOW_SIZE],
+        candidates[:ranked_count],
         key=lambda candidate: -len(query_terms.intersection(candidate.title_terms)),
     )
     page_ids = [candidate.id for candidate in ranking[cursor.offset : cursor.offset + PAGE_SIZE]]
@@ -84,8 +86,8 @@ def build_next_cursor(candidates: list[Candidate], offset: int) -> SearchCursor 
     return SearchCursor(candidates[WINDOW_SIZE].posted_at, candidates[WINDOW_SIZE].id)
 
 
-def find_candidates(filters: SearchFilters, cursor: SearchCursor) -> list[Candidate]:
-    """Return the matches of the cursor's window and the first of the next, newest first."""
+def find_candidates(filters: SearchFilters, cursor: SearchCursor, limit: int) -> list[Candidate]:
+    """Return up to limit matches from the start of the cursor's window, newest first."""
     filter_terms = build_filter_terms(
         split_terms(filters.location), filters.remote, filters.seniority
     )
@@ -94,10 +96,10 @@ def find_candidates(filters: SearchFilters, cursor: SearchCursor) -> list[Candid
 
     recent_cutoff = find_recent_cutoff(cursor) if terms else None
     if recent_cutoff and recent_cutoff > min_posted_at:
-        candidates = query_candidates(terms, recent_cutoff, cursor)
-        if len(candidates) > WINDOW_SIZE:
+        candidates = query_candidates(terms, recent_cutoff, cursor, limit)
+        if len(candidates) == limit:
             return candidates
-    return query_candidates(terms, min_posted_at, cursor)
+    return query_candidates(terms, min_posted_at, cursor, limit)
 
 
 def find_recent_cutoff(cursor: SearchCursor) -> datetime | None:
@@ -106,7 +108,7 @@ def find_recent_cutoff(cursor: SearchCursor) -> datetime | None:
 
 
 def query_candidates(
-    terms: set[str], min_posted_at: datetime, cursor: SearchCursor
+    terms: set[str], min_posted_at: datetime, cursor: SearchCursor, limit: int
 ) -> list[Candidate]:
     parameters: dict[str, Any] = {
         "terms": sorted(terms),
@@ -114,7 +116,7 @@ def query_candidates(
         "max_posted_at": cursor.posted_at,
         "max_id": cursor.posting_id,
         "expiry_cutoff": calculate_expiry_cutoff(),
-        "limit": WINDOW_SIZE + 1,
+        "limit": limit,
     }
     with connection.cursor() as database_cursor:
         database_cursor.execute(NEWEST_MATCHES_SQL if terms else NEWEST_POSTINGS_SQL, parameters)

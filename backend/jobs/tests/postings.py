@@ -12,8 +12,8 @@ def build_row(**values):
         "title": "Analyst",
         "company": "Brightcart",
         "location": "Leeds",
-        "posted_at": "2025-01-05T09:00:00Z",
-        "url": "https://example.com/j1",
+        "posted_at": "2026-04-17T14:30:00Z",
+        "url": "https://example.com/careers/analyst",
         "description": "Requirements: Python and Terraform.",
     }
     return Row("line 1", default_values | values)

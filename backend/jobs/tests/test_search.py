@@ -44,6 +44,21 @@ def test_query_finds_only_matching_postings(api_client, query, matching_text, ot
 
 
 @pytest.mark.parametrize(
+    ("query", "matching_title", "other_title"),
+    [
+        ("Pflege", "Pflegefachkraft (m/w/d)", "Koch"),
+        ("Entwicklerin", "Softwareentwickler", "Entwicklungshelfer"),
+        ("intern", "Sales Intern", "International Buyer"),
+    ],
+)
+def test_query_finds_parts_of_long_compound_titles(api_client, query, matching_title, other_title):
+    create_posting("match", title=matching_title)
+    create_posting("other", title=other_title)
+
+    assert search_ids(api_client, q=query) == ["match"]
+
+
+@pytest.mark.parametrize(
     ("parameters", "matching_values", "other_values"),
     [
         ({"location": "zurich"}, {"location": "Zürich"}, {"description": "Trips to Zürich"}),
@@ -60,12 +75,13 @@ def test_filter_keeps_only_matching_postings(api_client, parameters, matching_va
     assert search_ids(api_client, **parameters) == ["match"]
 
 
-def test_empty_parameters_filter_nothing(api_client):
+@pytest.mark.parametrize("text", ["", " "])
+def test_empty_parameters_filter_nothing(api_client, text):
     create_posting("older", age_days=2, remote=True)
     create_posting("newer", age_days=1)
 
     result_ids = search_ids(
-        api_client, q="", location="", remote="", seniority="", days="", cvId=""
+        api_client, q=text, location=text, remote="", seniority="", days="", cvId=""
     )
 
     assert result_ids == ["newer", "older"]
