@@ -1,7 +1,7 @@
 """Accepts a CV file and queues its processing."""
 
+import re
 import unicodedata
-from pathlib import PurePosixPath
 from urllib.parse import unquote
 from uuid import UUID
 
@@ -18,6 +18,9 @@ from files.services import get_file, store_file
 
 MAX_UPLOAD_BYTES = 5 * 1024**2
 DEFAULT_TITLE = "CV"
+EXTENSION_PATTERN = re.compile(r"(?:\.(?:pdf|docx?))+$", re.IGNORECASE)
+# Django truncates a name to 255 characters, which can split the last escape before the extension.
+PARTIAL_ESCAPE_PATTERN = re.compile(r"%[0-9A-F]?(?=\.\w+$)")
 
 CONTENT_TYPE_BY_FILE_TYPE = {
     FileType.PDF: "application/pdf",
@@ -37,12 +40,18 @@ def store_cv_file(*, user: User, file_name: str, content: bytes) -> StoredFile:
     except DocumentError as error:
         message = f"file cannot be read as a PDF or DOCX: code={error.code}"
         raise ApiError(ErrorCode(error.code), message, params=error.params) from error
-
-    # React Native percent-encodes the file name of a multipart part.
-    name = "".join(char for char in unquote(file_name) if unicodedata.category(char) != "Cc")
     return store_file(
-        user=user, name=name, content_type=CONTENT_TYPE_BY_FILE_TYPE[file_type], content=content
+        user=user,
+        name=decode_file_name(file_name),
+        content_type=CONTENT_TYPE_BY_FILE_TYPE[file_type],
+        content=content,
     )
+
+
+def decode_file_name(file_name: str) -> str:
+    """React Native percent-encodes the file name of a multipart part."""
+    name = unquote(PARTIAL_ESCAPE_PATTERN.sub("", file_name), errors="ignore")
+    return "".join(char for char in name if unicodedata.category(char) != "Cc")
 
 
 def create_cv(*, user: User, cv_id: UUID, file_key: UUID, title: str = "") -> CvDocument:
@@ -71,5 +80,5 @@ def create_cv(*, user: User, cv_id: UUID, file_key: UUID, title: str = "") -> Cv
 
 
 def derive_title(file_name: str) -> str:
-    stem = unicodedata.normalize("NFC", PurePosixPath(file_name).stem)
+    stem = unicodedata.normalize("NFC", EXTENSION_PATTERN.sub("", file_name))
     return " ".join(stem.replace("_", " ").split())[:MAX_TITLE_LENGTH] or DEFAULT_TITLE

@@ -51,11 +51,19 @@ def test_import_parses_the_file_and_counts_one_score(api_client, user, build_fil
         ("Re\u0301sume\u0301.docx", "Résumé"),
         ("a%00b.docx", "ab"),
         ("_.docx", "CV"),
+        ("J. Smith CV", "J. Smith CV"),
+        ("CV.docx.PDF", "CV"),
+        ("%D0%AF" * 50 + ".pdf", "Я" * 41),
         ("x" * 200 + ".docx", "x" * 80),
     ],
 )
 def test_title_defaults_to_the_file_name(api_client, file_name, expected_title):
     assert import_cv(api_client, build_sample_docx(), file_name)["title"] == expected_title
+
+
+@pytest.mark.parametrize("title", [None, " "])
+def test_empty_title_defaults_to_the_file_name(api_client, title):
+    assert start_import(api_client, build_sample_docx(), title=title).json()["title"] == "cv"
 
 
 def test_scanned_pdf_fails_and_leaves_nothing(api_client, user, list_stored_files):

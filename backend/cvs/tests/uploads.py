@@ -7,9 +7,9 @@ def upload_file(client, content, name="cv.docx"):
     return client.post("/files", {"file": SimpleUploadedFile(name, content)}, format="multipart")
 
 
-def start_import(client, content, name="cv.docx"):
+def start_import(client, content, name="cv.docx", **fields):
     file_key = upload_file(client, content, name).json()["fileKey"]
-    return client.post("/cvs", {"id": uuid.uuid4(), "fileKey": file_key})
+    return client.post("/cvs", {"id": uuid.uuid4(), "fileKey": file_key, **fields})
 
 
 def import_cv(client, content, name="cv.docx"):
