@@ -164,7 +164,7 @@ REST_FRAMEWORK = {
     "DEFAULT_THROTTLE_CLASSES": ["core.rate_limits.WriteThrottle"],
     "DEFAULT_PARSER_CLASSES": ["core.media_types.CamelCaseJsonParser"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "core.media_types.IgnoreAcceptNegotiation",
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["core.media_types.CamelCaseJsonRenderer"],
     "DEFAULT_PAGINATION_CLASS": "core.pagination.NewestFirstPagination",
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "DEFAULT_METADATA_CLASS": None,

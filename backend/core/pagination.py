@@ -5,7 +5,8 @@ from rest_framework.response import Response
 
 
 class NewestFirstPagination(CursorPagination):
-    page_size = 50
+    # The app reads most lists in full for offline use, and each page costs it a round trip.
+    page_size = 200
     ordering = "-created_at"
 
     def get_paginated_response(self, data: Any) -> Response:

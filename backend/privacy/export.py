@@ -9,10 +9,10 @@ from django.apps import apps
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db.models import Model, QuerySet
 from django.utils.text import get_valid_filename
-from djangorestframework_camel_case.util import camelize
 
 from accounts.models import User
 from accounts.serializers import UserSerializer
+from core.media_types import camelize_keys
 from files.models import StoredFile
 from files.services import filter_unreferenced, read_file
 
@@ -45,7 +45,7 @@ def write_records(user: User, stream: IO[bytes]) -> None:
 
 
 def encode_record(record: object) -> bytes:
-    text = json.dumps(camelize(record), cls=DjangoJSONEncoder, ensure_ascii=False, indent=2)
+    text = json.dumps(camelize_keys(record), cls=DjangoJSONEncoder, ensure_ascii=False, indent=2)
     return text.encode()
 
 

@@ -37,10 +37,12 @@ class Application(OwnedModel):
     edit_timestamps = models.JSONField(default=dict)
     updated_at = models.DateTimeField(auto_now=True)
 
+    prefetched_stage_changes: list["StageChange"]  # Set by list_applications.
+
     @property
     def stage_history(self) -> list["StageChange"]:
         """Return the stage changes, oldest first, without repeats of the preceding stage."""
-        runs = groupby(self.stage_changes.all(), key=lambda change: change.stage)
+        runs = groupby(self.prefetched_stage_changes, key=lambda change: change.stage)
         return [next(changes) for _, changes in runs]
 
     @property

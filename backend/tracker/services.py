@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Prefetch, QuerySet
 from django.utils import timezone
 
 from accounts.models import OwnedModel, User
@@ -23,7 +23,9 @@ LINKED_MODEL_BY_FIELD: dict[str, type[OwnedModel]] = {
 
 
 def list_applications(*, user: User) -> QuerySet[Application]:
-    return Application.objects.filter(user=user).prefetch_related("stage_changes")
+    # Without to_attr, Django builds a QuerySet for each application.
+    prefetch = Prefetch("stage_changes", to_attr="prefetched_stage_changes")
+    return Application.objects.filter(user=user).prefetch_related(prefetch)  # type: ignore[no-redef]
 
 
 def get_application(*, user: User, application_id: UUID) -> Application:

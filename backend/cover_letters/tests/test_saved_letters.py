@@ -65,9 +65,15 @@ def test_repeated_save_succeeds(api_client, letter_url):
     assert api_client.patch(letter_url, payload).json()["revision"] == 2
 
 
-@pytest.mark.parametrize("body", ["a" * 20_001, "a\x00b"], ids=["too_long", "nul"])
-def test_rejects_invalid_body(api_client, letter_url, body):
-    assert list(api_client.patch(letter_url, {"body": body}).json()["fields"]) == ["body"]
+def test_rejects_an_overlong_body(api_client, letter_url):
+    assert list(api_client.patch(letter_url, {"body": "a" * 20_001}).json()["fields"]) == ["body"]
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_body"), [("a\0b 😀", "ab 😀"), (r"C:\u0000", r"C:\u0000"), ("\\\0", "\\")]
+)
+def test_saves_pasted_text_without_its_nul_characters(api_client, letter_url, body, expected_body):
+    assert api_client.patch(letter_url, {"body": body}).json()["body"] == expected_body
 
 
 def test_edit_clears_only_the_warnings_that_it_resolves(api_client, user):

@@ -1,4 +1,3 @@
-from dataclasses import asdict
 from uuid import UUID
 
 from accounts.models import User
@@ -42,7 +41,7 @@ def create_match(
             "cv": cv,
             "job_description": save_job_description(job_description),
             "match_percent": match.percent,
-            "keywords": [asdict(keyword) for keyword in match.keywords],
+            "keywords": [vars(keyword) for keyword in match.keywords],
             "missing_keywords": match.missing_terms,
             "parser_risks": cv.parser_risks,
         },

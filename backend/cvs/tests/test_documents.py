@@ -1,6 +1,7 @@
 import pytest
 
 from billing.plans import Tier
+from core.pagination import NewestFirstPagination
 from cvs.models import AtsReport, CvDocument
 from cvs.tests.factories import CvFactory, build_edited_sections, build_sections, create_scored_cv
 from cvs.tests.uploads import import_cv
@@ -18,15 +19,16 @@ def get_bullet_text(client, cv):
     return client.get(f"/cvs/{cv.id}").json()["sections"][1]["items"][2]["text"]
 
 
-def test_list_pages_hold_every_cv_newest_first(api_client, user):
-    for index in range(51):
+def test_list_pages_hold_every_cv_newest_first(api_client, user, monkeypatch):
+    monkeypatch.setattr(NewestFirstPagination, "page_size", 2)
+    for index in range(3):
         CvFactory(user=user, title=str(index))
 
     first_page = api_client.get("/cvs").json()
     last_page = api_client.get(first_page["next"]).json()
 
     titles = [cv["title"] for cv in first_page["results"] + last_page["results"]]
-    assert titles == [str(index) for index in range(50, -1, -1)]
+    assert titles == ["2", "1", "0"]
     assert last_page["next"] is None
 
 
@@ -84,7 +86,6 @@ def test_editing_needs_no_entitlement(api_client, user, cv):
     [
         pytest.param(build_sections() * 2, "sections", id="duplicate ids"),
         pytest.param(build_edited_sections("x" * 100_001), "sections", id="too much text"),
-        pytest.param(build_edited_sections("a\0b"), "sections.1.items.2.text", id="NUL"),
     ],
 )
 def test_invalid_sections_name_the_field(api_client, cv, sections, expected_field):

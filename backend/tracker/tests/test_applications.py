@@ -39,6 +39,13 @@ def test_stage_change_is_dated(api_client):
     ]
 
 
+@pytest.mark.parametrize("field", ["notes", "jobUrl"])
+def test_null_clears_an_optional_text(api_client, field):
+    create_application(api_client, **{field: "https://example.com"})
+
+    assert edit_application(api_client, day=2, **{field: None}).json()[field] == ""
+
+
 def test_last_write_wins_per_field(api_client):
     create_application(api_client)
     edit_application(api_client, day=9, stage="offer")
