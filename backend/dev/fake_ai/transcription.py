@@ -17,7 +17,7 @@ MIN_WORDS_PER_SECOND = 2
 
 class FakeTranscriptionProvider:
     def __init__(self, config: ProviderConfig) -> None:
-        self.config = config
+        pass
 
     def transcribe_audio(
         self, audio: bytes, *, file_name: str, language: str, prompt: str, deadline: Deadline

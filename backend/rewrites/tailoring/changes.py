@@ -8,9 +8,7 @@ from uuid import uuid4
 from ai.facts.validator import FactWarning
 from ats.document import Cv, CvLine, CvSection, LineKind, SectionKind
 from ats.headings import get_standard_heading
-from ats.keywords import Keyword, index_text
-
-LIST_SEPARATORS = {"ar": "، ", "zh": "、", "ja": "、"}
+from ats.keywords import LIST_SEPARATORS, Keyword, index_text
 
 
 class ChangeStatus(StrEnum):
