@@ -12,7 +12,7 @@ from ats.keywords.employer import (
     find_organization_acronyms,
     find_organization_words,
 )
-from ats.keywords.inflections import is_agent_noun
+from ats.keywords.inflections import is_agent_noun, is_verb_form
 from ats.keywords.labels import Mention, get_mention_term
 from ats.keywords.names import find_names
 from ats.keywords.post import Post, analyze_post
@@ -74,8 +74,18 @@ def _find_catalogued(post: Post, name_indexes: set[int], acronyms: set[str]) -> 
         importances[skill_id] = _calculate_importance(post, [item.start for item in mentions])
     for skill_id, importance in importances.most_common(MAX_KEYWORDS):
         mention = max(groups[skill_id], key=lambda item: post.passages[item.start])
-        keyword = mention.value.skill.create_keyword(get_mention_term(post.tokens, mention))
+        keyword = mention.value.skill.create_keyword(_get_term(post, mention))
         yield Candidate(keyword, importance + CATALOG_POINTS)
+
+
+def _get_term(post: Post, mention: Mention) -> str:
+    """Return mention as written, or the noun for an English verb: "Automation" for "automate"."""
+    start, end, label = mention
+    word = post.tokens.normalized_words[start]
+    is_single_word = end - start == 1 and label.language == "en"
+    if is_single_word and label.skill.kind is SkillKind.HARD and is_verb_form(word, label.words[0]):
+        return label.text
+    return get_mention_term(post.tokens, mention)
 
 
 def _is_requested(post: Post, mention: Mention) -> bool:

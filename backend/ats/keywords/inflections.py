@@ -33,8 +33,13 @@ def is_inflection(word: str, label_word: str, language: str) -> bool:
         endings = _GERMAN_ENDINGS if language == "de" else _NUMBER_AND_GENDER_ENDINGS
         prefix_length = Prefix.similarity(word, label_word)
         return word[prefix_length:] in endings and label_word[prefix_length:] in endings
-    is_verb_form = label_word.endswith(_ACTIVITY_ENDINGS) and word.endswith(_VERB_ENDINGS)
-    return is_verb_form or is_same_noun(word, label_word)
+    return is_verb_form(word, label_word) or is_same_noun(word, label_word)
+
+
+def is_verb_form(word: str, label_word: str) -> bool:
+    """Return whether an English word is a verb (automates) for an activity label (automation)."""
+    is_activity = label_word.endswith(_ACTIVITY_ENDINGS)
+    return is_activity and word != label_word and word.endswith(_VERB_ENDINGS)
 
 
 def is_same_noun(word: str, label_word: str) -> bool:

@@ -31,21 +31,6 @@ def infer_role(cv: Cv) -> Role | None:
     return _infer_role_from_skills(cv)
 
 
-def find_title_roles(text: str, language: str) -> list[Role]:
-    """Return the role of each job title in text, in text order."""
-    stemmed_text = stem_text(remove_links(text), language)
-    tokens = stemmed_text.tokens
-    spans = (
-        Span(start, end, role)
-        for code, stems in stemmed_text.stems_by_language.items()
-        for start, end, (role, title_words) in load_title_table(code).find_spans(stems)
-        if tokens.is_phrase(start, end)
-        and _is_title_form(tokens.normalized_words[start:end], title_words, code)
-        and not _precedes_address_word(stemmed_text, end)
-    )
-    return [span.value for span in select_longest_spans(spans)]
-
-
 @cache
 def load_title_table(language: str) -> PhraseTable[tuple[Role, list[str]]]:
     """Map each title of language to its role and its normalized words."""
@@ -97,8 +82,18 @@ def _is_entry(line: CvLine) -> bool:
 
 
 def _find_roles(lines: Iterable[CvLine], language: str) -> list[Role]:
+    """Return the role of each job title in lines, in text order."""
     line_starts = "\n".join(line.text[:MAX_TITLE_LINE_LENGTH] for line in lines)
-    return find_title_roles(line_starts, language)
+    text = stem_text(remove_links(line_starts), language)
+    spans = (
+        Span(start, end, role)
+        for code, stems in text.stems_by_language.items()
+        for start, end, (role, title_words) in load_title_table(code).find_spans(stems)
+        if text.tokens.is_phrase(start, end)
+        and _is_title_form(text.tokens.normalized_words[start:end], title_words, code)
+        and not _precedes_address_word(text, end)
+    )
+    return [span.value for span in select_longest_spans(spans)]
 
 
 def _precedes_address_word(text: StemmedText, end: int) -> bool:

@@ -12,7 +12,7 @@ from ats.keywords.vocabulary import Cue, CueKind, Vocabulary, select_cues
 
 MAX_HEADER_WORDS = 40
 MAX_HEADING_EXTRA_WORDS = 3
-MAX_UNKNOWN_HEADING_WORDS = 7
+MAX_SHORT_LINE_WORDS = 7
 
 _BLANK_LINE = re.compile(r"\n[ \t\r]*+\n")
 _BULLET = re.compile(r"\n[ \t]*+(?:[-–—•●▪・·]|\* )")
@@ -118,7 +118,12 @@ class SectionFinder:
             return False
         if self._precedes_colon(cue):
             return True
-        if "?" not in separator and (cue.end >= sentence.stop or words[cue.end].islower()):
+        precedes_capital = cue.end < sentence.stop and not words[cue.end].islower()
+        # A short item such as "Continuing Education Credits" has lost no line break.
+        is_short_item = len(sentence) <= MAX_SHORT_LINE_WORDS and is_list_item(
+            self.tokens, sentence
+        )
+        if is_short_item or not (precedes_capital or "?" in separator):
             return False
         # Inside a sentence, one word is too little to ignore text: "explain Benefits Statements".
         is_distinctive = has_several_words or _PASSAGE_BY_HEADING[cue.value] >= Passage.DUTY
@@ -162,7 +167,7 @@ class SectionFinder:
     def _is_short_line(self, line: range) -> bool:
         before, after = self.tokens.separators[line.start], self.tokens.separators[line.stop]
         is_whole_line = "\n" in before and "\n" in after and not _BULLET.search(before)
-        return is_whole_line and len(line) <= MAX_UNKNOWN_HEADING_WORDS and "." not in after
+        return is_whole_line and len(line) <= MAX_SHORT_LINE_WORDS and "." not in after
 
     def _is_set_apart(self, line: range) -> bool:
         """Accept a short line before a colon or a list, or with a blank line only above it."""

@@ -10,12 +10,13 @@ class SkillKind(StrEnum):
 
 
 WEIGHT_BY_KIND = {SkillKind.HARD: 2, SkillKind.SOFT: 1}
+LIST_SEPARATORS = {"ar": "، ", "zh": "、", "ja": "、"}
 
 
 @dataclass(frozen=True)
 class Keyword:
     key: str  # A catalog skill id, or "phrase:" and the stems of an uncatalogued skill.
-    term: str  # As written in the source text.
+    term: str  # As written in the source text; extraction gives the noun for a verb.
     kind: SkillKind
     weight: int
 

@@ -76,6 +76,7 @@ def test_generic_requirement_is_not_a_skill(text):
         "About us\nOur machine learning changes logistics.",
         "We can offer you:\n- Counselling\n- Physiotherapy",
         "Northfield is a family-run firm in real estate.",
+        "Benefits\n- Continuing Education Credits\n- Massage",
         "Our process\nPair programming and system design",
     ],
 )
@@ -173,6 +174,10 @@ def test_phrase_that_only_resembles_a_skill_is_ignored(text):
 
 def test_job_title_of_a_colleague_is_not_a_skill():
     assert extract_terms("You will write Python with our project managers.") == ["Python"]
+
+
+def test_hard_skill_written_as_a_verb_is_shown_as_its_noun():
+    assert extract_terms("You will automate the checks.") == ["Automation"]
 
 
 def test_only_the_lowest_degree_is_a_keyword():
