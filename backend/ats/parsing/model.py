@@ -16,6 +16,7 @@ class TextStyle(NamedTuple):
     is_bold: bool = False
     is_italic: bool = False
     color: int = 0  # 0xRRGGBB
+    has_caps: bool = False  # Lowercase letters are shown as capitals or small capitals.
 
 
 @dataclass(slots=True, eq=False)
@@ -24,7 +25,8 @@ class Paragraph:
     style: TextStyle
     is_bullet: bool = False
     has_rule: bool = False  # It is underlined or shaded, or has a horizontal rule beside it.
-    indent: int | None = 0  # In points, for a PDF. None if the text is centered.
+    indent: int | None = 0  # In points from a PDF column's edge. None if the text is centered.
+    space_above: float | None = 0.0  # In points. None at the top of a page, column or cell.
     outline_level: int | None = None  # 0 for Word's "Heading 1".
     continues_row: bool = False  # It is beside the preceding paragraph, as a date is.
     starts_column: bool = False  # It does not continue the section of the preceding paragraph.

@@ -6,10 +6,11 @@ from ats.document import ParserRisk
 from ats.headings import is_known_heading
 from ats.parsing.docx.drawings import Drawing, read_drawings
 from ats.parsing.docx.elements import Element, W, get_value, iterate_content
-from ats.parsing.docx.paragraphs import join_manual_wraps, read_paragraph
+from ats.parsing.docx.paragraphs import BLANK_LINE_HEIGHT, join_manual_wraps, read_paragraph
 from ats.parsing.docx.styles import StyleSheet, is_colored_fill
 from ats.parsing.limits import MAX_CHARACTER_COUNT, check_content_size
 from ats.parsing.model import Paragraph
+from ats.parsing.structure.appearance import get_appearance
 from ats.parsing.wrapped_fields import is_date, is_split_heading, join_field_lines
 
 MAX_LABEL_CELL_LINE_COUNT = 3
@@ -25,10 +26,17 @@ def is_column_layout(cells: list[list[Paragraph]]) -> bool:
     return long_cell_count > 1 and any(map(contains_section, cells))
 
 
-def is_heading_row(cells: list[list[Paragraph]]) -> bool:
-    filled_cells = [cell for cell in cells if cell]
-    return len(filled_cells) > 1 and all(
-        len(cell) == 1 and is_known_heading(cell[0].text) for cell in filled_cells
+def is_heading_row(cells: list[list[Paragraph]], next_cells: list[list[Paragraph]]) -> bool:
+    """Return whether each cell is a listed heading, or is styled as one and unlike next_cells."""
+    labels = [paragraph for cell in cells for paragraph in cell]
+    if len(labels) < 2 or len(cells) != len(next_cells) or max(map(len, cells)) > 1:
+        return False
+    listed_count = sum(is_known_heading(label.text) for label in labels)
+    appearances = set(map(get_appearance, labels))
+    next_appearances = [get_appearance(cell[-1]) for cell in next_cells if cell]
+    is_styled_alike = len(appearances) == 1 and appearances.isdisjoint(next_appearances)
+    return listed_count == len(labels) or (
+        listed_count > 0 and is_styled_alike and max(map(len, next_cells)) > 1
     )
 
 
@@ -36,7 +44,7 @@ def merge_heading_rows(rows: list[list[list[Paragraph]]]) -> list[list[list[Para
     """Put each cell of a row of headings above the cell that it heads."""
     merged_rows = rows[:1]
     for row in rows[1:]:
-        if len(row) == len(merged_rows[-1]) and is_heading_row(merged_rows[-1]):
+        if is_heading_row(merged_rows[-1], row):
             merged_rows[-1] = [top + cell for top, cell in zip(merged_rows[-1], row, strict=True)]
         else:
             merged_rows.append(row)
@@ -56,7 +64,7 @@ def join_cells(cells: list[list[Paragraph]]) -> list[Paragraph]:
     if any(map(contains_section, cells)):
         return [paragraph for cell in cells for paragraph in cell]
     for cell in cells[1:]:
-        cell[0].continues_row = True
+        cell[0].continues_row, cell[0].space_above = True, 0.0
     return [cell[0] for cell in cells] + [paragraph for cell in cells for paragraph in cell[1:]]
 
 
@@ -75,10 +83,15 @@ class BlockReader:
         return join_manual_wraps(self._read_blocks(root, has_background) + self._floating_sections)
 
     def _read_blocks(self, parent: Element, has_background: bool) -> list[Paragraph]:
-        paragraphs = []
+        paragraphs: list[Paragraph] = []
+        blank_height = 0.0
         for block in iterate_content(parent, [f"{W}p", f"{W}tbl"]):
             read_block = self._read_paragraph if block.tag == f"{W}p" else self._read_table
-            paragraphs.extend(read_block(block, has_background))
+            lines = read_block(block, has_background)
+            if lines and lines[0].space_above is not None:
+                lines[0].space_above = lines[0].space_above + blank_height if paragraphs else None
+            blank_height = 0.0 if lines else blank_height + BLANK_LINE_HEIGHT
+            paragraphs.extend(lines)
         return paragraphs
 
     def _read_paragraph(self, element: Element, has_background: bool) -> list[Paragraph]:
@@ -101,9 +114,9 @@ class BlockReader:
             self.risks.add(ParserRisk.TEXT_BOXES)
         if paragraphs and drawing.is_column:
             self.risks.add(ParserRisk.COLUMNS)
-        if not contains_section(paragraphs):
+        if not paragraphs or not (drawing.is_column or contains_section(paragraphs)):
             return paragraphs
-        # A box with its own headings would interrupt the section in which it is anchored.
+        # A sidebar would interrupt the section in which it is anchored.
         paragraphs[0].starts_column = True
         self._floating_sections.extend(paragraphs)
         return []
@@ -128,5 +141,9 @@ class BlockReader:
         cells = []
         for cell in iterate_content(row, [f"{W}tc"]):
             is_shaded = is_colored_fill(get_value(cell, "tcPr/shd", "fill"))
-            cells.append(join_wrapped_field(self._read_blocks(cell, has_background or is_shaded)))
+            paragraphs = join_wrapped_field(self._read_blocks(cell, has_background or is_shaded))
+            has_border = get_value(cell, "tcPr/tcBorders/bottom") not in (None, "nil", "none")
+            if len(paragraphs) == 1 and (is_shaded or has_border):
+                paragraphs[0].has_rule = True
+            cells.append(paragraphs)
         return cells

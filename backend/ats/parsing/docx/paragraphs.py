@@ -26,6 +26,8 @@ TEXT_BY_TAG = {
 }
 BODY_TEXT_OUTLINE_LEVEL = 9
 MIN_FULL_LINE_WORD_COUNT = 10
+TWIPS_PER_POINT = 20
+BLANK_LINE_HEIGHT = 12.0
 LINE = re.compile(r"[^\n]+")
 CELL = re.compile(r"\S+(?:[^\S\t]{1,3}\S+)*")  # Tabs and runs of spaces separate cells.
 SYMBOL_FONT_BULLET = re.compile(r"\s*(?:[\uf000-\uf0ff]|o\t)")
@@ -106,6 +108,9 @@ def read_paragraph(
     ]
     if paragraphs and is_enabled(properties, "numPr") and paragraphs[0].outline_level is None:
         paragraphs[0].is_bullet = True
+    if paragraphs:
+        space_before = parse_integer(properties.get("spacing")) / TWIPS_PER_POINT
+        paragraphs[0].space_above = space_before + BLANK_LINE_HEIGHT * text.startswith("\n")
     return paragraphs, clean_text(hidden_text)
 
 

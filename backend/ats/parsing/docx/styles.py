@@ -18,7 +18,9 @@ def read_properties(element: Element | None) -> Properties:
         if name == "numPr":
             value = get_value(child, "numId")
         elif name == "pBdr":
-            value = get_value(child, "bottom")
+            value = get_value(child, "bottom") or get_value(child, "top")
+        elif name == "spacing":
+            value = child.get(f"{W}before")
         elif name == "shd":
             value = child.get(f"{W}color" if child.get(f"{W}val") == "solid" else f"{W}fill")
         else:
@@ -44,6 +46,7 @@ def build_text_style(properties: Properties) -> TextStyle:
         is_bold=is_enabled(properties, "b") or is_enabled(properties, f"b{suffix}"),
         is_italic=is_enabled(properties, "i"),
         color=parse_integer(properties.get("color"), base=16),
+        has_caps=is_enabled(properties, "caps") or is_enabled(properties, "smallCaps"),
     )
 
 

@@ -1,6 +1,7 @@
-"""Marks the drawn bullet, the rule and the alignment of each fragment."""
+"""Marks the drawn bullet, the rule, the alignment and the space above each fragment."""
 
 from bisect import bisect_left
+from collections import Counter
 from operator import attrgetter
 
 from ats.parsing.pdf.model import Box, Fragment, Graphics
@@ -8,6 +9,7 @@ from ats.parsing.pdf.model import Box, Fragment, Graphics
 MAX_BULLET_DISTANCE_EM = 2.5
 MAX_BULLET_WIDTH_EM = 0.66  # An unmapped glyph that is wider is an icon.
 MIN_SHADING_ASPECT_RATIO = 10
+MAX_SPACE_ABOVE = 45.0
 
 get_top = attrgetter("top")
 
@@ -45,12 +47,30 @@ def list_rules(graphics: Graphics) -> list[Box]:
     return sorted(graphics.horizontal_rules + edges, key=get_top)
 
 
+def measure_space_above(fragments: list[Fragment], index: int) -> float | None:
+    """Return the distance to the nearest text above fragments[index], which are in row order."""
+    fragment = fragments[index]
+    for other_index in reversed(range(index)):
+        other = fragments[other_index]
+        space = fragment.baseline - fragment.style.size - other.baseline
+        if space > MAX_SPACE_ABOVE:
+            break
+        overlaps = other.left < fragment.right and fragment.left < other.right
+        if overlaps or (fragment.indent is None and space > 0):
+            return space
+    return None
+
+
 def mark_decorations(fragments: list[Fragment], graphics: Graphics, page_width: float) -> None:
     dots = sorted(graphics.dots, key=get_top)
     rules = list_rules(graphics)
-    for fragment in fragments:
+    indent_counts = Counter(round(fragment.left) for fragment in fragments)
+    for index, fragment in enumerate(fragments):
+        # A line can be centered by chance, in which case other lines share its left edge.
+        indent = round(fragment.left)
         is_centered = abs(fragment.left + fragment.right - page_width) < fragment.style.size
-        fragment.indent = None if is_centered else round(fragment.left)
+        fragment.indent = None if is_centered and indent_counts[indent] < 3 else indent
+        fragment.space_above = measure_space_above(fragments, index)
         fragment.rule = find_rule(fragment, rules) if rules else None
         if 0 < fragment.icon_width < MAX_BULLET_WIDTH_EM * fragment.style.size:
             fragment.is_bullet = True

@@ -24,6 +24,12 @@ def find_risks(
     return {risk for risk in is_present if is_present[risk]}
 
 
+def mark_headings(fragments: list[Fragment]) -> None:
+    heading_indices = find_styled_headings(fragments)
+    for index, fragment in enumerate(fragments):
+        fragment.is_heading = index in heading_indices
+
+
 def extract_pdf(content: bytes) -> ExtractedDocument:
     pages, producer = read_pdf(content)
     fragments = [fragment for page in pages for fragment in page.fragments]
@@ -33,12 +39,13 @@ def extract_pdf(content: bytes) -> ExtractedDocument:
     excluded = set(margin_fragments)
     body_pages = [[item for item in page.fragments if item not in excluded] for page in pages]
     body = [fragment for page_fragments in body_pages for fragment in page_fragments]
-    for index in find_styled_headings(body):
-        body[index].is_heading = True
+    mark_headings(body)
 
     page_width = pages[0].frame.width
     right_margin = page_width - min(fragment.left for fragment in fragments)
     flows = order_flows(body_pages, page_width, right_margin)
+    if len(flows) > 1:  # Reading order shows which lines are entry titles under a heading.
+        mark_headings([fragment for flow in flows for fragment in flow.fragments])
     margin_text = [item for item in margin_fragments if not PAGE_NUMBER.fullmatch(item.text)]
     unique_margin_text = remove_repetitions(margin_text, body)
     margin_flows = [Flow(unique_margin_text, page_width)] if unique_margin_text else []

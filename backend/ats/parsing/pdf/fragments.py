@@ -14,13 +14,21 @@ HYPHEN_GLYPH = re.compile("-\xad\u2010|[\xad\u2010\u2011]")
 DISCRETIONARY_HYPHEN = re.compile(r"\w[\xad\u2010]")
 
 
+def has_small_caps(tokens: list[Token]) -> bool:
+    """Detect simulated small capitals, which are capitals in a smaller font size."""
+    first = tokens[0].style
+    other = next(token for token in tokens if token.style != first)
+    is_inside_word = tokens[0].text.isupper() and not tokens[1].has_space_before
+    is_lowercase = other.text.islower() and other.style._replace(size=first.size) == first
+    return other.style.size < first.size and (is_inside_word or is_lowercase)
+
+
 def get_dominant_style(tokens: list[Token]) -> TextStyle:
     """Return the most used style, in the first token's color so that two-tone headings match."""
     lengths: dict[TextStyle, int] = {}
     for token in tokens:
         lengths[token.style] = lengths.get(token.style, 0) + len(token.text)
-    is_small_caps = len(tokens) > 1 and tokens[0].text.isupper() and not tokens[1].has_space_before
-    if len(lengths) == 1 or (is_small_caps and tokens[0].style.size > tokens[1].style.size):
+    if len(lengths) == 1 or has_small_caps(tokens):
         return tokens[0].style
     return max(lengths, key=lengths.__getitem__)._replace(color=tokens[0].style.color)
 

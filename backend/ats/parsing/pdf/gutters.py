@@ -14,6 +14,7 @@ from ats.document import SectionKind
 from ats.headings import classify_heading, is_known_heading
 from ats.parsing.pdf.model import Fragment
 from ats.parsing.pdf.rows import is_same_row
+from ats.parsing.wrapped_fields import is_date
 
 MIN_GUTTER_WIDTH = 4.0
 MIN_UNHEADED_COLUMN_LINE_COUNT = 5
@@ -124,11 +125,24 @@ def has_adjacent_headings(gutter: Gutter) -> bool:
     )
 
 
+def has_only_labels(side: list[Fragment]) -> bool:
+    """Return whether side has several headings, which can wrap, and little else but dates."""
+    headings = list_headings(side)
+    styles = {heading.style for heading in headings}
+    others = [fragment for fragment in side if fragment.style not in styles]
+    label_line_count = len(side) - len(others)
+    return (
+        len(headings) > 2
+        and label_line_count < 2 * len(headings)
+        and sum(not is_date(fragment.text) for fragment in others) < len(headings)
+    )
+
+
 def has_margin_labels(gutter: Gutter) -> bool:
     """Return whether the left side holds the headings of the text on the right side."""
     labels = list_headings(gutter.left)
     text = [fragment for fragment in gutter.right if not fragment.is_heading]
-    return (
+    return has_only_labels(gutter.left) or (
         len(labels) > len(list_headings(gutter.right))
         and count_characters(gutter.left) < MAX_LABEL_TEXT_SHARE * count_characters(text)
         and any(classify_heading(label.text) is SectionKind.EXPERIENCE for label in labels)
@@ -164,8 +178,15 @@ def trim_gutter(gutter: Gutter, fragments: list[Fragment]) -> Gutter:
     if not left_headings or not right_headings:
         return gutter
     top, bottom = float("-inf"), float("inf")
-    if is_same_row(left_headings[0], right_headings[0]):
-        top = min(left_headings[0].baseline, right_headings[0].baseline)
+    # With nothing beside them, the first left sections are the end of the full-width text.
+    starts_mid_section = not gutter.left[0].is_heading and not any(
+        fragment.baseline < right_headings[0].baseline and not find_date_ranges(fragment.text)
+        for fragment in gutter.right
+    )
+    has_text_above = starts_mid_section and list_headings(fragments)[0] is not left_headings[0]
+    for heading in left_headings if has_text_above else left_headings[:1]:
+        if is_same_row(heading, right_headings[0]):
+            top = min(heading.baseline, right_headings[0].baseline)
     end = max(gutter.left[-1].baseline, gutter.right[-1].baseline)
     following = next((fragment for fragment in fragments if fragment.baseline > end), None)
     if following and not following.is_heading and len(left_headings) > 1:

@@ -78,6 +78,7 @@ class Fragment:
     cell: Box | None = None  # The ruled table cell that contains it.
     rule: Box | None = None  # The horizontal rule below or beside it.
     indent: int | None = 0  # None if it is centered on the page.
+    space_above: float | None = None  # None if no text is near above it.
     is_heading: bool = False
     outline_level: None = None  # Only a DOCX has outline levels.
 

@@ -14,14 +14,30 @@ from ats.parsing.pdf.wrapping import Block, continues_block
 
 EDGE_PADDING = 20.0
 MAX_OPEN_BLOCK_COUNT = 12
+MAX_RAGGED_EDGE_SHARE = 0.06
+MAX_DATE_COLUMN_GAP_SHARE = 0.16
+
+
+def remove_date_column(fragments: list[Fragment], width: float) -> list[Fragment]:
+    """Omit a narrow column on the right if the long lines stop just before it."""
+    text_right = max(
+        (item.right for item in fragments if item.right - item.left > width / 2), default=0
+    )
+    column_left = min((item.left for item in fragments if item.right > text_right), default=0)
+    if 0 < column_left - text_right < MAX_DATE_COLUMN_GAP_SHARE * width:
+        return [fragment for fragment in fragments if fragment.right <= text_right]
+    return fragments
 
 
 def find_right_limit(flow: Flow) -> float:
     """Return the x at which the flow wraps. Its longest line may stop well before that."""
-    rights = sorted((fragment.right for fragment in flow.fragments), reverse=True)
-    width = rights[0] - min(fragment.left for fragment in flow.fragments)
-    is_edge_shared = len(rights) > 2 and rights[0] - rights[2] < 0.06 * width
-    return rights[0] if is_edge_shared else max(rights[0], flow.right_edge - EDGE_PADDING)
+    max_right = max(fragment.right for fragment in flow.fragments)
+    width = max_right - min(fragment.left for fragment in flow.fragments)
+    for fragments in (remove_date_column(flow.fragments, width), flow.fragments):
+        rights = sorted((fragment.right for fragment in fragments), reverse=True)
+        if len(rights) > 2 and rights[0] - rights[2] < MAX_RAGGED_EDGE_SHARE * width:
+            return rights[0]
+    return max(max_right, flow.right_edge - EDGE_PADDING)
 
 
 def measure_min_pitches(flow: Flow) -> dict[float, float]:
@@ -99,13 +115,17 @@ def group_blocks(flow: Flow, min_pitches: dict[float, float]) -> list[list[Block
     return attach_side_notes(block_rows)
 
 
-def build_paragraph(block: Block, joiner: LineJoiner, *, continues_row: bool) -> Paragraph:
+def build_paragraph(
+    block: Block, joiner: LineJoiner, flow_left: float, *, continues_row: bool
+) -> Paragraph:
+    first = block.lines[0]
     return Paragraph(
         text=joiner.join_lines([line.text for line in block.lines]),
         style=max(block.lines, key=lambda line: len(line.text)).style,
-        is_bullet=block.lines[0].is_bullet,
+        is_bullet=first.is_bullet,
         has_rule=block.lines[-1].has_rule,
-        indent=block.lines[0].indent,
+        indent=None if first.indent is None else round(first.left - flow_left),
+        space_above=0.0 if continues_row else first.space_above,
         continues_row=continues_row,
     )
 
@@ -121,8 +141,9 @@ def build_paragraphs(flows: list[Flow], producer: str) -> list[Paragraph]:
     joiner = LineJoiner([[line.text for line in block.lines] for block in blocks], producer)
     paragraphs = []
     for flow, rows in zip(flows, rows_by_flow, strict=True):
+        flow_left = min(fragment.left for fragment in flow.fragments)
         flow_paragraphs = [
-            build_paragraph(block, joiner, continues_row=index > 0)
+            build_paragraph(block, joiner, flow_left, continues_row=index > 0)
             for row in rows
             for index, block in enumerate(row)
         ]

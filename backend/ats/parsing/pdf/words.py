@@ -13,12 +13,14 @@ from ats.word_count import UNSPACED_CHARACTER
 
 # PDFium replaces a line-end hyphen and the line break after it with one of these.
 LINE_END_HYPHENS = "\x02\ufffe"
+LINE = re.compile(r"[^ \r\n](?:[^\r\n]*[^ \r\n])?")
 WORD = re.compile(rf"[^ \t\r\n\xa0\u3000{LINE_END_HYPHENS}]+[{LINE_END_HYPHENS}]?")
 # A link's /ActualText replaces its icon and its label with its target.
 LINK_TARGET = re.compile(r".[@.:]|\d\d")
 LINK_SCHEMES = ("mailto:", "tel:")
 MIN_SPACE_WIDTH_EM = 0.17
 MAX_KERNING = 0.5
+MAX_GLYPH_GAP = 1.0
 MIN_NAME_FONT_SIZE = 18.0
 CASED_LETTERS = regex.compile(r"\p{Cased}{3}")
 
@@ -56,26 +58,39 @@ class WordReader:
 
     def read_tokens(self) -> list[Token]:
         """Return the words of the page in content order."""
-        tokens = []
+        tokens: list[Token] = []
+        for line in LINE.finditer(self._reader.text):
+            words = self._read_line(*line.span())
+            # PDFium can take a sparse page for vertical text, and end a line after each glyph.
+            if tokens and words and abs(words[0].left - tokens[-1].right) < MAX_GLYPH_GAP:
+                words[0].has_space_before = False
+            tokens += words
+        return tokens
+
+    def _read_line(self, line_start: int, line_end: int) -> list[Token]:
         get_object = self._reader.get_object
-        for match in WORD.finditer(self._reader.text):
+        line_object = get_object(line_start)
+        is_one_object = get_object(line_end - 1) is line_object
+        tokens = []
+        for match in WORD.finditer(self._reader.text, line_start, line_end):
             start, end = match.span()
-            text_object = get_object(start)
-            if self._is_uniform(match[0], start, text_object) or not text_object.is_upright:
+            text_object = line_object if is_one_object else get_object(start)
+            has_one_style = is_one_object or self._has_one_style(match[0], end, text_object)
+            is_uniform = has_one_style and not self._has_gap(start, end, text_object.style.size)
+            if is_uniform or not text_object.is_upright:
                 tokens.append(self._read_token(start, end, text_object))
             else:
                 tokens.extend(self._split_word(start, end))
         return tokens
 
-    def _is_uniform(self, word: str, start: int, text_object: TextObject) -> bool:
-        """Return whether word has one style and no gap."""
-        last = start + len(word) - 1
-        gaps, size = self._gaps[start:last], text_object.style.size
-        if gaps and (max(gaps) > MIN_SPACE_WIDTH_EM * size or min(gaps) < -size):
-            return False
+    def _has_gap(self, start: int, end: int, size: float) -> bool:
+        gaps = self._gaps[start : end - 1]
+        return bool(gaps) and (max(gaps) > MIN_SPACE_WIDTH_EM * size or min(gaps) < -size)
+
+    def _has_one_style(self, word: str, end: int, text_object: TextObject) -> bool:
         # Reading a style is slow, and it rarely changes among lowercase letters.
         is_plain = word.isalpha() and word[1:].islower() and not text_object.font.is_symbolic
-        return is_plain or self._reader.get_object(last) == text_object
+        return is_plain or self._reader.get_object(end - 1) == text_object
 
     def _read_token(self, start: int, end: int, text_object: TextObject) -> Token:
         reader = self._reader

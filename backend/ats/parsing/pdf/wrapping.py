@@ -2,14 +2,16 @@
 
 import re
 from dataclasses import dataclass
+from itertools import pairwise
 
 from ats.contacts import find_emails, find_phone_numbers, find_urls
 from ats.dates import find_date_ranges
 from ats.headings import is_known_heading
 from ats.parsing.pdf.hyphenation import is_split_email
 from ats.parsing.pdf.model import Fragment
-from ats.parsing.structure.appearance import ends_with_heading
+from ats.parsing.structure.appearance import ends_with_heading, get_appearance, is_set_apart
 from ats.parsing.text import LIST_NUMBER_PREFIX, SENTENCE_TERMINATORS
+from ats.parsing.vocabulary import get_words
 from ats.parsing.wrapped_fields import is_date, is_split_heading
 from ats.word_count import count_words
 
@@ -19,6 +21,7 @@ MAX_ALIGNMENT_ERROR_EM = 0.35
 MAX_INDENT_EM = 3.7
 MIN_WRAPPED_WORD_COUNT = 4
 CONTINUATION_ENDINGS = (",", "،", "、", "，", "&", "/", "-", "\xad", "–", "—", "(", "~", "|")
+CONNECTIVES = get_words("connectives")
 LABEL_PREFIX = re.compile(r"[^:：,.，。]{2,30}(?:: |：)")
 
 
@@ -64,11 +67,16 @@ def starts_with_date_range(text: str) -> bool:
     )
 
 
+def ends_with_connective(text: str) -> bool:
+    preceding, _, last_word = text.rpartition(" ")
+    return bool(preceding) and last_word in CONNECTIVES
+
+
 def is_mid_sentence(last: Fragment, line: Fragment) -> bool:
     if last.text.endswith(CONTINUATION_ENDINGS) or last.text.count("(") > last.text.count(")"):
         return True
     first_word = line.text.partition(" ")[0]
-    if first_word in ("|", "&"):
+    if first_word in ("|", "&") or ends_with_connective(last.text):
         return True
     is_lowercase = first_word[0].islower() and first_word.islower()
     if not is_lowercase or last.text[-1] == ".":
@@ -83,15 +91,20 @@ def is_wrapped_date(block: Block, line: Fragment) -> bool:
 
 
 def is_wrapped_heading(block: Block, line: Fragment) -> bool:
-    last = block.lines[-1]
-    if last.has_rule or last.style != line.style:
+    first, last = block.lines[0], block.lines[-1]
+    if (last.has_rule and not line.has_rule) or last.style != line.style:
         return False
-    if is_split_heading([last.text, line.text]):
+    if is_split_heading([last.text, line.text]) or ends_with_connective(last.text.lower()):
         return True
-    if block.has_neighbor and last.style.is_bold and last.text.isalpha() and not last.is_heading:
-        return ends_with_heading(f"{last.text} {line.text}")  # In a margin: "Legal", "Experience".
-    are_both_complete = is_known_heading(last.text) and is_known_heading(line.text)
-    return last.is_heading and line.is_heading and not are_both_complete
+    if not first.is_heading:
+        is_margin_label = block.has_neighbor and last.style.is_bold and last.text.isalpha()
+        return is_margin_label and ends_with_heading(f"{last.text} {line.text}")
+    is_full = block.right_limit - last.right - line.first_word_width < line.style.size
+    if is_known_heading(last.text):
+        is_next_label = is_known_heading(line.text) or (block.has_neighbor and is_set_apart(line))
+        return line.is_heading and is_full and not is_next_label
+    is_alike = get_appearance(last) == get_appearance(line)
+    return line.is_heading or (is_full and is_alike and not is_set_apart(line))
 
 
 def has_edge_date(text: str) -> bool:
@@ -133,7 +146,10 @@ def is_field_boundary(last: Fragment, line: Fragment) -> bool:
 def measure_free_width(block: Block, line: Fragment) -> float:
     """Return the unused width of the last line. Centered and flush-right text also grows left."""
     last = block.lines[-1]
-    left_space, right_space = last.left - block.left_limit, block.right_limit - last.right
+    # The first word of each wrapped line did not fit on the line before it.
+    overflows = (upper.right + lower.first_word_width for upper, lower in pairwise(block.lines))
+    right_limit = min(block.right_limit, max(overflows, default=block.right_limit))
+    left_space, right_space = last.left - block.left_limit, right_limit - last.right
     is_left_aligned = abs(line.left - last.left) < MAX_ALIGNMENT_ERROR_EM * line.style.size
     if is_left_aligned:
         grows_left = left_space > 2 * (block.right_limit - last.left)
@@ -154,6 +170,9 @@ def continues_text(block: Block, line: Fragment, *, has_extra_space: bool) -> bo
     if first.is_bullet and abs(line.left - first.left) < MAX_ALIGNMENT_ERROR_EM * size:
         is_finished = last.text.endswith(SENTENCE_TERMINATORS) or not has_matching_style(last, line)
         if not has_extra_space and (is_full or not is_finished):
+            return True
+        # A list can have a larger line pitch than the paragraphs around it.
+        if is_full and not is_finished and not is_separate_item(block, line):
             return True
     if is_mid_sentence(last, line):
         if has_matching_style(last, line):

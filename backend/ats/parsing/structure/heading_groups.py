@@ -1,6 +1,6 @@
 """Groups the lines of a document by appearance, and finds the headings within one group."""
 
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Sequence
 
 from ats.document import SectionKind
@@ -12,12 +12,13 @@ from ats.parsing.structure.appearance import (
     ends_with_heading,
     find_body_style,
     get_appearance,
-    get_decoration,
     has_heading_form,
+    is_in_other_column,
     is_listed_heading,
-    is_phrase,
+    is_set_apart,
     measure_prominence,
 )
+from ats.parsing.structure.heading_peers import PeerFinder
 
 CORE_KINDS = frozenset({SectionKind.EXPERIENCE, SectionKind.EDUCATION})
 
@@ -27,17 +28,29 @@ MODERATE_PROMINENCE = 1.1  # Bold and colored.
 CLEAR_PROMINENCE = 1.6  # Bold and uppercase.
 STRONG_PROMINENCE = 3.0  # Bold and 30% larger.
 MAX_LINES_PER_LISTED_HEADING = 4
-ENTRY_LINE_COUNT = 3
+
+
+def is_entry_title(line: StyledText, heading: StyledText, offset: int) -> bool:
+    """Return False if line, which is offset lines after heading, can be the next heading."""
+    return not is_set_apart(line) or (offset == 1 and not is_in_other_column(line, heading))
 
 
 class HeadingGroup:
     """The lines that share one appearance, by index."""
 
     def __init__(
-        self, lines: dict[int, StyledText], appearance: Appearance, body: TextStyle
+        self,
+        document_lines: Sequence[StyledText],
+        indices: list[int],
+        appearance: Appearance,
+        body: TextStyle,
     ) -> None:
-        self.lines = lines
+        self._document_lines = document_lines
+        self.lines = {index: document_lines[index] for index in indices}
+        self.appearance = appearance
         self.style = appearance.style
+        self.has_own_size = self.style.size != body.size
+        self.has_own_color = self.style.color != body.color
         self.prominence = measure_prominence(appearance, body)
         self.listed = self._find_listed_headings()
         self.kinds = set(self.listed.values())
@@ -68,35 +81,27 @@ class HeadingGroup:
         }
 
     def select_confirmed(self) -> set[int]:
-        """Return the listed headings, and others that their decoration or wording confirms."""
-        if self.prominence < SLIGHT_PROMINENCE:
+        """Return the listed headings, and others that their layout or wording confirms."""
+        if self.prominence < SLIGHT_PROMINENCE and len(self.listed) < len(self.lines) / 2:
             return set(self.listed)
         confirmed = {index for index, line in self.lines.items() if ends_with_heading(line.text)}
-        return set(self.listed) | ((confirmed | self._find_peers()) & self.select_all())
+        return self.select_peers(self) | (confirmed & self.select_all())
 
-    def find_entry_titles(self, line_count: int) -> set[int]:
-        """Return the unlisted lines among the first line_count under experience or education."""
-        starts = [index + 1 for index, kind in self.listed.items() if kind in CORE_KINDS]
-        first_lines = {index for start in starts for index in range(start, start + line_count)}
-        return first_lines & (self.lines.keys() - self.listed.keys())
+    def select_peers(self, model: "HeadingGroup") -> set[int]:
+        """Return the lines that are laid out as the listed headings of model are."""
+        indices = sorted(self.lines | model.lines)
+        peers = PeerFinder(self._document_lines, indices, model.listed).find_peers()
+        return peers & self.lines.keys()
 
-    def _find_peers(self) -> set[int]:
-        """Return the lines that are decorated as the listed headings are, unless entries are."""
-        decorations = {get_decoration(self.lines[index]) for index in self.listed}
-        text_counts = Counter(line.text for line in self.lines.values())
-        peers = {
-            index
-            for index, line in self.lines.items()
-            if text_counts[line.text] == 1 and get_decoration(line) in decorations
-        }
-        if len(peers) > MAX_LINES_PER_LISTED_HEADING * len(self.listed):
-            return set()
-        if all(decoration.has_rule for decoration in decorations):
-            return peers
-        entry_titles = self.find_entry_titles(ENTRY_LINE_COUNT)
-        if peers & entry_titles or not self.kinds & CORE_KINDS:
-            return set()
-        return {index for index in peers if entry_titles or is_phrase(self.lines[index].text)}
+    def has_entry_titles(self, line_count: int) -> bool:
+        """Return whether experience or education has this appearance within line_count lines."""
+        return any(
+            is_entry_title(self.lines[index], self.lines[heading_index], index - heading_index)
+            for heading_index, kind in self.listed.items()
+            if kind in CORE_KINDS
+            for index in range(heading_index + 1, heading_index + 1 + line_count)
+            if index in self.lines and index not in self.listed
+        )
 
     def _find_listed_headings(self) -> dict[int, SectionKind | None]:
         listed = {
@@ -116,7 +121,10 @@ class HeadingGroup:
 
 def group_by_appearance(lines: Sequence[StyledText]) -> list[HeadingGroup]:
     body = find_body_style(lines)
-    lines_by_appearance: dict[Appearance, dict[int, StyledText]] = defaultdict(dict)
+    indices_by_appearance: dict[Appearance, list[int]] = defaultdict(list)
     for index, line in enumerate(lines):
-        lines_by_appearance[get_appearance(line)][index] = line
-    return [HeadingGroup(group, key, body) for key, group in lines_by_appearance.items()]
+        indices_by_appearance[get_appearance(line)].append(index)
+    return [
+        HeadingGroup(lines, indices, appearance, body)
+        for appearance, indices in indices_by_appearance.items()
+    ]

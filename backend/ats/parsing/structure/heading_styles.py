@@ -9,10 +9,8 @@ from collections.abc import Sequence
 
 from ats.document import SectionKind
 from ats.headings import classify_heading
-from ats.parsing.structure.appearance import (
-    StyledText,
-    ends_with_heading,
-)
+from ats.parsing.model import is_white
+from ats.parsing.structure.appearance import StyledText, ends_with_heading
 from ats.parsing.structure.heading_groups import (
     CLEAR_PROMINENCE,
     CORE_KINDS,
@@ -22,26 +20,53 @@ from ats.parsing.structure.heading_groups import (
     HeadingGroup,
     group_by_appearance,
 )
+from ats.parsing.structure.heading_peers import ENTRY_LINE_COUNT
 
 EXPECTED_KINDS = CORE_KINDS | {SectionKind.SKILLS, SectionKind.SUMMARY}
 MAX_PEER_DIFFERENCE = 0.6
 
 
+def is_reserved_for_headings(group: HeadingGroup) -> bool:
+    if group.prominence > STRONG_PROMINENCE:
+        return True
+    is_distinct = group.has_own_size or group.prominence > MODERATE_PROMINENCE
+    if is_distinct and group.is_mostly_headings():
+        return not group.has_entry_titles(1)
+    return (
+        group.prominence > (SLIGHT_PROMINENCE if group.has_own_size else CLEAR_PROMINENCE)
+        and bool(group.kinds & CORE_KINDS)
+        and not group.has_entry_titles(ENTRY_LINE_COUNT)
+    )
+
+
 def select_primary_headings(group: HeadingGroup) -> set[int]:
     headings = group.select_all()
-    is_reserved = group.prominence > STRONG_PROMINENCE or (
-        group.prominence > MODERATE_PROMINENCE
-        and group.is_mostly_headings()
-        and not group.find_entry_titles(1)
-    )
     is_well_formed = len(group.lines) - len(headings) <= max(1, len(headings) // 9)
-    return headings if is_reserved and is_well_formed else group.select_confirmed()
+    is_reserved = is_well_formed and is_reserved_for_headings(group)
+    return headings if is_reserved else group.select_confirmed()
+
+
+def is_recolored(group: HeadingGroup, primary: HeadingGroup) -> bool:
+    """Return whether only the color differs from the primary headings, as in a dark sidebar."""
+    style = group.style._replace(color=primary.style.color)
+    return (
+        group.prominence > SLIGHT_PROMINENCE
+        and (group.has_own_color or is_white(primary.style.color))
+        and group.appearance._replace(style=style) == primary.appearance
+    )
 
 
 def select_secondary_headings(group: HeadingGroup, primary: HeadingGroup) -> set[int]:
     """Return the headings in another style, such as a sidebar's or a mixed heading level."""
     if group.style == primary.style and group.prominence > STRONG_PROMINENCE:
         return group.select_all()
+    if is_recolored(group, primary):
+        return group.select_peers(primary) | select_listed_headings(group, primary)
+    return select_listed_headings(group, primary)
+
+
+def select_listed_headings(group: HeadingGroup, primary: HeadingGroup) -> set[int]:
+    """Return the headings of a secondary style, judged by its listed wordings."""
     if not group.listed:
         return set()
     new_kinds = group.kinds - primary.kinds

@@ -32,8 +32,10 @@ def find_headline(following: list[Paragraph], headings: set[Paragraph]) -> set[P
     return {following[0]} if is_headline else set()
 
 
-def find_greeting(preceding: list[Paragraph]) -> set[Paragraph]:
+def find_greeting(preceding: list[Paragraph], name: Paragraph) -> set[Paragraph]:
     """Return the lines before the name, such as "Hello" and "I am", except recognized headings."""
+    if name.starts_column:
+        return set()
     return {paragraph for paragraph in preceding[-2:] if not classify_heading(paragraph.text)}
 
 
@@ -57,9 +59,9 @@ def build_drafts(document: ExtractedDocument) -> tuple[list[SectionDraft], Parag
     body = join_padded_labels(document.paragraphs)
     body, headings = split_run_in_headings(body, find_headings(body))
     body, margins, name = isolate_name(body, document.margin_paragraphs, headings)
-    if name in body:
+    if name and name in body:
         index = body.index(name)
-        headings -= find_greeting(body[:index]) | find_headline(body[index + 1 :], headings)
+        headings -= find_greeting(body[:index], name) | find_headline(body[index + 1 :], headings)
     drafts = split_sections(body, headings, name)
     infer_experience(drafts)
     contact_lines = join_rows(margins, name)

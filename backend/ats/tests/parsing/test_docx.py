@@ -177,3 +177,12 @@ def test_counts_unreadable_characters():
     document.add_paragraph("O\ue001ce caf\ufffd")
 
     assert parse_docx(document).layout.unreadable_character_count == 2
+
+
+def test_sidebar_with_no_listed_heading_does_not_interrupt_its_anchor():
+    document = start_docx()
+    shape = f'<v:shape style="width:150pt;height:600pt">{TEXT_BOX}</v:shape>'
+    add_xml(document, f"<w:p><w:r><w:pict>{shape}</w:pict></w:r></w:p>")
+    document.add_paragraph("Led a team")
+
+    assert list_texts(parse_docx(document), "experience") == ["Led a team"]

@@ -25,6 +25,8 @@ from ats.tests.parsing.builders import (
         ["Maya Reid (she/her)"],
         ["Maya Reid | Operations Manager"],
         ["**Senior Operations Manager", "Maya Reid"],
+        ["Boston, MA", "Maya Reid"],
+        ["# Personal details", "Maya Reid"],
         ["# Personal details", "Name: Maya Reid"],
         ["# Personal details", "Name\t:\tMaya Reid"],
     ],
@@ -69,3 +71,31 @@ def test_joins_moderately_large_name_on_two_lines():
     builder = PdfBuilder().add_lines("Maya", "Reid", size=13)
 
     assert list_names(builder.add_heading("Summary").add_lines(SUMMARY).parse()) == ["Maya Reid"]
+
+
+def test_keeps_name_with_many_particles_whole():
+    name = "María de los Ángeles Ruiz y Paredes"
+
+    assert list_names(parse_lines(name, "# Summary", SUMMARY)) == [name]
+
+
+def test_joins_name_that_a_sidebar_wraps():
+    builder = PdfBuilder().add_lines("Maya van", "Reid-", "Okafor", size=22)
+
+    cv = builder.add_heading("Summary").add_lines(SUMMARY).parse()
+
+    assert list_names(cv) == ["Maya van Reid-Okafor"]
+
+
+def test_job_title_that_recurs_in_an_entry_is_not_the_name():
+    cv = parse_lines(
+        "**Tree Surgeon", "**Maya Reid", "# Experience", "Tree Surgeon, 2019 – 2021", SUMMARY
+    )
+
+    assert list_names(cv) == ["Maya Reid"]
+
+
+def test_initials_in_email_address_identify_the_name():
+    cv = parse_lines("Tree Surgeon", "Maya Reid", "mr.office@example.com", "# Summary", SUMMARY)
+
+    assert list_names(cv) == ["Maya Reid"]

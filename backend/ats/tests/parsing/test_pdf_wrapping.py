@@ -1,0 +1,56 @@
+from ats.tests.parsing.builders import (
+    SUMMARY,
+    PdfBuilder,
+    list_headings,
+    list_items,
+    list_texts,
+    start_pdf,
+)
+
+FULL_LINE = (
+    "Planned the weekly deliveries to forty stores and agreed each change of route with the "
+    "depot staff near"
+)
+
+
+def test_joins_bullet_whose_line_pitch_exceeds_that_of_paragraphs():
+    builder = start_pdf("Summary").add_lines(FULL_LINE, "home").add_heading("Experience")
+    builder.add_bullet(FULL_LINE).move_to(50, builder.y - 4).add_lines("Doncaster", indent=12)
+
+    assert list_items(builder.parse()) == [("bullet", f"{FULL_LINE} Doncaster")]
+
+
+def test_joins_line_that_ends_with_a_preposition():
+    first_line = "Planned the weekly deliveries to forty stores from the central depot in"
+
+    cv = start_pdf().add_lines(first_line, "West Yorkshire").parse()
+
+    assert list_texts(cv, "experience") == [f"{first_line} West Yorkshire"]
+
+
+def test_joins_lines_that_wrap_before_a_date_column():
+    first_line = "Planned the weekly deliveries to forty stores and agreed each route change near"
+    builder = start_pdf()
+    for year in (2017, 2018, 2019):
+        builder.add_entry("Planner").add_beside(f"{year} – {year + 1}", 460)
+        builder.add_lines(first_line, "Hull")
+
+    assert list_texts(builder.parse(), "experience")[1] == f"{first_line} Hull"
+
+
+def test_joins_unlisted_heading_that_a_margin_wraps():
+    builder = PdfBuilder().add_contact().add_entry("EDUCATION").add_beside("BSc Economics", 140)
+    builder.add_entry("OFFSHORE").add_beside(SUMMARY, 140)
+    builder.add_lines("SAILING", font="Helvetica-Bold")
+
+    assert list_headings(builder.parse()) == ["EDUCATION", "OFFSHORE SAILING"]
+
+
+def test_joins_glyphs_of_a_page_that_pdfium_reads_as_vertical():
+    builder = start_pdf().add_lines(SUMMARY).add_page()
+    for y, word in [(780, "planning"), (770, "budgeting")]:
+        for index, glyph in enumerate(word):
+            builder.canvas.drawString(50 + builder.canvas.stringWidth(word[:index]), y, glyph)
+    builder.canvas.drawString(500, 760, "buying")
+
+    assert list_texts(builder.parse(), "experience")[1:3] == ["planning", "budgeting"]
