@@ -12,9 +12,9 @@ export const API_HOSTNAME = "api.localhost";
 export function exportApp(exportDirectory: string): void {
   execFileSync(
     "npx",
-    ["expo", "export", "--platform", "web", "--no-minify", "--output-dir", exportDirectory, "dev"],
+    ["expo", "export", "--platform", "web", "--no-minify", "--output-dir", exportDirectory],
     {
-      cwd: path.join(__dirname, "../.."),
+      cwd: path.join(__dirname, ".."),
       env: { ...process.env, EXPO_PUBLIC_API_URL: `http://${API_HOSTNAME}` },
       stdio: ["ignore", "ignore", "inherit"],
     },

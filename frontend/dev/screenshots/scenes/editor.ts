@@ -104,10 +104,13 @@ export const scenes: Scenes = {
     await pressControl("Summary");
     await page.route(`**/cvs/${cv.id}`, (route) => route.fulfill({ status: 500 }));
     await fillField(t("editor.section.input"), "Profile");
+    await pressControl(t("common.done"));
     await waitForText(t("editor.failure.message"));
     await captureScreen("failed-save");
     await page.unrouteAll();
+    await pressControl("Profile");
     await fillField(t("editor.section.input"), "My profile");
+    await pressControl(t("common.done"));
     await waitForText(t("editor.conflict.message"));
     await captureScreen("banner");
     await pressControl(t("editor.conflict.choose"));
