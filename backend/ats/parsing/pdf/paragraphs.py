@@ -9,7 +9,7 @@ from ats.parsing.pdf.flows import Flow
 from ats.parsing.pdf.hyphenation import LineJoiner
 from ats.parsing.pdf.model import Fragment
 from ats.parsing.pdf.rows import group_rows
-from ats.parsing.pdf.side_notes import attach_side_notes
+from ats.parsing.pdf.side_notes import attach_displaced_dates, attach_side_notes
 from ats.parsing.pdf.wrapping import Block, continues_block
 
 EDGE_PADDING = 20.0
@@ -112,6 +112,7 @@ def group_blocks(flow: Flow, min_pitches: dict[float, float]) -> list[list[Block
             open_blocks.append(block)
         if new_blocks:
             block_rows.append(new_blocks)
+    attach_displaced_dates(block_rows)
     return attach_side_notes(block_rows)
 
 

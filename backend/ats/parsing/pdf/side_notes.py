@@ -3,8 +3,10 @@
 from ats.dates import find_date_ranges
 from ats.parsing.pdf.model import Fragment
 from ats.parsing.pdf.wrapping import MAX_ALIGNMENT_ERROR_EM, Block
+from ats.parsing.wrapped_fields import is_date
 
 MAX_STACK_PITCH_EM = 1.8
+MAX_DISPLACED_ROW_COUNT = 4
 
 
 def is_stacked(upper: Fragment, lower: Fragment) -> bool:
@@ -26,6 +28,21 @@ def is_beside(line: Fragment, bullet: Block) -> bool:
         and line.baseline < last.baseline + line.style.size
         and (line.right < first.left or line.left > first.right)
     )
+
+
+def attach_displaced_dates(rows: list[list[Block]]) -> None:
+    """Move each date that a margin heading pushed down to the entry title beside that heading."""
+    for index, row in enumerate(rows):
+        if len(row) != 2 or not row[0].lines[0].is_heading:
+            continue
+        title = row[1].lines[0]
+        for next_row in rows[index + 1 : index + MAX_DISPLACED_ROW_COUNT]:
+            lines = [block.lines[0] for block in next_row]
+            if any(line.is_heading or line.style == title.style for line in lines):
+                break
+            if lines[0].right < title.left and is_date(lines[0].text):
+                row.insert(1, next_row.pop(0))
+                break
 
 
 def attach_side_notes(rows: list[list[Block]]) -> list[list[Block]]:

@@ -4,14 +4,17 @@ import re
 from dataclasses import dataclass
 from itertools import pairwise
 
-from ats.contacts import find_emails, find_phone_numbers, find_urls
-from ats.dates import find_date_ranges
 from ats.headings import is_known_heading
 from ats.parsing.pdf.hyphenation import is_split_email
+from ats.parsing.pdf.line_wording import (
+    ends_with_connective,
+    has_edge_date,
+    is_mid_sentence,
+    starts_with_contact_detail,
+)
 from ats.parsing.pdf.model import Fragment
 from ats.parsing.structure.appearance import ends_with_heading, get_appearance, is_set_apart
 from ats.parsing.text import LIST_NUMBER_PREFIX, SENTENCE_TERMINATORS
-from ats.parsing.vocabulary import get_words
 from ats.parsing.wrapped_fields import is_date, is_split_heading
 from ats.word_count import count_words
 
@@ -20,8 +23,6 @@ MAX_PITCH_EXCESS_EM = 0.13
 MAX_ALIGNMENT_ERROR_EM = 0.35
 MAX_INDENT_EM = 3.7
 MIN_WRAPPED_WORD_COUNT = 4
-CONTINUATION_ENDINGS = (",", "،", "、", "，", "&", "/", "-", "\xad", "–", "—", "(", "~", "|")
-CONNECTIVES = get_words("connectives")
 LABEL_PREFIX = re.compile(r"[^:：,.，。]{2,30}(?:: |：)")
 
 
@@ -56,32 +57,16 @@ def has_matching_style(last: Fragment, line: Fragment) -> bool:
     return last.last_style == line.first_style or last.style[:3] == line.style[:3]
 
 
-def starts_with_contact_detail(text: str) -> bool:
-    details = find_emails(text) or find_urls(text) or find_phone_numbers(text)
-    return bool(details) and text.startswith(details[0])
-
-
-def starts_with_date_range(text: str) -> bool:
-    return any(
-        found.span[0] == 0 and (found.end or found.is_ongoing) for found in find_date_ranges(text)
+def is_lowercase_label(block: Block) -> bool:
+    """Among labels that are all lowercase, a lowercase start does not continue a sentence."""
+    text = block.lines[0].text
+    return (
+        len(block.lines) == 1
+        and text[0].islower()
+        and text[-1].isalnum()
+        and count_words(text) < MIN_WRAPPED_WORD_COUNT
+        and not ends_with_connective(text)
     )
-
-
-def ends_with_connective(text: str) -> bool:
-    preceding, _, last_word = text.rpartition(" ")
-    return bool(preceding) and last_word in CONNECTIVES
-
-
-def is_mid_sentence(last: Fragment, line: Fragment) -> bool:
-    if last.text.endswith(CONTINUATION_ENDINGS) or last.text.count("(") > last.text.count(")"):
-        return True
-    first_word = line.text.partition(" ")[0]
-    if first_word in ("|", "&") or ends_with_connective(last.text):
-        return True
-    is_lowercase = first_word[0].islower() and first_word.islower()
-    if not is_lowercase or last.text[-1] == ".":
-        return False
-    return not (starts_with_contact_detail(line.text) or starts_with_date_range(line.text))
 
 
 def is_wrapped_date(block: Block, line: Fragment) -> bool:
@@ -107,19 +92,11 @@ def is_wrapped_heading(block: Block, line: Fragment) -> bool:
     return line.is_heading or (is_full and is_alike and not is_set_apart(line))
 
 
-def has_edge_date(text: str) -> bool:
-    """Return whether text starts or ends with a date range, as an entry line does."""
-    return any(
-        (found.end or found.is_ongoing or found.span == (0, len(text)))
-        and (found.span[0] == 0 or found.span[1] >= len(text) - 1)
-        for found in find_date_ranges(text)
-    )
-
-
 def is_separate_item(block: Block, line: Fragment) -> bool:
     """Return whether the wording marks line as a new item, although the last line is full."""
     first, last = block.lines[0], block.lines[-1]
     word_count = sum(count_words(item.text) for item in block.lines[-2:])
+    is_title_after_date = line.style.is_bold and not last.first_style.is_bold
     return (
         word_count < MIN_WRAPPED_WORD_COUNT
         or (block.has_neighbor and not last.style.is_bold)
@@ -129,7 +106,7 @@ def is_separate_item(block: Block, line: Fragment) -> bool:
             (first.is_bullet or LABEL_PREFIX.match(first.text)) and LABEL_PREFIX.match(line.text)
         )
         or LIST_NUMBER_PREFIX.match(line.text) is not None
-        or has_edge_date(last.text)
+        or (has_edge_date(last.text) and not is_title_after_date)
         or (has_edge_date(line.text) and not line.style.is_bold)
         or starts_with_contact_detail(line.text)
     )
@@ -139,8 +116,10 @@ def is_field_boundary(last: Fragment, line: Fragment) -> bool:
     """Return whether a date or a contact detail stands on a line of its own."""
     if is_date(last.text):
         return True
-    is_short = count_words(last.text) <= MIN_WRAPPED_WORD_COUNT and not last.text.endswith("|")
-    return is_short and (is_date(line.text) or starts_with_contact_detail(line.text))
+    if count_words(last.text) > MIN_WRAPPED_WORD_COUNT or last.text.endswith("|"):
+        return False
+    is_date_field = is_date(line.text) and not last.text.endswith(",")
+    return is_date_field or starts_with_contact_detail(line.text)
 
 
 def measure_free_width(block: Block, line: Fragment) -> float:
@@ -174,7 +153,7 @@ def continues_text(block: Block, line: Fragment, *, has_extra_space: bool) -> bo
         # A list can have a larger line pitch than the paragraphs around it.
         if is_full and not is_finished and not is_separate_item(block, line):
             return True
-    if is_mid_sentence(last, line):
+    if is_mid_sentence(last, line) and not is_lowercase_label(block):
         if has_matching_style(last, line):
             return is_full or not has_extra_space
         return is_full and not has_extra_space and not block.has_neighbor

@@ -9,13 +9,14 @@ from ats.document import SectionKind
 from ats.parsing.model import Paragraph
 from ats.parsing.structure.drafts import SectionDraft
 from ats.parsing.text import SENTENCE_TERMINATORS
-from ats.parsing.vocabulary import build_pattern
+from ats.parsing.vocabulary import DOCUMENT_TITLE, build_pattern
 from ats.word_count import count_words
 
 MIN_SENTENCE_WORD_COUNT = 7
 MIN_PARAGRAPH_WORD_COUNT = 15
 MAX_ADDRESS_WORD_COUNT = 24
 POSTAL_CODE = re.compile(r"(?!(?:19|20)\d\d\D)\d{4}|\d-\d+-\d|\b\d[A-Z][A-Z\d]\b|\d[号室]")
+SENTENCE_BREAK = re.compile(r" [a-z]{4,}\. [A-Z][a-z]* ")
 FIELD_SEPARATOR = re.compile(r"[|｜•·]")
 CONTACT_LABEL = re.compile(rf"(?:\w+ )?{build_pattern('contact_labels')} ?[:：|]", re.IGNORECASE)
 PROFILE_URL = re.compile(r"linkedin\.com/in/|xing\.com/profile/")
@@ -35,7 +36,8 @@ def is_prose(text: str) -> bool:
     word_count = max(map(count_words, FIELD_SEPARATOR.split(text)))
     if POSTAL_CODE.search(text):
         return word_count > MAX_ADDRESS_WORD_COUNT
-    is_sentence = text.endswith(SENTENCE_TERMINATORS) and not text[0].isdecimal()
+    has_terminator = text.endswith(SENTENCE_TERMINATORS) or SENTENCE_BREAK.search(text)
+    is_sentence = has_terminator and not text[0].isdecimal()
     return word_count >= (MIN_SENTENCE_WORD_COUNT if is_sentence else MIN_PARAGRAPH_WORD_COUNT)
 
 
@@ -107,7 +109,7 @@ def split_section(
 def collect_contact_details(
     drafts: list[SectionDraft], name: Paragraph | None
 ) -> list[SectionDraft]:
-    """Return the sections, with an unheaded contact section first if there is text for it."""
+    """Return the contact sections, starting with an unheaded one, and then the others."""
     has_contact = any(
         has_email_or_phone(paragraph.text)
         for draft in drafts
@@ -122,5 +124,10 @@ def collect_contact_details(
         sections.extend(remaining_sections)
         for line in contact_lines:
             lines_by_text.setdefault(line.text, line)
-    contact = SectionDraft("", SectionKind.CONTACT, list(lines_by_text.values()))
+    # A title such as "Resume" goes last, because the line after the name is the headline.
+    lines = sorted(
+        lines_by_text.values(), key=lambda line: bool(DOCUMENT_TITLE.fullmatch(line.text))
+    )
+    contact = SectionDraft("", SectionKind.CONTACT, lines)
+    sections.sort(key=lambda section: section.kind is not SectionKind.CONTACT)
     return [contact, *sections] if contact.paragraphs else sections

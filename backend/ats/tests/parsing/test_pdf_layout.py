@@ -174,3 +174,14 @@ def test_sidebar_with_one_unlisted_heading_is_a_column():
     builder.move_to(420, 720).add_heading("On the water").add_lines("Dinghy racing")
 
     assert list_texts(builder.parse(), "experience") == ["Planner", "Led a team"]
+
+
+def test_date_under_margin_heading_joins_its_entry():
+    builder = PdfBuilder().add_contact().move_to(180, 717).add_entry("Planner")
+    builder.move_to(50, 728).add_heading("Experience")
+    builder.add_lines("2019 – 2021").add_beside("Planned deliveries.", 180)
+
+    assert list_texts(builder.parse(), "experience") == [
+        "2019 – 2021 | Planner",
+        "Planned deliveries.",
+    ]

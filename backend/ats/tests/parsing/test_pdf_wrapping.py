@@ -54,3 +54,28 @@ def test_joins_glyphs_of_a_page_that_pdfium_reads_as_vertical():
     builder.canvas.drawString(500, 760, "buying")
 
     assert list_texts(builder.parse(), "experience")[1:3] == ["planning", "budgeting"]
+
+
+def test_joins_year_that_wraps_after_a_comma():
+    builder = start_pdf("Awards").move_to(400, 700).add_bullet("Northfield Planning Prize,", "2021")
+
+    assert list_texts(builder.parse(), "awards") == ["Northfield Planning Prize, 2021"]
+
+
+def test_joins_bold_title_that_wraps_after_its_date():
+    title = "Regional Planner and Deputy Depot Manager, Northfield Chilled Foods West"
+    builder = start_pdf().add_lines("2019 – 2021 |")
+    builder.canvas.setFont("Helvetica-Bold", 10)
+    builder.canvas.drawString(114, builder.y, title)
+
+    cv = builder.add_lines("Northamptonshire", font="Helvetica-Bold").parse()
+
+    assert list_texts(cv, "experience") == [f"2019 – 2021 | {title} Northamptonshire"]
+
+
+def test_keeps_lowercase_labels_in_their_rows():
+    builder = start_pdf("Skills")
+    for label, skill in [("planning", "SAP"), ("reporting", "Excel")]:
+        builder.add_lines(label).add_beside(skill, 110)
+
+    assert list_texts(builder.parse(), "skills") == ["planning | SAP", "reporting | Excel"]

@@ -87,3 +87,21 @@ def test_rating_joins_its_skill():
     cv = parse_lines(*CONTACT, "# Skills", "Excel", "●●●○")
 
     assert list_texts(cv, "skills") == ["Excel | ●●●○"]
+
+
+def test_contact_section_precedes_other_sections():
+    cv = parse_lines("Maya Reid", "# Summary", SUMMARY, "# Contact", "maya.reid@example.com")
+
+    assert [section.kind for section in cv.sections] == ["contact", "contact", "summary"]
+
+
+def test_document_title_is_not_the_headline():
+    cv = parse_lines("Maya Reid", "Resume", "Stock Planner", "# Summary", SUMMARY)
+
+    assert list_texts(cv, "contact") == ["Maya Reid", "Stock Planner", "Resume"]
+
+
+def test_summary_that_ends_with_a_link_is_not_contact():
+    summary = "Maya Reid is an analyst. See linkedin.com/in/maya-reid"
+
+    assert list_texts(parse_lines(*CONTACT, "# Summary", summary), "summary") == [summary]
