@@ -4,6 +4,7 @@ from itertools import pairwise
 from math import inf
 from statistics import median_low
 
+from ats.parsing.pdf.bidi import RTL_LETTER
 from ats.parsing.pdf.model import Token
 from ats.parsing.text import AMBIGUOUS_BULLET_GLYPHS, BULLET_GLYPHS, LIST_NUMBER_PREFIX
 from ats.word_count import UNSPACED_CHARACTER
@@ -17,6 +18,7 @@ NEARBY_GAP_COUNT = 20
 MAX_WORD_GAP_EM = 0.95
 MAX_IDEOGRAPHIC_SPACE_EM = 1.3
 MAX_STRETCHED_GAP_EM = 2.5
+MAX_GAP_VARIATION = 0.2
 MAX_MARKER_GAP_EM = 3.5
 
 
@@ -35,27 +37,39 @@ def split_lines(tokens: list[Token]) -> list[list[Token]]:
     return lines
 
 
+def list_nearby_spaces(line: list[Token], gaps: list[float], index: int) -> list[float]:
+    """Return the widths of the word spaces around the gap after line[index]."""
+    start = max(0, index - NEARBY_GAP_COUNT)
+    nearby_indices = range(start, min(len(gaps), index + NEARBY_GAP_COUNT))
+    return [gaps[i] for i in nearby_indices if i != index and line[i + 1].has_space_before]
+
+
 def is_stretched_space(line: list[Token], gaps: list[float], index: int) -> bool:
     """Return whether the wide gap after line[index] is justification or letter spacing."""
     before, after = line[index].text, line[index + 1].text
     if gaps[index] > MAX_STRETCHED_GAP_EM * line[index].style.size:
         return False
-    if len(before) == len(after) == 1 and (before + after).isalpha():
-        return line[index].has_space_before
-    if 1 < len(gaps) < NEARBY_GAP_COUNT and max(gaps) - min(gaps) < 0.1 * gaps[index]:
-        return any(token.text.islower() for token in line)
+    # Letter-spaced text has one token for each letter or kerned pair.
+    are_letters = len(before + after) <= 3 and before.isalpha() and after.isalpha()
+    if are_letters and line[index].has_space_before:
+        return True
+    spaces = list_nearby_spaces(line, gaps, index)
+    equal_count = sum(abs(space / gaps[index] - 1) < MAX_GAP_VARIATION for space in spaces)
+    if equal_count > len(spaces) / 2:
+        return any(token.text.islower() or RTL_LETTER.match(token.text) for token in line)
     # A glyph midway between two texts is a separator, not the bullet of the second.
     other_index = index + 1 if after in MARKERS else index - 1 if before in MARKERS else -1
-    return 0 <= other_index < len(gaps) and abs(gaps[other_index] / gaps[index] - 1) < 0.2
+    return (
+        0 <= other_index < len(gaps)
+        and abs(gaps[other_index] / gaps[index] - 1) < MAX_GAP_VARIATION
+    )
 
 
 def is_tab_gap(line: list[Token], gaps: list[float], index: int) -> bool:
     """Return whether a moderate gap is much wider than the word spaces of its line."""
     if not (line[index].text[-1:].isalnum() and line[index + 1].text[:1].isalnum()):
         return False
-    start = max(0, index - NEARBY_GAP_COUNT)
-    nearby_indices = range(start, min(len(gaps), index + NEARBY_GAP_COUNT))
-    spaces = [gaps[i] for i in nearby_indices if i != index and line[i + 1].has_space_before]
+    spaces = list_nearby_spaces(line, gaps, index)
     return not spaces or gaps[index] > MIN_TAB_TO_SPACE_RATIO * median_low(spaces)
 
 

@@ -12,6 +12,7 @@ from ats.parsing.pdf.model import Token
 MIN_TRACKING_EM = 0.03
 MIN_WORD_SPACE_EM = 0.14
 MIN_TRACKED_LETTER_COUNT = 3
+MIN_SINGLE_LETTER_SHARE = 0.75
 # TeX's default font encoding prints an accent as a separate glyph before its letter.
 COMBINING_ACCENTS = {"´": "\u0301", "¨": "\u0308", "ˆ": "\u0302", "˜": "\u0303", "¸": "\u0327"}
 ACCENT_AND_LETTER = re.compile(rf"([{''.join(COMBINING_ACCENTS)}])([aeiouıcnAEIOUCN])")
@@ -22,7 +23,10 @@ def measure_tracking(tokens: list[Token]) -> float | None:
     min_tracking = MIN_TRACKING_EM * tokens[0].style.size
     letter_gaps = [token.letter_gap for token in tokens if len(token.text) > 1]
     if letter_gaps and sum(gap > min_tracking for gap in letter_gaps) <= len(letter_gaps) / 2:
-        return None
+        # Kerning can close the gap in a few pairs of letter-spaced text.
+        letter_count = sum(len(token.text) == 1 and token.text.isupper() for token in tokens)
+        if letter_count <= MIN_SINGLE_LETTER_SHARE * len(tokens):
+            return None
     text = "".join(token.text for token in tokens)
     is_letter = str.isalnum if letter_gaps else str.isalpha
     if sum(map(is_letter, text)) < MIN_TRACKED_LETTER_COUNT or COMPLEX_SCRIPT.search(text):

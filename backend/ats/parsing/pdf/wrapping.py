@@ -126,7 +126,8 @@ def measure_free_width(block: Block, line: Fragment) -> float:
     """Return the unused width of the last line. Centered and flush-right text also grows left."""
     last = block.lines[-1]
     # The first word of each wrapped line did not fit on the line before it.
-    overflows = (upper.right + lower.first_word_width for upper, lower in pairwise(block.lines))
+    wraps = pairwise(block.lines[-3:])
+    overflows = (upper.right + lower.first_word_width for upper, lower in wraps)
     right_limit = min(block.right_limit, max(overflows, default=block.right_limit))
     left_space, right_space = last.left - block.left_limit, right_limit - last.right
     is_left_aligned = abs(line.left - last.left) < MAX_ALIGNMENT_ERROR_EM * line.style.size

@@ -24,6 +24,7 @@ CORE_KINDS = frozenset({SectionKind.EXPERIENCE, SectionKind.EDUCATION})
 
 # Thresholds for measure_prominence, each with an example that just exceeds it.
 SLIGHT_PROMINENCE = 0.4  # Colored.
+BOLD_PROMINENCE = 0.9  # Bold.
 MODERATE_PROMINENCE = 1.1  # Bold and colored.
 CLEAR_PROMINENCE = 1.6  # Bold and uppercase.
 STRONG_PROMINENCE = 3.0  # Bold and 30% larger.

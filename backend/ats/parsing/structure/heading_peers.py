@@ -16,6 +16,7 @@ from ats.parsing.structure.appearance import (
     is_phrase,
     is_set_apart,
 )
+from ats.parsing.wrapped_fields import is_date
 
 ENTRY_LINE_COUNT = 4  # Title, employer, location and dates.
 # In points.
@@ -50,7 +51,7 @@ class PeerFinder:
         """Return the listed headings and the other lines that start a section."""
         text_counts = Counter(self._lines[index].text for index in self._similar)
         headings: list[int] = []
-        for index in self._similar:
+        for index in sorted(self._similar):
             line = self._lines[index]
             if index in self._listed or (
                 text_counts[line.text] == 1
@@ -60,23 +61,25 @@ class PeerFinder:
                 headings.append(index)
         return set(headings)
 
-    def _select_similar(self, indices: Collection[int], entry_titles: set[int]) -> list[int]:
+    def _select_similar(self, indices: Collection[int], entry_titles: set[int]) -> set[int]:
         """Return the lines with a listed heading's decoration, and without an entry's indent."""
         lines = self._lines
         decorations = {get_decoration(lines[index]) for index in self._listed}
         entry_indents = {lines[index].indent for index in entry_titles}
         entry_indents -= {lines[index].indent for index in self._listed}
-        return [
+        return {
             index
             for index in indices
             if get_decoration(lines[index]) in decorations
             and lines[index].indent not in entry_indents
-        ]
+        }
 
     def _starts_section(self, index: int, heading_index: int | None) -> bool:
         """heading_index is the heading of the section that the line at index would end."""
         line = self._lines[index]
         if index - 1 == heading_index and not is_in_other_column(line, self._lines[index - 1]):
+            return False
+        if index - 2 == heading_index and is_date(self._lines[index - 1].text):
             return False
         if line.has_rule or self._has_distinct_decoration:
             return heading_index is None or not self._is_next_entry(index, heading_index)

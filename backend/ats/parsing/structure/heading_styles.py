@@ -10,8 +10,9 @@ from collections.abc import Sequence
 from ats.document import SectionKind
 from ats.headings import classify_heading
 from ats.parsing.model import is_white
-from ats.parsing.structure.appearance import StyledText, ends_with_heading
+from ats.parsing.structure.appearance import StyledText, ends_with_heading, is_set_apart
 from ats.parsing.structure.heading_groups import (
+    BOLD_PROMINENCE,
     CLEAR_PROMINENCE,
     CORE_KINDS,
     MODERATE_PROMINENCE,
@@ -31,7 +32,8 @@ def is_reserved_for_headings(group: HeadingGroup) -> bool:
         return True
     is_distinct = group.has_own_size or group.prominence > MODERATE_PROMINENCE
     if is_distinct and group.is_mostly_headings():
-        return not group.has_entry_titles(1)
+        is_spaced = all(is_set_apart(group.lines[index]) for index in group.listed)
+        return not group.has_entry_titles(ENTRY_LINE_COUNT if is_spaced else 1)
     return (
         group.prominence > (SLIGHT_PROMINENCE if group.has_own_size else CLEAR_PROMINENCE)
         and bool(group.kinds & CORE_KINDS)
@@ -92,7 +94,9 @@ def find_unlisted_headings(groups: list[HeadingGroup]) -> set[int]:
     """With no listed wording, as in an unlisted language, use the most prominent repeated style."""
     for group in sorted(groups, key=lambda group: group.prominence, reverse=True):
         headings = group.select_all() - {0}  # The first line is the name.
-        if group.prominence > CLEAR_PROMINENCE and len(headings) > 1:
+        if group.prominence <= CLEAR_PROMINENCE:
+            headings = {index for index in headings if group.lines[index].has_rule}
+        if group.prominence > BOLD_PROMINENCE and len(headings) > 1:
             return headings
     return set()
 

@@ -89,7 +89,7 @@ def find_best_candidate(
         if is_viable and (span := find_name_span(paragraph.text)):
             name = paragraph.text[span[0] : span[1]]
             score += score_wording(name, email)
-            if score > MIN_NAME_SCORE and is_repeated_field(name, paragraphs[index + 1 :]):
+            if score > min_score and is_repeated_field(name, paragraphs[index + 1 :]):
                 score = max(MIN_NAME_SCORE, score / 2)
             if score > best.score:
                 best = Candidate(score, index, span)

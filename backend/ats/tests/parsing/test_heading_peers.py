@@ -92,3 +92,21 @@ def test_entry_title_in_heading_style_beside_a_sidebar_is_not_a_heading():
     builder.move_to(460, 720).add_entry("SKILLS").add_lines("Excel", "Forecasting")
 
     assert list_headings(builder.parse()) == ["EXPERIENCE", "SKILLS"]
+
+
+def test_uppercase_employer_under_its_date_is_not_a_heading():
+    experience = ("", "**EXPERIENCE", "2019 – 2021", "**NORTHFIELD FOODS", SUMMARY)
+
+    cv = parse_lines(*CONTACT, *experience, "", "**SKILLS", "Excel")
+
+    assert list_headings(cv) == ["EXPERIENCE", "SKILLS"]
+
+
+def test_finds_underlined_headings_when_no_wording_is_listed():
+    document = start_docx(heading=None)
+    for heading in ("Työkokemus", "Koulutus"):
+        run = document.add_paragraph().add_run(heading)
+        run.bold = run.underline = True
+        document.add_paragraph(SUMMARY)
+
+    assert list_headings(parse_docx(document)) == ["Työkokemus", "Koulutus"]

@@ -196,3 +196,29 @@ def test_entry_with_lowercase_month_does_not_continue_a_bullet():
     builder = start_pdf().add_bullet(f"{FULL_LINE} training").add_lines("sept. 2017 – déc. 2020")
 
     assert list_items(builder.parse())[-1] == ("entry", "sept. 2017 – déc. 2020")
+
+
+def test_reads_letter_spaced_heading_with_a_kerned_pair():
+    builder = PdfBuilder().add_contact()
+    builder.canvas.setFont("Courier-Bold", 10)
+    for x, letters in [
+        (50, "M"),
+        (59, "Y"),
+        (75, "CA"),
+        (90, "R"),
+        (99, "E"),
+        (108, "E"),
+        (117, "R"),
+    ]:
+        builder.canvas.drawString(x, 700, letters)
+    builder.move_to(50, 695).add_bullet("Led a team").add_entry("SKILLS").add_lines("Excel")
+
+    assert list_headings(builder.parse()) == ["MY CAREER", "SKILLS"]
+
+
+def test_justified_line_beside_a_date_stays_whole():
+    builder = start_pdf().add_lines("")
+    builder.canvas.drawString(50, builder.y, "Planned the weekly store deliveries", wordSpace=9)
+    builder.add_beside("2021", 480)
+
+    assert list_items(builder.parse()) == [("entry", "Planned the weekly store deliveries | 2021")]
