@@ -1,3 +1,5 @@
+const path = require("node:path");
+
 const { colors, radii, spacing } = require("./src/constants/theme");
 
 function convertToPixels(tokens) {
@@ -6,7 +8,7 @@ function convertToPixels(tokens) {
 
 /** @type {import("tailwindcss").Config} */
 module.exports = {
-  content: { relative: true, files: ["./src/**/*.{ts,tsx}"] },
+  content: [path.join(__dirname, "src/**/*.{ts,tsx}")],
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {
