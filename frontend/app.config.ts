@@ -49,9 +49,13 @@ const config: ExpoConfig = {
       foregroundImage: "./assets/adaptive-icon.png",
       backgroundColor: BACKGROUND_COLOR,
     },
+    // Expo's template and the native libraries declare these, and the app uses none of them.
     blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
