@@ -11,8 +11,9 @@ import {
   setAppState,
   setOnline,
   setUsage,
+  waitForServerState,
 } from "../support";
-import { openAccount, openNewAccount, waitForServerState } from "./support";
+import { openAccount, openNewAccount } from "./support";
 
 const GRACE_BANNER = /^We couldn't renew your plan/;
 const SYNC_ROUTE = "POST /entitlements/sync";

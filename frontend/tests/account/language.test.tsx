@@ -6,28 +6,22 @@ import { i18n } from "@/locales/i18n";
 import { createUserWithCv } from "../cvs/support";
 import { editJobTitle, openEditor, waitForSavedText } from "../editor/support";
 import {
-  anonymousApi,
   createTestEmail,
   createTestUser,
   device,
-  fetchLoginEmail,
   fillField,
+  findSignInForm,
   getRequests,
   holdNextRequest,
   openLink,
   pressControl,
   renderApp,
+  requestLinkRoute,
   restartApp,
   setOnline,
-} from "../support";
-import {
-  completeReload,
-  findSignInForm,
-  openAccount,
-  openNewAccount,
-  signOut,
   waitForServerState,
-} from "./support";
+} from "../support";
+import { completeReload, openAccount, openNewAccount, signOut } from "./support";
 
 const ACCOUNT_TAB = { en: "Account", de: "Konto", ar: "الحساب" };
 
@@ -47,8 +41,7 @@ async function chooseGerman() {
 const chooseDeviceLanguage = () => chooseLanguage(/, English$/);
 
 async function signIn(email: string) {
-  await anonymousApi.post("/auth/link", { email });
-  await openLink(`/verify?token=${(await fetchLoginEmail(email)).token}`);
+  await openLink(await requestLinkRoute(email));
 }
 
 describe("device language", () => {

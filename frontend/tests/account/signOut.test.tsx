@@ -9,6 +9,7 @@ import {
   createTestUser,
   dropNextResponse,
   failNextRequest,
+  findSignInForm,
   pressControl,
   restartApp,
   setOnline,
@@ -20,7 +21,7 @@ import {
   readStoredEdits,
   waitForApplications,
 } from "../tracker/support";
-import { findSignInForm, listStorageKeys, openNewAccount, signOut } from "./support";
+import { listStorageKeys, openNewAccount, signOut } from "./support";
 
 const UNAUTHORIZED = { status: 401, code: "not_authenticated" };
 

@@ -6,6 +6,7 @@ import { i18n } from "@/locales/i18n";
 import {
   createTestUser,
   device,
+  findSignInForm,
   pressControl,
   renderApp,
   restartApp,
@@ -23,20 +24,9 @@ export async function openNewAccount(userOptions = {}) {
   return { user, ...(await openAccount(user)) };
 }
 
-export async function waitForServerState(user: TestUser, path: string, expectedFields) {
-  await waitFor(async () => {
-    const response = await user.api.get(path);
-    expect(response.data).toMatchObject(expectedFields);
-  });
-}
-
 export async function listStorageKeys(user: TestUser) {
   const keys = await AsyncStorage.getAllKeys();
   return keys.filter((key) => key.includes(user.id));
-}
-
-export function findSignInForm() {
-  return screen.findByRole("button", { name: i18n.t("auth.signIn.submit") });
 }
 
 /** Signs out from the Account tab, in the current interface language. */

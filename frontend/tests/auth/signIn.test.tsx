@@ -7,11 +7,13 @@ import {
   failNextRequest,
   fetchLoginEmail,
   fillField,
+  findSelectedCvsTab,
   getRequests,
   holdNextRequest,
   openLink,
   pressControl,
   renderApp,
+  requestLinkRoute,
   restartApp,
   setOnline,
 } from "../support";
@@ -28,18 +30,11 @@ async function openCodeScreen(email) {
   return fetchLoginEmail(email);
 }
 
-async function requestLinkRoute(email) {
-  await anonymousApi.post("/auth/link", { email });
-  const { token } = await fetchLoginEmail(email);
-  return `/verify?token=${token}`;
-}
-
 async function submitCode(code) {
   await fillField("6-digit code", code);
   await pressControl("Sign in");
 }
 
-const findSelectedCvsTab = () => screen.findByRole("tab", { name: "CVs", selected: true });
 const findPlanPicker = () => screen.findByRole("header", { name: "Choose your plan" });
 
 describe("e-mail form", () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { BillingError } from "@/services/billing";
 import { unavailableBilling } from "@/services/unavailableBilling";
@@ -10,12 +10,14 @@ import {
   failNextRequest,
   fetchLoginEmail,
   fillField,
+  findSelectedCvsTab,
   holdNextRequest,
   pressControl,
   renderApp,
   restartApp,
   setAppState,
   setOnline,
+  waitForServerState,
 } from "../support";
 
 const START_TRIAL = "Start 3-day free trial";
@@ -32,14 +34,9 @@ function createBilling(outcome) {
   return billing;
 }
 
-async function expectEntitlement(user, expectedFields) {
-  await waitFor(async () => {
-    const { data: entitlement } = await user.api.get("/entitlements/current");
-    expect(entitlement).toMatchObject(expectedFields);
-  });
+function waitForEntitlement(user, expectedFields) {
+  return waitForServerState(user, "/entitlements/current", expectedFields);
 }
-
-const findSelectedCvsTab = () => screen.findByRole("tab", { name: "CVs", selected: true });
 
 describe("plans", () => {
   it("takes a new user from sign-in through a Pro trial to the CVs tab", async () => {
@@ -79,7 +76,7 @@ describe("plans", () => {
 
     await pressControl(START_TRIAL);
 
-    await expectEntitlement(user, { ...expectedPlan, status: "trial" });
+    await waitForEntitlement(user, { ...expectedPlan, status: "trial" });
   });
 
   it("can be skipped", async () => {
@@ -103,7 +100,7 @@ describe("plans", () => {
 
     await pressControl("Change plan");
 
-    await expectEntitlement(user, { tier: "premium", status });
+    await waitForEntitlement(user, { tier: "premium", status });
   });
 
   it("subscribes an expired account without a trial", async () => {
@@ -111,7 +108,7 @@ describe("plans", () => {
 
     await pressControl("Subscribe");
 
-    await expectEntitlement(user, { tier: "pro", status: "active" });
+    await waitForEntitlement(user, { tier: "pro", status: "active" });
   });
 
   it("promises no second trial", async () => {
@@ -138,7 +135,7 @@ describe("store states", () => {
     await pressControl(START_TRIAL);
 
     expect(await screen.findByText(/The store declined the purchase/)).toBeVisible();
-    await expectEntitlement(user, { tier: "none" });
+    await waitForEntitlement(user, { tier: "none" });
   });
 
   it("shows no error after a cancelled purchase", async () => {
@@ -184,7 +181,7 @@ describe("receipts", () => {
     await pressControl("Restore purchase");
 
     expect(await findSelectedCvsTab()).toBeVisible();
-    await expectEntitlement(user, { tier: "premium" });
+    await waitForEntitlement(user, { tier: "premium" });
   });
 
   it("reports that there is nothing to restore", async () => {
@@ -204,7 +201,7 @@ describe("receipts", () => {
 
     await pressControl("Retry");
 
-    await expectEntitlement(user, { tier: "pro" });
+    await waitForEntitlement(user, { tier: "pro" });
     expect(startTrial).toHaveBeenCalledTimes(1);
   });
 
@@ -220,7 +217,7 @@ describe("receipts", () => {
 
     await triggerSync();
 
-    await expectEntitlement(user, { tier: "pro" });
+    await waitForEntitlement(user, { tier: "pro" });
   });
 
   it.each(["active", "grace", "expired"])("syncs the store's change to %s", async (status) => {
@@ -230,6 +227,6 @@ describe("receipts", () => {
 
     billing.setSubscriptionState(status);
 
-    await expectEntitlement(user, { status });
+    await waitForEntitlement(user, { status });
   });
 });

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import {
   fillField,
   getRequests,
-  interceptNextRequest,
+  modifyNextResponse,
   openLink,
   pressControl,
   renderApp,
@@ -106,10 +106,7 @@ it("asks for a CV when the user has none", async () => {
 
 it("explains a parser risk", async () => {
   const match = await createMatch(user, cv);
-  interceptNextRequest(/^GET \/matches/, async (_config, send) => ({
-    ...(await send()),
-    data: { ...match, parserRisks: ["columns"] },
-  }));
+  modifyNextResponse(/^GET \/matches/, (data) => ({ ...data, parserRisks: ["columns"] }));
 
   await renderApp({ user, route: `/match/${match.id}` });
 

@@ -26,11 +26,6 @@ import {
   waitForSavedText,
 } from "./support";
 
-jest.mock("@/constants/editor", () => ({
-  ...jest.requireActual("@/constants/editor"),
-  AUTOSAVE_DELAY_MS: 0,
-}));
-
 let user;
 let cv;
 

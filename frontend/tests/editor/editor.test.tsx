@@ -17,11 +17,6 @@ import {
   WEAK_BULLET,
 } from "./support";
 
-jest.mock("@/constants/editor", () => ({
-  ...jest.requireActual("@/constants/editor"),
-  AUTOSAVE_DELAY_MS: 0,
-}));
-
 let user;
 let cv;
 

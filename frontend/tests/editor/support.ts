@@ -9,7 +9,7 @@ export const SUGGESTION =
   "Delivered internal tools for the support team, leading the team from planning to delivery";
 export const SAVE_ROUTE = /^PATCH \/cvs\//;
 
-export const listLines = (cv) => cv.sections.flatMap((section) => section.items);
+const listLines = (cv) => cv.sections.flatMap((section) => section.items);
 export const listTexts = (cv) => listLines(cv).map((line) => line.text);
 export const getLine = (cv, text: string) => listLines(cv).find((line) => line.text === text);
 export const getSection = (cv, heading: string) =>

@@ -19,11 +19,11 @@ it("acceptance 7: downloads the PDF of a saved CV for an expired user", async ()
 
   await pressControl("Download PDF");
 
+  expect(await screen.findByText("Saved as Maya Lindqvist - CV.pdf")).toBeOnTheScreen();
   const { name, content } = await waitForSavedFile(directory);
   expect((await user.api.get("/entitlements/current")).data.status).toBe("expired");
   expect(name).toBe("Maya Lindqvist - CV.pdf");
   expect(content.toString()).toContain("Cut checkout latency by 38%");
-  expect(await screen.findByText("Saved as Maya Lindqvist - CV.pdf")).toBeOnTheScreen();
 });
 
 it("leaves the page margins to CSS on Android only", async () => {

@@ -1,10 +1,10 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
 import { editJobTitle, openEditor } from "../editor/support";
-import { device, pressControl, restartApp, setOnline } from "../support";
+import { device, pressControl, restartApp, setOnline, waitForServerState } from "../support";
 import { arrangeCv, openExport, pickDirectory, sharePdf, waitForSharedFile } from "./support";
 
 async function arrangeCvWithPlaceholder() {
@@ -13,12 +13,6 @@ async function arrangeCvWithPlaceholder() {
   cv.sections.at(-1).items[0].text = "Cut costs by [?]%";
   await user.api.patch(`/cvs/${cv.id}`, { sections: cv.sections, baseRevision: cv.revision });
   return arrangement;
-}
-
-function waitForStoredTemplate({ user, cv }, expectedId: string) {
-  return waitFor(async () => {
-    expect((await user.api.get(`/cvs/${cv.id}`)).data.templateId).toBe(expectedId);
-  });
 }
 
 it("shares the PDF offline after a restart", async () => {
@@ -84,7 +78,8 @@ describe("template choice", () => {
 
     await setOnline(true);
 
-    await waitForStoredTemplate(arrangement, "executive");
+    const { user, cv } = arrangement;
+    await waitForServerState(user, `/cvs/${cv.id}`, { templateId: "executive" });
   });
 });
 

@@ -7,6 +7,7 @@ import {
   failNextRequest,
   fillField,
   getRequests,
+  modifyNextResponse,
   pressControl,
   renderApp,
   restartApp,
@@ -16,7 +17,6 @@ import {
   findJobCard,
   getResultTitles,
   markNextShortlistExpired,
-  modifyNextResponse,
   openShortlist,
   saveJobs,
   waitForResults,
@@ -180,6 +180,7 @@ describe("shortlist", () => {
   it("closes an expired job's snapshot when its removal is confirmed", async () => {
     await saveJobs(user, ["sample-1"]);
     markNextShortlistExpired();
+    failNextRequest("GET /jobs/sample-1", { status: 404, code: "not_found" });
     await renderApp({ user, route: "/job/sample-1" });
     await pressControl(`Remove ${TITLE} from shortlist`);
     failNextRequest("GET /jobs/sample-1", { status: 404, code: "not_found" });

@@ -1,8 +1,7 @@
-import { randomUUID } from "node:crypto";
-
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { interceptNextRequest, pressControl, renderApp } from "../support";
+import { createLetter } from "../letters/support";
+import { modifyNextResponse, pressControl, renderApp } from "../support";
 
 export function findJobCard(title: string) {
   return screen.findByLabelText(new RegExp(`^${title},`));
@@ -28,13 +27,6 @@ export async function openShortlist(user, externalIds: string[]) {
   await pressControl("Shortlist", "tab");
 }
 
-export function modifyNextResponse(route: string, modifyData) {
-  interceptNextRequest(route, async (_config, send) => {
-    const response = await send();
-    return { ...response, data: modifyData(JSON.parse(response.data)) };
-  });
-}
-
 export function markNextShortlistExpired() {
   modifyNextResponse("GET /saved-jobs", ({ results }) => ({
     results: results.map((savedJob) => ({ ...savedJob, isExpired: true })),
@@ -46,12 +38,5 @@ export async function createLetterForJob(user, cv, externalId: string) {
   const { data: jobDescription } = await user.api.post("/job-descriptions/from-posting", {
     externalId,
   });
-  const { data: letter } = await user.api.post("/cover-letters", {
-    id: randomUUID(),
-    cvId: cv.id,
-    jobDescriptionId: jobDescription.id,
-    tone: "formal",
-    length: "short",
-  });
-  return letter;
+  return createLetter(user, cv.id, jobDescription.id);
 }

@@ -8,19 +8,15 @@ import {
   fillField,
   getRequests,
   holdNextRequest,
-  interceptNextRequest,
+  modifyNextResponse,
   pressControl,
   pressHardwareBack,
   renderApp,
   restartApp,
   setOnline,
 } from "../support";
+import { waitForApplications } from "../tracker/support";
 import { arrangeLetter, fetchLetters } from "./support";
-
-jest.mock("@/constants/editor", () => ({
-  ...jest.requireActual("@/constants/editor"),
-  AUTOSAVE_DELAY_MS: 0,
-}));
 
 const EDITED_BODY = "Dear Sam,\n\nHere is my own text.";
 
@@ -161,11 +157,8 @@ describe("Regenerate", () => {
   it("shows the new draft's fact warnings", async () => {
     await openLetter();
     // The fake provider invents no skill.
-    interceptNextRequest(/regenerate/, async (_config, send) => {
-      const response = await send();
-      const warnings = [{ key: "unsupported_skill", value: "Kubernetes" }];
-      return { ...response, data: { ...JSON.parse(response.data), warnings } };
-    });
+    const warnings = [{ key: "unsupported_skill", value: "Kubernetes" }];
+    modifyNextResponse(/regenerate/, (letter) => ({ ...letter, warnings }));
 
     await requestFriendlyDraft();
 
@@ -205,11 +198,9 @@ it("adds its job to the tracker with the letter and its CV", async () => {
 
   await pressControl("Save");
 
-  await waitFor(async () => {
-    expect((await user.api.get("/applications")).data.results).toMatchObject([
-      { company: "Brightwave", coverLetterId: letter.id, cvId: cv.id },
-    ]);
-  });
+  await waitForApplications(user, [
+    { company: "Brightwave", coverLetterId: letter.id, cvId: cv.id },
+  ]);
 });
 
 it("copies the letter's text", async () => {

@@ -20,7 +20,7 @@ export function readStrings(language: string): Strings {
   return Object.fromEntries(flattenStrings(readTranslations(language)));
 }
 
-export function removePluralSuffix(key: string) {
+function removePluralSuffix(key: string) {
   return key.replace(PLURAL_SUFFIX_PATTERN, "");
 }
 

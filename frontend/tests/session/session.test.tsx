@@ -21,12 +21,13 @@ import {
   device,
   dropSockets,
   failNextRequest,
-  fetchLoginEmail,
+  findSignInForm,
   getRequests,
   holdNextRequest,
   openLink,
   pressControl,
   renderApp,
+  requestLinkRoute,
   restartApp,
   setAppState,
   setOnline,
@@ -69,7 +70,6 @@ async function expireAccessToken() {
   await secureTokenStore.saveSession({ ...session, accessToken: "expired" });
 }
 
-const findSignInForm = () => screen.findByLabelText("E-mail address");
 const waitForSocketCount = (count) => waitFor(() => expect(countOpenSockets()).toBe(count));
 
 describe("token refresh", () => {
@@ -191,9 +191,8 @@ describe("sign-out", () => {
     await pressControl("Sign out");
     await findSignInForm();
     const { email } = await createTestUser({ tier: "starter" });
-    await anonymousApi.post("/auth/link", { email });
     holdNextRequest("GET /usage");
-    await openLink(`/verify?token=${(await fetchLoginEmail(email)).token}`);
+    await openLink(await requestLinkRoute(email));
     await screen.findByRole("tab", { name: "Tracker" });
 
     await openLink(ROUTE);

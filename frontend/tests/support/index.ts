@@ -1,4 +1,5 @@
 export * from "./app";
+export * from "./auth";
 export * from "./cvs";
 export { device } from "./device";
 export * from "./interactions";

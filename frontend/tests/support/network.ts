@@ -138,6 +138,14 @@ export function dropNextResponse(pattern: string | RegExp) {
   });
 }
 
+/** Replaces the JSON body of the next matching response with `modifyData(body)`. */
+export function modifyNextResponse(pattern: string | RegExp, modifyData) {
+  interceptNextRequest(pattern, async (_config, send) => {
+    const response = await send();
+    return { ...response, data: modifyData(JSON.parse(response.data)) };
+  });
+}
+
 /** Keeps the next matching request pending. Returns the function that sends it. */
 export function holdNextRequest(pattern: string | RegExp): () => void {
   let releaseRequest;

@@ -3,6 +3,7 @@ import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
 
+import { waitFor } from "@testing-library/react-native";
 import { create } from "axios";
 
 /** Returns a client for arranging and checking server state. It ignores the device's network. */
@@ -41,6 +42,13 @@ export async function createTestUser({
 }
 
 export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
+
+export async function waitForServerState(user: TestUser, url: string, expectedFields) {
+  await waitFor(async () => {
+    const response = await user.api.get(url);
+    expect(response.data).toMatchObject(expectedFields);
+  });
+}
 
 /** Sets this month's counters, such as `{ coverLetters: 3 }`. */
 export async function setUsage(user: TestUser, counts: Record<string, number>) {

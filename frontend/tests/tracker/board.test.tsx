@@ -8,7 +8,7 @@ import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { CardSummary } from "@/components/tracker/board/CardSummary";
 import { triggerHaptic } from "@/utils/haptics";
 
-import { createTestUser, device, getRequests, interceptNextRequest } from "../support";
+import { createTestUser, device, getRequests, modifyNextResponse } from "../support";
 import {
   createApplication,
   findCard,
@@ -126,9 +126,9 @@ describe("with 500 cards", () => {
       id: randomUUID(),
       title: `Role ${index}`,
     }));
-    interceptNextRequest("GET /applications", async (_config, send) => ({
-      ...(await send()),
-      data: { results: [application, ...otherApplications], next: null },
+    modifyNextResponse("GET /applications", (page) => ({
+      ...page,
+      results: [application, ...otherApplications],
     }));
     await openTracker(user);
   });

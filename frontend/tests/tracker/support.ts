@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { pressControl, renderApp } from "../support";
+import { pressControl, renderApp, waitForServerState } from "../support";
 
 export async function createApplication(user, values = {}) {
   const response = await user.api.post("/applications", {
@@ -32,9 +32,7 @@ export async function fetchApplications(user) {
 }
 
 export function waitForApplications(user, expectedApplications) {
-  return waitFor(async () =>
-    expect(await fetchApplications(user)).toMatchObject(expectedApplications),
-  );
+  return waitForServerState(user, "/applications", { results: expectedApplications });
 }
 
 /** `labelPrefix` is the title, company and stage, such as "Analyst, Acme, Applied". */
