@@ -78,8 +78,9 @@ def read_characters(
     spaces = []
     for index, character in enumerate(reader.text):
         left, right = reader.lefts[index], reader.rights[index]
-        # The spaces and line breaks that PDFium infers have no width.
-        if right <= left or (address := reader.get_address(index)) in excluded:
+        # The spaces and line breaks that PDFium infers have no width, like some marks.
+        is_inferred = right <= left and unicodedata.category(character) != "Mn"
+        if is_inferred or (address := reader.get_address(index)) in excluded:
             continue
         if character.isspace():
             spaces.append(((left + right) / 2, reader.get_baseline(index)))
@@ -108,4 +109,7 @@ def read_glyphs(
     excluded = {bytes(item.handle) for span_objects in spans.values() for item in span_objects}
     clusters, spaces = read_characters(reader, excluded)
     clusters += [read_span(reader, text, items) for (_, text), items in spans.items() if text]
-    return clusters, spaces + blanks
+    # With a fallback font, LibreOffice draws all spaces of a line as one object. Their positions
+    # are unknown, so gaps must separate the words.
+    has_space_runs = any(item.box.height < MAX_BLANK_WIDTH < item.box.width for item in objects)
+    return clusters, [] if has_space_runs else spaces + blanks

@@ -16,6 +16,8 @@ MIN_SINGLE_LETTER_SHARE = 0.75
 # TeX's default font encoding prints an accent as a separate glyph before its letter.
 COMBINING_ACCENTS = {"´": "\u0301", "¨": "\u0308", "ˆ": "\u0302", "˜": "\u0303", "¸": "\u0327"}
 ACCENT_AND_LETTER = re.compile(rf"([{''.join(COMBINING_ACCENTS)}])([aeiouıcnAEIOUCN])")
+# A Devanagari nasal sign can be drawn to the left of the vowel sign that it follows.
+NASAL_AND_VOWEL_SIGN = re.compile(r"([\u0901\u0902])([\u093e-\u094c])")
 
 
 def measure_tracking(tokens: list[Token]) -> float | None:
@@ -64,4 +66,4 @@ def join_tokens(tokens: list[Token], *, is_rtl: bool) -> str:
         return text
     if RTL_LETTER.search(text):
         return reorder_ltr_line(parts)
-    return ACCENT_AND_LETTER.sub(compose_accent, text)
+    return ACCENT_AND_LETTER.sub(compose_accent, NASAL_AND_VOWEL_SIGN.sub(r"\2\1", text))
