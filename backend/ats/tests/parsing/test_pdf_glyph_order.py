@@ -30,7 +30,7 @@ def build_pdf(glyph_texts, *, glyph_gap=0, space_run=""):
         (["لا", " ", "ش", "ك"][::-1], "لا شك"),
         (["\ufeb3", "\ufefc", "\ufee1"][::-1], "سلام"),
         (["ि", "स्", "थ", "ि", "त"], "स्थिति"),
-        (["ह", "ं", "ो"], "हों"),
+        (["हं", "ो"], "हों"),
     ],
 )
 def test_restores_logical_order(glyph_texts, expected_text):
