@@ -32,11 +32,17 @@ class Paragraph:
     starts_column: bool = False  # It does not continue the section of the preceding paragraph.
 
 
+class Link(NamedTuple):
+    label: str
+    url: str
+
+
 @dataclass(frozen=True)
 class ExtractedDocument:
     paragraphs: list[Paragraph]
     margin_paragraphs: list[Paragraph]  # Page headers and footers, without page numbers.
     hidden_texts: list[str]
+    links: list[Link]
     risks: set[ParserRisk]
     page_count: int | None
 

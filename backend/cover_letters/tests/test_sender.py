@@ -19,3 +19,11 @@ def test_only_a_long_contact_section_is_reduced_to_contact_methods(texts, expect
     cv = CvFactory.build(sections=[section])
 
     assert list_contact_lines(cv.get_content()) == expected_lines
+
+
+def test_closing_signature_is_not_a_contact_line():
+    details = build_section("contact", "", ("email", "text", "maya@example.com"))
+    signature = build_section("contact", "", ("signature", "text", "Leeds, 5 January 2026"))
+    cv = CvFactory.build(sections=[details, signature])
+
+    assert list_contact_lines(cv.get_content()) == ["maya@example.com"]

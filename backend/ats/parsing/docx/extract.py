@@ -1,4 +1,6 @@
 import re
+from collections.abc import Iterator
+from itertools import islice
 
 from docx.document import Document
 from docx.opc.constants import CONTENT_TYPE
@@ -8,10 +10,10 @@ from docx.oxml.parser import parse_xml
 from ats.document import ParserRisk
 from ats.parsing.docx.archive import open_document
 from ats.parsing.docx.blocks import BlockReader
-from ats.parsing.docx.elements import WP, Element, W, parse_integer
+from ats.parsing.docx.elements import WP, Element, R, W, parse_integer
 from ats.parsing.docx.styles import StyleSheet, is_colored_fill
-from ats.parsing.limits import check_page_count
-from ats.parsing.model import ExtractedDocument, Paragraph
+from ats.parsing.limits import MAX_LINK_COUNT, check_page_count
+from ats.parsing.model import ExtractedDocument, Link, Paragraph
 from ats.parsing.vocabulary import PAGE_NUMBER
 
 STORED_PAGE_COUNT = re.compile(rb"<(?:\w{1,20}:)?Pages>(\d{1,9})<")
@@ -32,6 +34,15 @@ def read_page_count(document: Document) -> int | None:
             match = STORED_PAGE_COUNT.search(part.blob)
             return (int(match[1]) or None) if match else None
     return None
+
+
+def iterate_links(document: Document) -> Iterator[Link]:
+    """Yield the hyperlinks of the headers, the footers and the body."""
+    for part in [*document.part.related_parts.values(), document.part]:
+        if isinstance(part, XmlPart):
+            for element in part.element.iter(f"{W}hyperlink"):
+                if relationship := part.rels.get(element.get(f"{R}id", "")):
+                    yield Link(element.text or "", relationship.target_ref or "")
 
 
 def has_page_background(root: Element) -> bool:
@@ -81,6 +92,7 @@ def extract_docx(content: bytes) -> ExtractedDocument:
         paragraphs=paragraphs,
         margin_paragraphs=remove_repetitions(margin_paragraphs, paragraphs),
         hidden_texts=reader.hidden_texts,
+        links=list(islice(iterate_links(document), MAX_LINK_COUNT)),
         risks=risks,
         page_count=page_count,
     )

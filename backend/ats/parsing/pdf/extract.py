@@ -53,6 +53,7 @@ def extract_pdf(content: bytes) -> ExtractedDocument:
         paragraphs=build_paragraphs(flows, producer),
         margin_paragraphs=build_paragraphs(margin_flows, producer),
         hidden_texts=[fragment.text for page in pages for fragment in page.hidden_fragments],
+        links=pages[0].links,
         risks=find_risks(pages, flows, margin_text),
         page_count=len(pages),
     )

@@ -12,12 +12,14 @@ from ats.parsing.limits import (
     check_content_size,
     check_page_count,
 )
+from ats.parsing.model import Link
 from ats.parsing.pdf.bidi import is_rtl_text
 from ats.parsing.pdf.characters import CharacterReader, read_page_text
 from ats.parsing.pdf.clusters import COMPLEX_SCRIPT, read_clusters
 from ats.parsing.pdf.decorations import mark_decorations
 from ats.parsing.pdf.fragments import build_fragments
 from ats.parsing.pdf.graphics import GraphicsReader
+from ats.parsing.pdf.links import read_links
 from ats.parsing.pdf.model import Fragment, Graphics, PageFrame
 from ats.parsing.pdf.streams import check_decompressed_size
 from ats.parsing.pdf.tables import align_cells, find_grid, has_open_table
@@ -34,6 +36,7 @@ class Page:
     hidden_fragments: list[Fragment]
     graphics: Graphics
     has_table: bool
+    links: list[Link]
 
 
 def remove_rotation(page: pdfium.PdfPage) -> None:
@@ -67,7 +70,8 @@ def read_page(text_page: pdfium.PdfTextPage, text: str, page_index: int, *, is_r
         fragments = align_cells(fragments, grid)
     hidden_fragments = build_fragments(hidden_tokens, page_index, is_rtl=is_rtl)
     has_table = grid is not None or has_open_table(fragments)
-    return Page(frame, fragments, hidden_fragments, graphics, has_table)
+    links = read_links(text_page) if page_index == 0 else []
+    return Page(frame, fragments, hidden_fragments, graphics, has_table, links)
 
 
 def read_pages(document: pdfium.PdfDocument) -> list[Page]:

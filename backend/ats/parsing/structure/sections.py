@@ -17,9 +17,11 @@ from ats.parsing.structure.drafts import (
     split_sections,
 )
 from ats.parsing.structure.line_kinds import classify_lines
+from ats.parsing.structure.links import expand_contact_links
 from ats.parsing.structure.name import isolate_name
 from ats.parsing.structure.run_in_headings import split_run_in_headings
 from ats.parsing.structure.signature import find_signature
+from ats.parsing.vocabulary import DOCUMENT_TITLE
 
 
 def find_headline(following: list[Paragraph], headings: set[Paragraph]) -> set[Paragraph]:
@@ -55,6 +57,12 @@ def infer_experience(drafts: list[SectionDraft]) -> None:
             return
 
 
+def is_running_title(text: str) -> bool:
+    """Return whether a header or footer, such as "Maya Reid · CV", only names the document."""
+    is_longer_title = DOCUMENT_TITLE.search(text) and not DOCUMENT_TITLE.fullmatch(text)
+    return bool(is_longer_title) and not has_email_or_phone(text)
+
+
 def build_drafts(document: ExtractedDocument) -> tuple[list[SectionDraft], Paragraph | None]:
     body = join_padded_labels(document.paragraphs)
     body, headings = split_run_in_headings(body, find_headings(body))
@@ -64,17 +72,23 @@ def build_drafts(document: ExtractedDocument) -> tuple[list[SectionDraft], Parag
         headings -= find_greeting(body[:index], name) | find_headline(body[index + 1 :], headings)
     drafts = split_sections(body, headings, name)
     infer_experience(drafts)
-    contact_lines = join_rows(margins, name)
+    margin_lines = join_rows(margins, name)
+    closing_lines = [line for line in margin_lines if is_running_title(line.text)]
     if name and drafts:
         signature = find_signature(drafts[-1].paragraphs, name)
         drafts[-1].paragraphs = [item for item in drafts[-1].paragraphs if item not in signature]
-        contact_lines += signature
+        closing_lines = signature + closing_lines
+    contact_lines = [line for line in margin_lines if line not in closing_lines]
     drafts.append(SectionDraft("", SectionKind.CONTACT, contact_lines))
-    return collect_contact_details(drafts, name), name
+    drafts = collect_contact_details(drafts, name)
+    if closing_lines:
+        drafts.append(SectionDraft("", SectionKind.CONTACT, closing_lines))
+    return drafts, name
 
 
 def build_sections(document: ExtractedDocument) -> tuple[CvSection, ...]:
     drafts, name = build_drafts(document)
+    expand_contact_links(drafts, document.links, name)
     body_style = find_body_style(document.paragraphs + document.margin_paragraphs)
     line_numbers = count(1)
     sections = []

@@ -135,6 +135,12 @@ def test_same_file_gives_same_cv():
     assert parse_cv(content) == parse_cv(content)
 
 
+def test_footer_that_names_the_document_closes_the_cv():
+    cv = parse_with_footers("Maya Reid - Resume", "Maya Reid - Resume")
+
+    assert [line.text for line in cv.sections[-1].items] == ["Maya Reid - Resume"]
+
+
 def test_footer_with_name_and_page_number_is_not_body_text():
     assert list_texts(parse_with_footers("Maya Reid - Page 1 of 1"), "experience") == ["Led a team"]
 

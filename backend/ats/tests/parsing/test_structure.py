@@ -77,10 +77,18 @@ def test_numbers_sections_and_lines_in_order():
 
 
 @pytest.mark.parametrize("signature", [["Leeds, 05.01.2026", "Maya Reid"], ["# (Maya Reid)"]])
-def test_signature_is_not_part_of_last_section(signature):
+def test_signature_is_not_part_of_the_preceding_section(signature):
     cv = parse_lines(*CONTACT, "# Summary", SUMMARY, "# Skills", "Excel", *signature)
 
-    assert [line.text for line in cv.sections[-1].items] == ["Excel"]
+    assert list_texts(cv, "skills") == ["Excel"]
+
+
+def test_signature_closes_the_cv():
+    signature = ["Leeds, 05.01.2026", "Maya Reid"]
+
+    cv = parse_lines(*CONTACT, "# Summary", SUMMARY, "# Skills", "Excel", *signature)
+
+    assert [line.text for line in cv.sections[-1].items] == signature
 
 
 def test_rating_joins_its_skill():
