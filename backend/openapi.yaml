@@ -3984,10 +3984,13 @@ components:
         cvId:
           type: string
           format: uuid
+        jobDescriptionId:
+          type: string
+          format: uuid
+          description: A saved post, in place of text, title and company.
       required:
       - cvId
       - id
-      - text
     CreateReportRequest:
       type: object
       properties:

@@ -31,6 +31,17 @@ class CreateJobDescriptionSerializer(serializers.Serializer[Any]):
 class CreateMatchSerializer(CreateJobDescriptionSerializer):
     id = serializers.UUIDField(source="match_id")
     cv_id = serializers.UUIDField()
+    text = serializers.CharField(
+        min_length=MIN_JOB_TEXT_LENGTH, max_length=MAX_JOB_TEXT_LENGTH, required=False
+    )
+    job_description_id = serializers.UUIDField(
+        required=False, help_text="A saved post, in place of text, title and company."
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if ("text" in attrs) == ("job_description_id" in attrs):
+            raise serializers.ValidationError({"text": "Send either text or jobDescriptionId."})
+        return attrs
 
 
 class MatchKeywordSerializer(serializers.Serializer[Any]):

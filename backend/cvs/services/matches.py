@@ -6,7 +6,11 @@ from ats.keywords import KeywordMatch, TextIndex, index_text, match_keywords
 from core.errors import ApiError, ErrorCode
 from cvs.models import CvDocument, JobDescription, MatchResult
 from cvs.services.documents import get_ready_cv
-from cvs.services.job_descriptions import build_job_description, save_job_description
+from cvs.services.job_descriptions import (
+    build_job_description,
+    get_job_description,
+    save_job_description,
+)
 
 
 def index_cv(cv: CvDocument) -> TextIndex:
@@ -27,12 +31,22 @@ def get_match(*, user: User, match_id: UUID) -> MatchResult:
 
 
 def create_match(
-    *, user: User, match_id: UUID, cv_id: UUID, text: str, title: str = "", company: str = ""
+    *,
+    user: User,
+    match_id: UUID,
+    cv_id: UUID,
+    job_description_id: UUID | None = None,
+    text: str = "",
+    title: str = "",
+    company: str = "",
 ) -> MatchResult:
     if existing := find_owned(MatchResult.objects.all(), user=user, resource_id=match_id):
         return existing
     cv = get_ready_cv(user=user, cv_id=cv_id)
-    job_description = build_job_description(user=user, text=text, title=title, company=company)
+    if job_description_id:
+        job_description = get_job_description(user=user, job_description_id=job_description_id)
+    else:
+        job_description = build_job_description(user=user, text=text, title=title, company=company)
     match = calculate_match(cv, job_description)
     MatchResult.objects.get_or_create(
         id=match_id,

@@ -80,3 +80,26 @@ def test_pasted_job_gets_the_seniority_of_its_title(api_client, cv):
     job = api_client.get(f"/job-descriptions/{match['jobDescriptionId']}").json()
 
     assert job["seniority"] == "senior"
+
+
+def match_saved_job(client, cv, job):
+    return client.post("/matches", {"id": uuid.uuid4(), "cvId": cv.id, "jobDescriptionId": job.id})
+
+
+def test_saved_job_description_is_matched_by_its_id(api_client, cv):
+    pasted_match = create_match(api_client, cv).json()
+
+    saved_match = match_saved_job(api_client, cv, JobDescription.objects.get()).json()
+
+    assert saved_match["keywords"] == pasted_match["keywords"]
+
+
+def test_job_description_of_another_user_is_not_found(api_client, cv):
+    assert match_saved_job(api_client, cv, JobDescriptionFactory()).status_code == 404
+
+
+@pytest.mark.parametrize("fields", [{}, {"text": JOB_TEXT, "jobDescriptionId": uuid.UUID(int=1)}])
+def test_match_requires_exactly_one_job_source(api_client, cv, fields):
+    response = api_client.post("/matches", {"id": uuid.uuid4(), "cvId": cv.id, **fields})
+
+    assert response.json()["fields"] == {"text": ["Send either text or jobDescriptionId."]}

@@ -1,6 +1,5 @@
 import {
   type QueryClient,
-  queryOptions,
   skipToken,
   useMutation,
   useQuery,
@@ -21,15 +20,6 @@ export const jobDescriptionQueryKeys = {
     [...jobDescriptionQueryKeys.all, "detail", id] as const,
 };
 
-export function getJobDescriptionQueryOptions(id: string | null | undefined) {
-  return queryOptions({
-    queryKey: jobDescriptionQueryKeys.detail(id),
-    queryFn: id ? () => fetchJobDescription(id) : skipToken,
-    // A job description is immutable.
-    staleTime: Infinity,
-  });
-}
-
 export function cacheJobDescription(
   queryClient: QueryClient,
   jobDescription: JobDescription,
@@ -44,7 +34,12 @@ export function useJobDescriptionListQuery() {
 
 /** The query is disabled while `id` is null or undefined. */
 export function useJobDescriptionQuery(id: string | null | undefined) {
-  return useQuery(getJobDescriptionQueryOptions(id));
+  return useQuery({
+    queryKey: jobDescriptionQueryKeys.detail(id),
+    queryFn: id ? () => fetchJobDescription(id) : skipToken,
+    // A job description is immutable.
+    staleTime: Infinity,
+  });
 }
 
 export function useCreateJobDescriptionMutation() {

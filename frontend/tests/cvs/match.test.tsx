@@ -76,15 +76,6 @@ it("restores cleared text on Undo", async () => {
   expect(screen.getByLabelText("Job post")).toHaveDisplayValue(JOB_TEXT);
 });
 
-it("prefills the form from jobDescriptionId", async () => {
-  const { jobDescriptionId } = await createMatch(user, cv);
-
-  await renderApp({ user, route: `/match?jobDescriptionId=${jobDescriptionId}` });
-
-  expect(await screen.findByLabelText("Job post")).toHaveDisplayValue(JOB_TEXT);
-  expect(screen.getByLabelText("Company (optional)")).toHaveDisplayValue("Acme");
-});
-
 it("fills the form from a recent post", async () => {
   await createMatch(user, cv);
   await renderApp({ user, route: "/match" });

@@ -106,9 +106,8 @@ describe("with a CV", () => {
     const card = await openSearch();
     const [cardPercent] = card.props.accessibilityLabel.match(/\d+%/);
     await fireEventAsync.press(card);
-    await pressControl("Match my CV");
 
-    await pressControl("Check match");
+    await pressControl("Match my CV");
 
     expect(await screen.findByRole("progressbar", { name: "Match" })).toHaveAccessibilityValue({
       text: cardPercent,

@@ -43,7 +43,6 @@ async function findAndMatchJob() {
   await pressControl("Jobs", "tab");
   await pressControl(/^Senior Backend Engineer, Fernway/);
   await pressControl("Match my CV");
-  await pressControl("Check match");
 }
 
 async function tailorCv() {

@@ -9,6 +9,7 @@ import { JobDescriptionSection } from "./JobDescriptionSection";
 import { JobHeading } from "./JobHeading";
 import { JobLinkRow } from "./JobLinkRow";
 import { JobMatchCard } from "./JobMatchCard";
+import { MatchJobButton } from "./MatchJobButton";
 import { type ListedJobProps, StarButton } from "./StarButton";
 import { useJobMetadata } from "./useJobMetadata";
 import { useJobShortcuts } from "./useJobShortcuts";
@@ -25,13 +26,7 @@ export function JobDetail({ job, isSaved, isExpired }: ListedJobProps) {
   const { openForm, pendingPath } = useJobShortcuts(job);
   const footer = (
     <>
-      <Button
-        label={t("jobs.detail.match")}
-        icon="locate-outline"
-        isDisabled={!isOnline}
-        isLoading={pendingPath === "/match"}
-        onPress={() => openForm("/match")}
-      />
+      <MatchJobButton externalId={job.externalId} />
       <Button
         label={t("jobs.detail.addToTracker")}
         icon="albums-outline"

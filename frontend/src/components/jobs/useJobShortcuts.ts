@@ -7,7 +7,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSaveAsJobDescriptionMutation } from "@/queries/jobs";
 import { useMatchCv } from "@/queries/matchCv";
 
-type FormPath = "/match" | "/letter/new" | "/interview/new" | "/application/new";
+type FormPath = "/letter/new" | "/interview/new" | "/application/new";
 
 function getFormParams(pathname: FormPath, job: JobPosting) {
   switch (pathname) {

@@ -13,7 +13,7 @@ export function NewLetterScreen({ cvId, jobDescriptionId = "" }: NewLetterParams
   const { t } = useTranslation();
   const cvListQuery = useCvListQuery();
   // The unsent post is shared with the Job match form, so it is pasted only once.
-  const { initialPostQuery, saveDraft } = useJobPostDraft(undefined);
+  const { initialPostQuery, saveDraft } = useJobPostDraft();
   const initialCvId = cvId ?? cvListQuery.data?.find((cv) => cv.parentCvId === null)?.id;
 
   if (!initialCvId || !initialPostQuery.data) {

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { FormikProvider, useFormik } from "formik";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,10 +21,9 @@ interface MatchFormProps {
   initialPost: JobPost;
   /** Null deletes the draft. */
   saveDraft: (post: JobPost | null) => void;
-  onMatched: (matchId: string) => void;
 }
 
-export function MatchForm({ initialCvId, initialPost, saveDraft, onMatched }: MatchFormProps) {
+export function MatchForm({ initialCvId, initialPost, saveDraft }: MatchFormProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
@@ -41,7 +41,7 @@ export function MatchForm({ initialCvId, initialPost, saveDraft, onMatched }: Ma
     // The server has saved the post as a job description.
     saveDraft(null);
     triggerHaptic("success");
-    onMatched(match.id);
+    router.push(`/match/${match.id}`);
   }
 
   function replacePost(post: JobPost) {

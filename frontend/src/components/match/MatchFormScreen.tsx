@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { FirstCvPrompt } from "@/components/cvs/FirstCvPrompt";
@@ -8,22 +7,11 @@ import { useJobPostDraft } from "@/queries/jobPostDraft";
 
 import { MatchForm } from "./MatchForm";
 
-interface MatchFormScreenProps {
-  cvId?: string;
-  jobDescriptionId?: string;
-}
-
-export function MatchFormScreen({ cvId, jobDescriptionId }: MatchFormScreenProps) {
+export function MatchFormScreen({ cvId }: { cvId?: string }) {
   const { t } = useTranslation();
   const cvListQuery = useCvListQuery();
-  const { initialPostQuery, saveDraft } = useJobPostDraft(jobDescriptionId);
+  const { initialPostQuery, saveDraft } = useJobPostDraft();
   const initialCvId = cvId ?? cvListQuery.data?.find((cv) => cv.parentCvId === null)?.id;
-
-  function openResult(matchId: string): void {
-    // With both inputs prefilled, Back returns to the screen that supplied them.
-    if (cvId && jobDescriptionId) router.replace(`/match/${matchId}`);
-    else router.push(`/match/${matchId}`);
-  }
 
   if (initialCvId && initialPostQuery.data) {
     return (
@@ -31,7 +19,6 @@ export function MatchFormScreen({ cvId, jobDescriptionId }: MatchFormScreenProps
         initialCvId={initialCvId}
         initialPost={initialPostQuery.data}
         saveDraft={saveDraft}
-        onMatched={openResult}
       />
     );
   }
