@@ -1,3 +1,5 @@
+import { getLanguageDirection, isolateText } from "@/utils/textDirection";
+
 const DATE_ONLY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 /** A `Date`, an ISO 8601 timestamp, or a date-only value such as `2027-01-08`. */
@@ -14,6 +16,8 @@ export interface Formatters {
   formatNumber(value: number): string;
   /** `percent` is on the scale 0 to 100. */
   formatPercent(percent: number): string;
+  /** Joins the non-empty parts with a dot. Each part keeps its own direction. */
+  formatDetails(parts: string[]): string;
 }
 
 /** Formats a timestamp in the device's time zone, and a date-only value as its own day. */
@@ -32,6 +36,7 @@ export function createFormatters(locale: string, numberLocale = locale): Formatt
   const date = { ...shortDate, year: "numeric" } as const;
   const numberFormat = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: 1 });
   const percentFormat = new Intl.NumberFormat(numberLocale, { style: "percent" });
+  const direction = getLanguageDirection(locale.slice(0, 2));
 
   return {
     formatDate: createDateFormatter(locale, date),
@@ -44,5 +49,10 @@ export function createFormatters(locale: string, numberLocale = locale): Formatt
     }),
     formatNumber: (value) => numberFormat.format(value),
     formatPercent: (percent) => percentFormat.format(percent / 100),
+    formatDetails: (parts) =>
+      parts
+        .filter(Boolean)
+        .map((part) => isolateText(part, direction))
+        .join(" · "),
   };
 }

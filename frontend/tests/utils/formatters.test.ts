@@ -25,3 +25,10 @@ it.each([
 it("formats a percentage on the scale 0 to 100", () => {
   expect(createFormatters("en-GB").formatPercent(57)).toBe("57%");
 });
+
+it.each([
+  ["en-GB", ["Acme", "", "8 Jan"], "Acme · 8 Jan"],
+  ["ar", ["Acme", "8 يناير"], "\u2068Acme\u2069 · 8 يناير"],
+])("joins details for %s", (locale, parts, expectedText) => {
+  expect(createFormatters(locale).formatDetails(parts)).toBe(expectedText);
+});

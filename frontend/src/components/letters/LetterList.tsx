@@ -10,14 +10,14 @@ import { getLetterTitle } from "./letterTitle";
 
 function LetterRow({ letter }: { letter: CoverLetter }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatDetails } = useFormatters();
   const title = getLetterTitle(letter, t);
-  const details = [title !== letter.company && letter.company, formatDate(letter.updatedAt)];
+  const company = title === letter.company ? "" : letter.company;
   return (
     <ListRow
       icon="mail-outline"
       title={title}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={formatDetails([company, formatDate(letter.updatedAt)])}
       onPress={() => router.push(`/letter/${letter.id}`)}
     />
   );

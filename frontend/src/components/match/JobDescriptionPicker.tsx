@@ -8,14 +8,14 @@ import { createJobDescriptionOption } from "./jobDescriptionOption";
 
 export function JobDescriptionPicker({ label, ...pickerProps }: PickerProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const formatters = useFormatters();
   const jobListQuery = useJobDescriptionListQuery();
   return (
     <ResourcePicker
       label={label ?? t("match.savedJob")}
       icon="briefcase-outline"
       query={jobListQuery}
-      createOption={(job) => createJobDescriptionOption(job, formatDate)}
+      createOption={(job) => createJobDescriptionOption(job, formatters)}
       {...pickerProps}
     />
   );

@@ -16,7 +16,7 @@ interface JobPostMenuProps {
 /** Clears the post or, only once it is empty, offers the saved ones, so no text is overwritten. */
 export function JobPostMenu({ post, onReplace }: JobPostMenuProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const formatters = useFormatters();
   const showToast = useToast();
   const sheet = useDisclosure();
   const { data: savedJobs = [] } = useJobDescriptionListQuery();
@@ -49,7 +49,7 @@ export function JobPostMenu({ post, onReplace }: JobPostMenuProps) {
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={t("match.form.savedJobs")}
-        options={savedJobs.map((job) => createJobDescriptionOption(job, formatDate))}
+        options={savedJobs.map((job) => createJobDescriptionOption(job, formatters))}
         value={null}
         onChange={(id) => onReplace(savedJobs.find((job) => job.id === id) ?? post)}
       />

@@ -4,18 +4,17 @@ import { useTranslation } from "react-i18next";
 import type { Tailoring } from "@/api/tailoring";
 import { MatchShortcuts } from "@/components/match/MatchShortcuts";
 import { ActionTiles, Banner, Button, QueryView, Screen, Section } from "@/components/ui";
-import { useLayoutDirection } from "@/hooks/useLayoutDirection";
+import { useFormatters } from "@/hooks/useFormatters";
 import { useTailoringQuery } from "@/queries/tailoring";
 import { getExistingData } from "@/utils/queryData";
-import { isolateText } from "@/utils/textDirection";
 
 import { ChangeCard } from "./ChangeCard";
 import { MatchComparison } from "./MatchComparison";
 
 function ChangeList({ tailoring: { cv, changes, warnings } }: { tailoring: Tailoring }) {
   const { t } = useTranslation();
-  const direction = useLayoutDirection();
-  const omittedTerms = warnings.map(({ value }) => isolateText(value, direction)).join(" · ");
+  const { formatDetails } = useFormatters();
+  const omittedTerms = formatDetails(warnings.map(({ value }) => value));
   return (
     <Section
       title={t("tailoring.changes.title")}

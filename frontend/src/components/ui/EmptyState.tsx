@@ -1,4 +1,7 @@
+import { clsx } from "clsx";
 import { View } from "react-native";
+
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 
 import { Button } from "./Button";
 import type { IconName } from "./Icon";
@@ -15,14 +18,20 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone = "accent", action }: EmptyStateProps) {
+  const isCompact = useIsShortWindow();
   return (
-    <View className="grow items-center justify-center gap-5 px-gutter py-8">
-      <IconCircle name={icon} size="large" tone={tone} />
+    <View
+      className={clsx(
+        "grow items-center justify-center",
+        isCompact ? "gap-row" : "gap-5 px-gutter py-8",
+      )}
+    >
+      <IconCircle name={icon} size={isCompact ? "medium" : "large"} tone={tone} />
       <View className="gap-2 self-stretch">
-        <Text accessibilityRole="header" variant="section" align="center">
+        <Text accessibilityRole="header" variant={isCompact ? "heading" : "section"} align="center">
           {title}
         </Text>
-        <Text tone="tertiary" align="center">
+        <Text variant={isCompact ? "small" : "body"} tone="tertiary" align="center">
           {message}
         </Text>
       </View>

@@ -22,7 +22,7 @@ import { type FormOptions, useApplicationForm } from "./useApplicationForm";
 
 function LetterPicker(pickerProps: Pick<PickerProps, "value" | "onChange">) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatDetails } = useFormatters();
   const letterListQuery = useCoverLetterListQuery();
   return (
     <ResourcePicker
@@ -33,7 +33,7 @@ function LetterPicker(pickerProps: Pick<PickerProps, "value" | "onChange">) {
       createOption={(letter) => ({
         value: letter.id,
         label: getLetterTitle(letter, t),
-        description: [letter.company, formatDate(letter.updatedAt)].filter(Boolean).join(" · "),
+        description: formatDetails([letter.company, formatDate(letter.updatedAt)]),
       })}
       {...pickerProps}
     />
