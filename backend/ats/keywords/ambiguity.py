@@ -1,7 +1,7 @@
 """Context rules for labels that are also ordinary words, such as Go, R, IT and Testing."""
 
 import re
-from collections.abc import Container, Mapping
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from enum import Enum, auto
 from itertools import chain, takewhile
@@ -50,7 +50,7 @@ class AmbiguityResolver:
     tokens: Tokens
     vocabulary: Vocabulary
     evidence: Mapping[int, Label]  # Hard skills, by the indexes of their first and last words.
-    trusted_indexes: Container[int]  # Words of passages that are known to describe skills.
+    is_trusted: Callable[[int], bool]  # Whether a word index is in a passage about skills.
 
     def is_skill(self, mention: Mention) -> bool:
         """Return whether the context of an ambiguous label shows that it names its skill."""
@@ -58,7 +58,7 @@ class AmbiguityResolver:
         context = Context(
             before=self._classify_neighbor(start - 1, start),
             after=self._classify_neighbor(end, end - 1),
-            is_trusted=start in self.trusted_indexes and not self._is_enumerator(mention),
+            is_trusted=self.is_trusted(start) and not self._is_enumerator(mention),
         )
         if label.is_case_sensitive:
             return self._is_skill_name(mention, context)

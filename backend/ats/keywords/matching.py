@@ -35,7 +35,7 @@ def index_text(text: str, language: str) -> TextIndex:
     stemmed_text = stem_text(text, language)
     all_indexes = range(len(stemmed_text.tokens.words))
     mentions = find_mentions(
-        stemmed_text, trusted_indexes=all_indexes, literal_indexes=all_indexes, allows_overlap=True
+        stemmed_text, is_trusted=lambda _: True, literal_indexes=all_indexes, allows_overlap=True
     )
     skill_ids = (get_satisfied_skill_ids(mention.value) for mention in mentions)
     return TextIndex(frozenset().union(*skill_ids), stemmed_text.stems_by_language["en"])

@@ -1,6 +1,6 @@
 """Catalog skills in a text."""
 
-from collections.abc import Container
+from collections.abc import Callable, Container
 from functools import cache
 
 from ats.keywords.ambiguity import AmbiguityResolver
@@ -28,17 +28,17 @@ def find_catalog_skills(text: str, language: str) -> list[Keyword]:
 def find_mentions(
     text: StemmedText,
     *,
-    trusted_indexes: Container[int] = (),
+    is_trusted: Callable[[int], bool] = lambda _: False,
     literal_indexes: Container[int] = (),
     allows_overlap: bool = False,
 ) -> list[Mention]:
     """Return the longest skill labels of text, in text order.
 
-    An ambiguous label needs less context in trusted_indexes. An ambiguous common noun ("sales")
-    needs none in literal_indexes.
+    An ambiguous label needs less context at a word index that is_trusted. An ambiguous common
+    noun ("sales") needs none in literal_indexes.
     """
     spans = _find_all_spans(text)
-    resolver = _create_resolver(text, spans, trusted_indexes)
+    resolver = _create_resolver(text, spans, is_trusted)
     plausible_spans = (
         span
         for span in spans
@@ -69,14 +69,14 @@ def _find_all_spans(text: StemmedText) -> list[Mention]:
 
 
 def _create_resolver(
-    text: StemmedText, spans: list[Mention], trusted_indexes: Container[int]
+    text: StemmedText, spans: list[Mention], is_trusted: Callable[[int], bool]
 ) -> AmbiguityResolver:
     evidence = [span for span in spans if _is_evidence(text.tokens, span)]
     return AmbiguityResolver(
         tokens=text.tokens,
         vocabulary=get_vocabulary(text),
         evidence={index: span.value for span in evidence for index in (span.start, span.end - 1)},
-        trusted_indexes=trusted_indexes,
+        is_trusted=is_trusted,
     )
 
 

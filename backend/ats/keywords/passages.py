@@ -5,9 +5,9 @@ from collections import defaultdict
 from collections.abc import Container
 from itertools import pairwise
 
-from ats.keywords.phrases import collect_indexes, find_indexes
+from ats.keywords.phrases import collect_indexes
 from ats.keywords.sections import Passage, SectionFinder, is_list_item
-from ats.keywords.tokenizer import SENTENCE_END, Tokens
+from ats.keywords.tokenizer import Tokens
 from ats.keywords.vocabulary import Cue, CueKind, Vocabulary, select_cues
 
 MAX_SENTENCE_WORDS = 50  # A longer one is a list that lost its line breaks when it was pasted.
@@ -76,8 +76,11 @@ def _classify_sentence(section: Passage, kinds: Container[CueKind]) -> Passage:
 
 def _find_sentence_starts(tokens: Tokens) -> list[int]:
     """Return the index of the first word of each sentence, followed by the word count."""
-    terminators = set(filter(SENTENCE_END.search, set(tokens.separators)))
-    boundaries = filter(tokens.starts_sentence, find_indexes(tokens.separators[:-1], terminators))
+    boundaries = [
+        index
+        for index, separator in enumerate(tokens.separators[:-1])
+        if separator and separator != " " and tokens.starts_sentence(index)
+    ]
     word_count = len(tokens.words)
     sentences = pairwise([0, *boundaries, word_count])
     starts = [index for start, end in sentences for index in range(start, end, MAX_SENTENCE_WORDS)]

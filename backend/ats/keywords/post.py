@@ -6,7 +6,7 @@ from ats.keywords.labels import Mention
 from ats.keywords.line_breaks import restore_line_breaks
 from ats.keywords.mentions import find_mentions
 from ats.keywords.passages import classify_words
-from ats.keywords.phrases import collect_indexes, find_indexes, stem_text
+from ats.keywords.phrases import collect_indexes, stem_text
 from ats.keywords.sections import Passage
 from ats.keywords.tokenizer import Tokens, remove_links, tokenize
 from ats.keywords.vocabulary import Cue, Vocabulary, find_cues, get_vocabulary
@@ -38,9 +38,10 @@ def analyze_post(text: str, title: str) -> Post:
     cues = [cue for cue in find_cues(stemmed_text) if cue.start >= title_length]
     passages = classify_words(stemmed_text.tokens, cues, vocabulary)
     passages[:title_length] = [Passage.DUTY] * title_length
-    trusted_indexes = set(find_indexes(passages, {Passage.REQUIREMENT}))
     mentions = find_mentions(
-        stemmed_text, trusted_indexes=trusted_indexes, literal_indexes=range(title_length)
+        stemmed_text,
+        is_trusted=lambda index: passages[index] is Passage.REQUIREMENT,
+        literal_indexes=range(title_length),
     )
     return Post(
         language=language,

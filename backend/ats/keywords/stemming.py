@@ -51,8 +51,10 @@ def get_stemming_language(language: str) -> str:
 
 def stem_tokens(tokens: Tokens, language: str) -> list[str]:
     stemming_language = get_stemming_language(language)
-    stems = {word: stem_word(word, stemming_language) for word in tokens.distinct_words}
-    return [stems[word] for word in tokens.normalized_words]
+    # A CJK text has thousands of distinct characters, and each is its own stem.
+    words = [word for word in tokens.distinct_words if len(word) > 1 or word.isascii()]
+    stems = {word: stem_word(word, stemming_language) for word in words}
+    return [stems.get(word, word) for word in tokens.normalized_words]
 
 
 def join_stems(stems: list[str]) -> str:
