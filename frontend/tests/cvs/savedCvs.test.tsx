@@ -49,6 +49,17 @@ describe("CV list", () => {
     expect(await screen.findByRole("button", { name: /^Backend roles,/ })).toBeOnTheScreen();
   });
 
+  it("keeps the typed name when the sheet is closed", async () => {
+    await openMenuAction(user, "Rename");
+    await fillField("Name", "Backend roles");
+    await pressControl("Close");
+
+    await pressControl(/^Options for/);
+    await pressControl("Rename");
+
+    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Backend roles");
+  });
+
   it("keeps the typed name when renaming fails", async () => {
     await openMenuAction(user, "Rename");
     await fillField("Name", "Backend roles");

@@ -52,6 +52,16 @@ describe("rewriting", () => {
     );
   });
 
+  it("keeps a typed figure when the sheet is closed", async () => {
+    await requestRewrite("more quantified");
+    await fillField("Your real figure", "30");
+    await pressControl("Close");
+
+    await pressControl(WEAK_BULLET);
+
+    expect(await screen.findByLabelText("Your real figure")).toHaveDisplayValue("30");
+  });
+
   it("refuses a prompt of 301 characters without sending it", async () => {
     await fillField("How should it change?", "a".repeat(301));
 

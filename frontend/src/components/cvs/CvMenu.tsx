@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { CvSummary } from "@/api/cvs";
@@ -27,6 +28,8 @@ export function CvMenu({ cv, onDeleted }: CvMenuProps) {
   const showErrorToast = useErrorToast();
   const menu = useDisclosure();
   const renameSheet = useDisclosure();
+  // Outlives the sheet, so that closing it loses no typed text.
+  const [typedTitle, setTypedTitle] = useState<string>();
   const { data: cvs = [] } = useCvListQuery();
   const deletion = useDeleteCvMutation(cv.id);
 
@@ -74,7 +77,12 @@ export function CvMenu({ cv, onDeleted }: CvMenuProps) {
         ]}
       />
       <Sheet isOpen={renameSheet.isOpen} onClose={renameSheet.close} title={t("cvs.rename.title")}>
-        <RenameCvForm cv={cv} onRenamed={renameSheet.close} />
+        <RenameCvForm
+          cvId={cv.id}
+          initialTitle={typedTitle ?? cv.title}
+          onChangeTitle={setTypedTitle}
+          onRenamed={renameSheet.close}
+        />
       </Sheet>
     </>
   );

@@ -1,19 +1,26 @@
 import { FormikProvider, useFormik } from "formik";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { object, string } from "yup";
 
-import type { CvSummary } from "@/api/cvs";
 import { Banner, Button, FormTextField } from "@/components/ui";
 import { MAX_CV_TITLE_LENGTH } from "@/constants/cvs";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useUpdateCvMutation } from "@/queries/cvs";
 
-export function RenameCvForm({ cv, onRenamed }: { cv: CvSummary; onRenamed: () => void }) {
+interface RenameCvFormProps {
+  cvId: string;
+  initialTitle: string;
+  onChangeTitle(title: string): void;
+  onRenamed(): void;
+}
+
+export function RenameCvForm({ cvId, initialTitle, onChangeTitle, onRenamed }: RenameCvFormProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const update = useUpdateCvMutation(cv.id);
+  const update = useUpdateCvMutation(cvId);
   const form = useFormik({
-    initialValues: { title: cv.title },
+    initialValues: { title: initialTitle },
     validationSchema: object({
       title: string()
         .trim()
@@ -22,6 +29,9 @@ export function RenameCvForm({ cv, onRenamed }: { cv: CvSummary; onRenamed: () =
     }),
     onSubmit: (values) => update.mutate(values, { onSuccess: onRenamed }),
   });
+  const { title } = form.values;
+
+  useEffect(() => onChangeTitle(title), [onChangeTitle, title]);
 
   return (
     <FormikProvider value={form}>

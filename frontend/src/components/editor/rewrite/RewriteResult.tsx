@@ -21,23 +21,37 @@ interface RewriteResultProps {
   rewrite: Rewrite;
   line: CvLine;
   language: string;
+  initialFigures?: string[];
+  onChangeFigures(figures: string[]): void;
   onClose(): void;
 }
 
-export function RewriteResult({ rewrite, line, language, onClose }: RewriteResultProps) {
+export function RewriteResult({
+  rewrite,
+  line,
+  language,
+  initialFigures,
+  onChangeFigures,
+  onClose,
+}: RewriteResultProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const acceptance = useAcceptRewriteMutation(rewrite);
   const discard = useDiscardRewriteMutation(rewrite);
-  const [figures, setFigures] = useState(() =>
-    Array<string>(countPlaceholders(rewrite.suggestion)).fill(""),
+  const [figures, setFigures] = useState(
+    () => initialFigures ?? Array<string>(countPlaceholders(rewrite.suggestion)).fill(""),
   );
   const text = fillPlaceholders(rewrite.suggestion, figures);
   const hasLineChanged = line.text !== rewrite.original && line.text !== text;
   const error = hasLineChanged ? { code: "line_changed" } : acceptance.error;
   useAnnouncement(t("editor.rewrite.ready"));
+
+  function changeFigures(newFigures: string[]): void {
+    setFigures(newFigures);
+    onChangeFigures(newFigures);
+  }
 
   function acceptSuggestion(): void {
     acceptance.mutate(text, {
@@ -65,7 +79,7 @@ export function RewriteResult({ rewrite, line, language, onClose }: RewriteResul
       {!hasLineChanged && (
         <>
           <FactWarnings warnings={rewrite.warnings} />
-          <FigureFields figures={figures} onChange={setFigures} />
+          <FigureFields figures={figures} onChange={changeFigures} />
         </>
       )}
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}

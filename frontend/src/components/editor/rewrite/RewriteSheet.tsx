@@ -20,8 +20,9 @@ interface RewriteSheetProps {
 export function RewriteSheet({ cv, editor, fixesByRowId }: RewriteSheetProps) {
   const { t } = useTranslation();
   const { rewriteLine: line, setRewriteLineId } = editor;
-  // Both outlive the sheet: closing it loses no prompt, and a repeated request keeps its id.
+  // These outlive the sheet: closing it loses no input, and a repeated request keeps its id.
   const [lastPrompt, setLastPrompt] = useState("");
+  const [figuresByRewriteId, setFiguresByRewriteId] = useState<Record<string, string[]>>({});
   const creation = useCreateRewriteMutation(cv.id);
   const rewrite = useUnresolvedRewrite(cv.id, line?.id);
   const closeSheet = () => setRewriteLineId(undefined);
@@ -35,6 +36,10 @@ export function RewriteSheet({ cv, editor, fixesByRowId }: RewriteSheetProps) {
           rewrite={rewrite}
           line={line}
           language={cv.language}
+          initialFigures={figuresByRewriteId[rewrite.id]}
+          onChangeFigures={(figures) =>
+            setFiguresByRewriteId({ ...figuresByRewriteId, [rewrite.id]: figures })
+          }
           onClose={closeSheet}
         />
       ) : (
