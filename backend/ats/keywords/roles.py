@@ -33,6 +33,17 @@ def get_role_keywords(role: Role, language: str) -> list[Keyword]:
     return [skill.create_keyword(skill.get_label(language)) for skill in skills]
 
 
+def is_role_title(text: str) -> bool:
+    """Return whether the whole of text is a title of a role, in any language."""
+    return text.casefold() in _load_titles()
+
+
+@cache
+def _load_titles() -> frozenset[str]:
+    title_groups = (titles for role in list_roles() for titles in role.titles.values())
+    return frozenset(title.casefold() for titles in title_groups for title in titles)
+
+
 @cache
 def _load_roles() -> Mapping[str, Role]:
     rows = sorted(read_catalog_rows("roles"), key=lambda row: row["id"])

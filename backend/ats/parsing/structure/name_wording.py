@@ -5,6 +5,7 @@ import re
 import regex
 
 from ats.headings import is_known_heading, normalize_words
+from ats.keywords.roles import is_role_title
 from ats.parsing.vocabulary import DOCUMENT_TITLE, build_pattern, get_words
 from ats.word_count import count_words
 
@@ -60,7 +61,7 @@ def score_wording(name: str, email: str) -> float:
     return (
         EMAIL_MATCH_SCORE
         * resembles_email([word for word in words if word not in PARTICLES], email)
-        - 4.0 * any(word in NON_NAME_WORDS for word in name.lower().split())
+        - 4.0 * (is_role_title(name) or not NON_NAME_WORDS.isdisjoint(name.lower().split()))
         - 4.0 * (name.isascii() and len("".join(words)) <= MAX_MONOGRAM_LENGTH)
         - 3.0 * bool(STATE_SUFFIX.search(name))
         - 3.0 * (name[0].islower() and not name.islower())

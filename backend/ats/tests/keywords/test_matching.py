@@ -17,7 +17,7 @@ def calculate_percent(post_text, cv_text, cv_language="en"):
     ("cv_text", "expected_percent"),
     [("", 0), ("Teamwork", 20), ("Python", 40), ("Python, k8s, teamwork", 100)],
 )
-def test_hard_skills_count_twice_as_much_as_soft_skills(cv_text, expected_percent):
+def test_hard_skill_has_double_weight(cv_text, expected_percent):
     match = match_keywords([PYTHON, KUBERNETES, TEAMWORK], index_text(cv_text, "en"))
 
     assert match.percent == expected_percent

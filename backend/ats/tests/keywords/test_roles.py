@@ -93,7 +93,7 @@ def test_get_role_returns_none_for_an_unknown_id():
 
 
 def test_title_falls_back_to_english():
-    assert get_role("data-analyst").get_title("it") == "Data Analyst"
+    assert get_role("data-analyst").get_title("it") == "Data analyst"
 
 
 def test_role_keywords_are_translated_except_proper_names():

@@ -95,6 +95,12 @@ def test_job_title_that_recurs_in_an_entry_is_not_the_name():
     assert list_names(cv) == ["Maya Reid"]
 
 
+def test_role_title_above_the_name_is_not_the_name():
+    cv = parse_lines("**Préparatrice en pharmacie", "**Léa Marchand", "# Summary", SUMMARY)
+
+    assert list_names(cv) == ["Léa Marchand"]
+
+
 def test_initials_in_email_address_identify_the_name():
     cv = parse_lines("Tree Surgeon", "Maya Reid", "mr.office@example.com", "# Summary", SUMMARY)
 

@@ -24,7 +24,7 @@ def test_role_needs_less_coverage_than_job(is_job_linked, expected_score):
 
 
 @pytest.mark.parametrize(("skills", "expected_score"), [("Python", 50), ("Teamwork", 25)])
-def test_hard_skill_counts_twice_as_much_as_soft_skill(skills, expected_score):
+def test_hard_skill_has_double_weight(skills, expected_score):
     cv = create_skills_cv(skills)
 
     report = create_report(cv, keyword_text="Python, Docker, teamwork", is_job_linked=True)
