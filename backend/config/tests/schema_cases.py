@@ -10,7 +10,7 @@ from schemathesis import GenerationMode
 CASES_PER_OPERATION = int(os.environ.get("SCHEMA_CASES_PER_OPERATION", "8"))
 REAL_VALUE_PROBABILITY = 0.85
 # The schema marks these as optional, but their operations fail without them.
-IMPLICITLY_REQUIRED_FIELDS = ("accepted", "editedAt", "token")
+IMPLICITLY_REQUIRED_FIELDS = ("accepted", "editedAt", "text", "token")
 
 
 def build_valid_case(operation, real_values):
