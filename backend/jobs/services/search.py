@@ -23,13 +23,16 @@ CANDIDATES_SQL = """
       AND (posted_at, id) <= (%(max_posted_at)s, %(max_id)s)
       AND imported_at > %(expiry_cutoff)s
 """
-NEWEST_FIRST_SQL = "ORDER BY posted_at DESC, id DESC LIMIT %(limit)s"
-NEWEST_POSTINGS_SQL = f"{CANDIDATES_SQL} {NEWEST_FIRST_SQL}"
+NEWEST_FIRST_SQL = """
+    SELECT id, posted_at::text AS posted_at_text, title_terms FROM matches
+    ORDER BY posted_at DESC, id DESC LIMIT %(limit)s
+"""
+NEWEST_POSTINGS_SQL = f"WITH matches AS ({CANDIDATES_SQL}) {NEWEST_FIRST_SQL}"
 # The planner underestimates the cost of reading search_terms from each row. MATERIALIZED and the
 # subquery around the terms leave the GIN index as its cheapest plan for rare and common terms.
 NEWEST_MATCHES_SQL = f"""
     WITH matches AS MATERIALIZED ({CANDIDATES_SQL} AND search_terms @> (SELECT %(terms)s::text[]))
-    SELECT * FROM matches {NEWEST_FIRST_SQL}
+    {NEWEST_FIRST_SQL}
 """
 
 
@@ -53,8 +56,11 @@ class SearchCursor:
 
 class Candidate(NamedTuple):
     id: int
-    posted_at: datetime
+    posted_at_text: str  # Converting every timestamp of a window would take a tenth of a search.
     title_terms: list[str]
+
+    def build_cursor(self, offset: int = 0) -> SearchCursor:
+        return SearchCursor(datetime.fromisoformat(self.posted_at_text), self.id, offset)
 
 
 def search_postings(
@@ -82,8 +88,8 @@ def build_next_cursor(candidates: list[Candidate], offset: int) -> SearchCursor 
     if offset >= len(candidates):
         return None
     if offset < WINDOW_SIZE:
-        return SearchCursor(candidates[0].posted_at, candidates[0].id, offset)
-    return SearchCursor(candidates[WINDOW_SIZE].posted_at, candidates[WINDOW_SIZE].id)
+        return candidates[0].build_cursor(offset)
+    return candidates[WINDOW_SIZE].build_cursor()
 
 
 def find_candidates(filters: SearchFilters, cursor: SearchCursor, limit: int) -> list[Candidate]:
