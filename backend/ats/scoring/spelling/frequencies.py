@@ -51,22 +51,25 @@ class SimilarWordIndex:
     """Groups words by length and by their first or last letters, which a typo rarely both hits."""
 
     def __init__(self, words_by_frequency: Iterable[str]) -> None:
-        self._words_by_start: defaultdict[tuple[str, int], list[str]] = defaultdict(list)
-        self._words_by_end: defaultdict[tuple[str, int], list[str]] = defaultdict(list)
+        words_by_start: defaultdict[tuple[str, int], list[str]] = defaultdict(list)
+        words_by_end: defaultdict[tuple[str, int], list[str]] = defaultdict(list)
         for word in islice(words_by_frequency, MAX_SUGGESTION_COUNT):
             length = len(word)
             key_length = _get_key_length(length)
-            self._words_by_start[word[:key_length], length].append(word)
-            self._words_by_end[word[-key_length:], length].append(word)
+            words_by_start[word[:key_length], length].append(word)
+            words_by_end[word[-key_length:], length].append(word)
+        # One string per group takes far less memory than one per word.
+        self._words_by_start = {key: " ".join(words) for key, words in words_by_start.items()}
+        self._words_by_end = {key: " ".join(words) for key, words in words_by_end.items()}
 
     def find_similar_words(self, word: str, max_distance: int) -> list[str]:
         """Return the closest other words within max_distance edits of word."""
         choices: list[str] = []
         for length in range(len(word) - max_distance, len(word) + max_distance + 1):
             key_length = _get_key_length(length)
-            choices += self._words_by_start.get((word[:key_length], length), ())
+            choices += self._words_by_start.get((word[:key_length], length), "").split()
             if abs(length - len(word)) <= 1:
-                choices += self._words_by_end.get((word[-key_length:], length), ())
+                choices += self._words_by_end.get((word[-key_length:], length), "").split()
         matches = process.extract(
             word, choices, scorer=OSA.distance, score_cutoff=max_distance, limit=MAX_MATCH_COUNT
         )
