@@ -48,7 +48,7 @@ def create_match(
     else:
         job_description = build_job_description(user=user, text=text, title=title, company=company)
     match = calculate_match(cv, job_description)
-    MatchResult.objects.get_or_create(
+    result, is_created = MatchResult.objects.get_or_create(
         id=match_id,
         defaults={
             "user": user,
@@ -60,4 +60,4 @@ def create_match(
             "parser_risks": cv.parser_risks,
         },
     )
-    return get_match(user=user, match_id=match_id)
+    return result if is_created else get_match(user=user, match_id=match_id)

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import islice
 
+from django.db import connection
 from django.utils import timezone
 from pydantic.alias_generators import to_camel
 from rest_framework.serializers import ValidationError, as_serializer_error
@@ -74,3 +75,9 @@ def upsert_postings(postings: list[JobPosting]) -> None:
         unique_fields=["external_id"],
         update_fields=[field.name for field in JobPosting._meta.fields if not field.primary_key],
     )
+
+
+def vacuum_postings() -> None:
+    """Refresh the indexes and statistics. Otherwise searches are slower until autovacuum runs."""
+    with connection.cursor() as cursor:
+        cursor.execute("VACUUM ANALYZE jobs_jobposting")

@@ -21,7 +21,7 @@ JSON_ITEM = json.dumps(
 
 
 @pytest.fixture
-def import_text(db, tmp_path):
+def import_text(transactional_db, tmp_path):
     def import_file(text, name="jobs.csv", encoding="utf-8"):
         path = tmp_path / name
         path.write_bytes(text.encode(encoding))

@@ -3,7 +3,7 @@ from typing import Any
 
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
-from jobs.importing.importer import import_rows
+from jobs.importing.importer import import_rows, vacuum_postings
 from jobs.importing.readers import FeedError, read_rows
 
 
@@ -24,6 +24,7 @@ class Command(BaseCommand):
                 self.stdout.write(f"{imported_count} imported, {rejected_count} rejected")
         except FeedError as error:
             raise CommandError(f"{error} (imported_count={imported_count})") from error
+        vacuum_postings()
         if rejected_count:
             raise CommandError(f"rejected_count={rejected_count} (imported_count={imported_count})")
         if imported_count == 0:
