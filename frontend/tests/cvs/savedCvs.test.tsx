@@ -60,6 +60,25 @@ describe("CV list", () => {
     expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Backend roles");
   });
 
+  it("offers the current name after a rename from the report", async () => {
+    await openMenuAction(user, "Rename");
+    await fillField("Name", "First name");
+    await pressControl("Save");
+    await pressControl(/^First name,/);
+    await screen.findByText("What to fix");
+    await pressControl("Options for First name");
+    await pressControl("Rename");
+    await fillField("Name", "Second name");
+    await pressControl("Save");
+    await screen.findByRole("header", { name: "Second name" });
+    await pressControl("Back");
+
+    await pressControl("Options for Second name");
+    await pressControl("Rename");
+
+    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Second name");
+  });
+
   it("keeps the typed name when renaming fails", async () => {
     await openMenuAction(user, "Rename");
     await fillField("Name", "Backend roles");

@@ -33,6 +33,15 @@ export function CvMenu({ cv, onDeleted }: CvMenuProps) {
   const { data: cvs = [] } = useCvListQuery();
   const deletion = useDeleteCvMutation(cv.id);
 
+  function storeTypedTitle(title: string): void {
+    setTypedTitle(title.trim() === cv.title ? undefined : title);
+  }
+
+  function finishRenaming(): void {
+    setTypedTitle(undefined);
+    renameSheet.close();
+  }
+
   async function confirmDeletion() {
     const count = findVersions(cvs, cv.id).length;
     const isConfirmed = await confirm({
@@ -80,8 +89,8 @@ export function CvMenu({ cv, onDeleted }: CvMenuProps) {
         <RenameCvForm
           cvId={cv.id}
           initialTitle={typedTitle ?? cv.title}
-          onChangeTitle={setTypedTitle}
-          onRenamed={renameSheet.close}
+          onChangeTitle={storeTypedTitle}
+          onRenamed={finishRenaming}
         />
       </Sheet>
     </>
